@@ -1,0 +1,5 @@
+import type { ErrorTable, RouteTable } from '../contract/route.ts';
+
+export const moderationRoutes = {} satisfies RouteTable;
+
+export const moderationErrors = {} satisfies ErrorTable;

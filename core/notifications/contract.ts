@@ -1,0 +1,5 @@
+import type { ErrorTable, RouteTable } from '../contract/route.ts';
+
+export const notificationsRoutes = {} satisfies RouteTable;
+
+export const notificationsErrors = {} satisfies ErrorTable;

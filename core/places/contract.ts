@@ -1,0 +1,5 @@
+import type { ErrorTable, RouteTable } from '../contract/route.ts';
+
+export const placesRoutes = {} satisfies RouteTable;
+
+export const placesErrors = {} satisfies ErrorTable;

@@ -1,0 +1,22 @@
+import { LIMITS } from '../limits.ts';
+import { toInstant } from '../time.ts';
+
+/** Whole years since a `YYYY-MM-DD` date, on the UTC calendar. */
+export function ageAt(birthDate: string, now: number): number {
+  const today = toInstant(now);
+  const years = Number(today.slice(0, 4)) - Number(birthDate.slice(0, 4));
+  return today.slice(5, 10) < birthDate.slice(5) ? years - 1 : years;
+}
+
+export function birthDateProblem(birthDate: string, now: number) {
+  const age = ageAt(birthDate, now);
+  if (age < 0 || age > LIMITS.age.max) return 'implausible_birth_date';
+  return age < LIMITS.age.min ? 'underage' : null;
+}
+
+export function ageBand(age: number): string {
+  if (age < 25) return '18–24';
+  const width = age < 40 ? 5 : 10;
+  const from = age - (age % width);
+  return `${from}–${from + width - 1}`;
+}

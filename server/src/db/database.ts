@@ -1,0 +1,21 @@
+import type { Kysely } from 'kysely';
+import type { Tables } from './tables.ts';
+
+export type Sql = Kysely<Tables>;
+export type Engine = 'sqlite' | 'postgres';
+
+/** Runs `work` in a transaction and resolves once that is durable. `work` awaits only its own SQL. */
+export type Write = <T>(work: (sql: Sql) => Promise<T>) => Promise<T>;
+
+export interface Database {
+  engine: Engine;
+  /** Sees every table, and only what is committed. */
+  read: Sql;
+  write: Write;
+  /**
+   * For the tables that the crossing job fills. SQLite has one writer per file, so there they have
+   * a file of their own, which `write` cannot see.
+   */
+  writeCrossings: Write;
+  close(): Promise<void>;
+}

@@ -1,0 +1,16 @@
+import { required, type Migration } from '../migration.ts';
+
+export const server: Migration = {
+  steps: ({ orderedTable }) => [
+    orderedTable('jobs', ['name'])
+      .addColumn('name', 'text', required)
+      .addColumn('dueAt', 'bigint', required)
+      .addColumn('runner', 'text')
+      .addColumn('leaseUntil', 'bigint', required),
+    orderedTable('rateLimits', ['subject', 'name'])
+      .addColumn('subject', 'text', required)
+      .addColumn('name', 'text', required)
+      .addColumn('used', 'integer', required)
+      .addColumn('resetsAt', 'bigint', required),
+  ],
+};
