@@ -1,24 +1,106 @@
 import { z } from 'zod';
+import { OperatorError } from './operator-error.ts';
 
-const commaList = z.string().transform((value) => value.toUpperCase().match(/[A-Z]+/g) ?? []);
+const text = z.string();
+
+const wholeNumber = (max: number) => {
+  const error = `must be a whole number from 0 to ${max}, in digits alone`;
+  return text.regex(/^\d+$/, error).transform(Number).pipe(z.number().max(max, error));
+};
+
+const listOf = (item: z.ZodType<string, string>) =>
+  text.transform((value) => value.split(/[\s,;]+/).filter(Boolean)).pipe(z.array(item));
+
+const address = (protocol: RegExp, example: string) =>
+  z.url({ protocol, hostname: /./, abort: true, error: `must look like ${example}` });
+
+const webAddress = (example: string) => address(/^https?$/, example);
+
+const ENCODED = '(percent-encode any # / ? or @ in the password)';
+
+const proxy = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])],
+  'must list the addresses of your proxies: an IP address, a range such as 10.0.0.0/24, loopback or uniquelocal',
+);
 
 const schema = z.object({
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  HOST: z.string().default('127.0.0.1'),
-  PUBLIC_URL: z.url().optional(),
-  DATA_DIR: z.string().default('data'),
-  DATABASE_URL: z.string().optional(),
+  PORT: wholeNumber(65_535).default(3000),
+  HOST: text.default('127.0.0.1'),
+  /** An origin: no path and no final slash. */
+  PUBLIC_URL: webAddress('https://town.example.org')
+    .refine((url) => new URL(url).pathname === '/', 'must have no path: use a subdomain')
+    .transform((url) => new URL(url).origin)
+    .optional(),
+  /** Only these peers are believed when they send X-Forwarded-For. */
+  TRUST_PROXY: listOf(proxy).default([]),
+  DATA_DIR: text.default('data'),
+  DATABASE_URL: z
+    .url({
+      protocol: /^postgres(ql)?$/,
+      error: `must look like postgres://user:password@host/database ${ENCODED}. Leave it out to use SQLite`,
+    })
+    .optional(),
   /** Without it, one is made at first start and kept in the data folder. */
-  SECRET: z.string().min(32).optional(),
-  SMTP_URL: z.url().optional(),
-  MAIL_FROM: z.string().optional(),
-  SMS_COUNTRIES: commaList.default([]),
-  SMS_DAILY_BUDGET: z.coerce.number().int().min(0).default(200),
-  TOWN_NAME: z.string().default('Proximity'),
-  OPERATOR_NAME: z.string().optional(),
-  OPERATOR_EMAIL: z.email().optional(),
-  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  SECRET: text.min(32, 'must be at least 32 random characters').optional(),
+
+  SMTP_URL: address(/^smtps?$/, `smtp://user:password@mail.example.org:587 ${ENCODED}`).optional(),
+  MAIL_FROM: text
+    .regex(/^([^\s@<>]+@[^\s@<>]+|[^<>]*<[^\s@<>]+@[^\s@<>]+>)$/, {
+      error: 'must look like hello@example.org or Our Town <hello@example.org>',
+    })
+    .optional(),
+
+  TWILIO_ACCOUNT_SID: text.regex(/^AC\w+$/, 'must start with AC').optional(),
+  TWILIO_AUTH_TOKEN: text.optional(),
+  /** A number, a sender name or the SID of a messaging service. */
+  TWILIO_FROM: text.optional(),
+  TWILIO_URL: webAddress('https://api.twilio.com').default('https://api.twilio.com'),
+  SMS_COUNTRIES: listOf(
+    text.toUpperCase().regex(/^[A-Z]{2}$/, 'must list two-letter country codes, such as FR,CH'),
+  ).default([]),
+  SMS_DAILY_BUDGET: wholeNumber(1_000_000).default(200),
+
+  /** Needed only if the Expo project has push security turned on. */
+  EXPO_ACCESS_TOKEN: text.optional(),
+  VAPID_PUBLIC_KEY: z.base64url('must be in URL-safe Base64').optional(),
+  VAPID_PRIVATE_KEY: z.base64url('must be in URL-safe Base64').optional(),
+
+  /** The address of the bucket. Without it, photos are kept in the data folder. */
+  S3_URL: webAddress('https://s3.example.org/bucket').optional(),
+  S3_REGION: text.default('us-east-1'),
+  S3_ACCESS_KEY_ID: text.optional(),
+  S3_SECRET_ACCESS_KEY: text.optional(),
+
+  MAP_STYLE_URL: webAddress('https://tiles.example.org/style.json').optional(),
+  MAP_STYLE_DARK_URL: webAddress('https://tiles.example.org/dark.json').optional(),
+
+  TOWN_NAME: text.default('Proximity'),
+  OPERATOR_NAME: text.optional(),
+  OPERATOR_EMAIL: z.email('must be an e-mail address').optional(),
+
+  /** Without it, /metrics does not exist. */
+  METRICS_TOKEN: text.min(16, 'must be at least 16 random characters').optional(),
+  LOG_LEVEL: text
+    .toLowerCase()
+    .pipe(
+      z.enum(
+        ['silent', 'error', 'warn', 'info', 'debug'],
+        'must be silent, error, warn, info or debug',
+      ),
+    )
+    .default('info'),
 });
+
+export const SETTING_NAMES = schema.keyof().options;
+export type SettingName = (typeof SETTING_NAMES)[number];
+
+/** One setting of a group calls for the others, and for those after it. */
+const GROUPS: [together: SettingName[], alsoNeeded?: SettingName[]][] = [
+  [['TWILIO_ACCOUNT_SID', 'TWILIO_AUTH_TOKEN', 'TWILIO_FROM'], ['SMS_COUNTRIES']],
+  [['VAPID_PUBLIC_KEY', 'VAPID_PRIVATE_KEY']],
+  // Servers that share a bucket share no data folder, so each would make a secret of its own.
+  [['S3_URL', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'], ['SECRET']],
+];
 
 /** Limits that only code can lift. The demo lifts them; no setting does. */
 interface Lifted {
@@ -26,6 +108,22 @@ interface Lifted {
 }
 
 export type Settings = z.infer<typeof schema> & { lifted?: Lifted };
+export type Environment = Record<string, string | undefined>;
 
-export const readSettings = (env: Record<string, string | undefined>): Settings =>
-  schema.parse(env);
+/** Names every problem at once. It never repeats a value, since many are secret. */
+export function readSettings(env: Environment): Settings {
+  const given: Environment = Object.fromEntries(
+    SETTING_NAMES.map((name) => [name, env[name]?.trim() || undefined]),
+  );
+  const parsed = schema.safeParse(given);
+  const problems = new Set(
+    parsed.error?.issues.map(({ path, message }) => `${String(path[0])} ${message}.`),
+  );
+  for (const [together, alsoNeeded = []] of GROUPS) {
+    const present = together.find((name) => given[name]);
+    const missing = [...together, ...alsoNeeded].filter((name) => !given[name]);
+    if (present) for (const name of missing) problems.add(`${name} is needed with ${present}.`);
+  }
+  if (!parsed.success || problems.size > 0) throw new OperatorError([...problems].join('\n'));
+  return parsed.data;
+}
