@@ -1,0 +1,50 @@
+import { KINDS, type Kind } from '#core/notifications/kinds.ts';
+import type { Change } from '#server/events/change.ts';
+import type { Mail } from '#server/ports/mail.ts';
+
+export interface Detail {
+  /** With `friend_free`. */
+  activity?: string;
+  /** With `moderation`. */
+  action?: 'photo_removed' | 'moment_removed' | 'reinstated';
+  reason?: string;
+}
+
+interface Notice {
+  to: number[];
+  kind: Kind;
+  actorKey?: number;
+  momentKey?: number | null;
+  threadKey?: number;
+  messageKey?: number;
+  detail?: Detail;
+}
+
+/** Tells members of something, if and only if the change commits. It costs the action one insert. */
+export async function notify(change: Change, notice: Notice): Promise<void> {
+  const { to, kind, detail } = notice;
+  if (to.length === 0) return;
+  await change.sql
+    .insertInto('notices')
+    .values({
+      readers: JSON.stringify([...new Set(to)]),
+      kind,
+      actorKey: (KINDS[kind].personal && notice.actorKey) ?? null,
+      momentKey: notice.momentKey ?? null,
+      threadKey: kind === 'message' ? (notice.threadKey ?? null) : null,
+      messageKey: notice.messageKey ?? null,
+      detail: detail ? JSON.stringify(detail) : null,
+      createdAt: change.now,
+    })
+    .execute();
+  change.emit({ type: 'outbox' });
+}
+
+/** Sends a mail once the change commits. With `memberKey`, it is erased with that account. */
+export async function queueMail(change: Change, mail: Mail, memberKey?: number): Promise<void> {
+  await change.sql
+    .insertInto('mailQueue')
+    .values({ ...mail, memberKey: memberKey ?? null, createdAt: change.now, dueAt: change.now })
+    .execute();
+  change.emit({ type: 'mail' });
+}
