@@ -1,1 +1,19 @@
-export interface PlacesTables {}
+import type { Generated } from 'kysely';
+import type { PlaceCategory } from '#core/places/categories.ts';
+
+export interface PlacesTables {
+  /** A row for each import. The last key tells a running server that what it holds is stale. */
+  placeImports: { key: Generated<number>; hasTiles: 0 | 1 };
+  places: {
+    key: Generated<number>;
+    /** `osm:node/42`, or `list:` and a uuid. */
+    ref: string;
+    name: string;
+    category: PlaceCategory;
+    address: string | null;
+    lat: number;
+    lng: number;
+  };
+  /** Gzipped vector tiles. */
+  mapTiles: { z: number; x: number; y: number; data: Buffer };
+}
