@@ -62,8 +62,6 @@ const schema = z.object({
 
   /** Needed only if the Expo project has push security turned on. */
   EXPO_ACCESS_TOKEN: text.optional(),
-  VAPID_PUBLIC_KEY: z.base64url('must be in URL-safe Base64').optional(),
-  VAPID_PRIVATE_KEY: z.base64url('must be in URL-safe Base64').optional(),
 
   /** The address of the bucket. Without it, photos are kept in the data folder. */
   S3_URL: webAddress('https://s3.example.org/bucket').optional(),
@@ -71,13 +69,19 @@ const schema = z.object({
   S3_ACCESS_KEY_ID: text.optional(),
   S3_SECRET_ACCESS_KEY: text.optional(),
 
-  MAP_STYLE_URL: webAddress('https://tiles.example.org/style.json').optional(),
-  MAP_STYLE_DARK_URL: webAddress('https://tiles.example.org/dark.json').optional(),
+  /** TileJSON of tiles in the OpenMapTiles schema. Unused once a town's streets are imported. */
+  MAP_TILES_URL: z
+    .union([z.url({ protocol: /^https?$/ }), z.literal('none')], 'must be a web address, or none')
+    .default('https://tiles.openfreemap.org/planet'),
 
   TOWN_NAME: text.default('Proximity'),
   OPERATOR_NAME: text.optional(),
   OPERATOR_EMAIL: z.email('must be an e-mail address').optional(),
 
+  /** Past this mean event-loop delay, requests get a 503. 0 turns that off. */
+  MAX_LAG_MS: wholeNumber(60_000).default(1000),
+  /** Past this many requests being worked on, more get a 503. */
+  MAX_REQUESTS: wholeNumber(1_000_000).default(5000),
   /** Without it, /metrics does not exist. */
   METRICS_TOKEN: text.min(16, 'must be at least 16 random characters').optional(),
   LOG_LEVEL: text
@@ -95,9 +99,8 @@ export const SETTING_NAMES = schema.keyof().options;
 export type SettingName = (typeof SETTING_NAMES)[number];
 
 /** One setting of a group calls for the others, and for those after it. */
-const GROUPS: [together: SettingName[], alsoNeeded?: SettingName[]][] = [
+const GROUPS: [together: SettingName[], alsoNeeded: SettingName[]][] = [
   [['TWILIO_ACCOUNT_SID', 'TWILIO_AUTH_TOKEN', 'TWILIO_FROM'], ['SMS_COUNTRIES']],
-  [['VAPID_PUBLIC_KEY', 'VAPID_PRIVATE_KEY']],
   // Servers that share a bucket share no data folder, so each would make a secret of its own.
   [['S3_URL', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'], ['SECRET']],
 ];
@@ -119,7 +122,7 @@ export function readSettings(env: Environment): Settings {
   const problems = new Set(
     parsed.error?.issues.map(({ path, message }) => `${String(path[0])} ${message}.`),
   );
-  for (const [together, alsoNeeded = []] of GROUPS) {
+  for (const [together, alsoNeeded] of GROUPS) {
     const present = together.find((name) => given[name]);
     const missing = [...together, ...alsoNeeded].filter((name) => !given[name]);
     if (present) for (const name of missing) problems.add(`${name} is needed with ${present}.`);

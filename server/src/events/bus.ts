@@ -6,11 +6,14 @@ export type ServerEvent =
   | { type: 'message'; threadKey: number; messageKey: number }
   /** What these members may see has shrunk: check their sign-ins and subscriptions again. */
   | { type: 'access'; members: number[] }
-  | { type: 'outbox' };
+  /** Events from other nodes may have been lost: whoever relies on them must catch up. */
+  | { type: 'gap' }
+  | { type: 'outbox' | 'push' | 'mail' };
 
 export interface EventBus {
   publish(event: ServerEvent): void;
   listen(listener: (event: ServerEvent) => void): () => void;
+  close(): Promise<void>;
 }
 
 export function localBus(): EventBus {
@@ -22,6 +25,9 @@ export function localBus(): EventBus {
     listen(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
+    },
+    async close() {
+      listeners.clear();
     },
   };
 }
