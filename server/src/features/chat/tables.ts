@@ -1,1 +1,35 @@
-export interface ChatTables {}
+import type { Generated } from 'kysely';
+import type { Preset } from '#core/chat/rules.ts';
+
+export interface ChatTables {
+  /** Either a Moment's, or the direct thread of `memberA` < `memberB`. */
+  threads: {
+    key: Generated<number>;
+    id: string;
+    momentKey: number | null;
+    memberA: number | null;
+    memberB: number | null;
+    closesAt: number | null;
+    /** 0 before the first message. */
+    lastSentAt: number;
+  };
+  threadMembers: {
+    threadKey: number;
+    memberKey: number;
+    /** The `sentAt` of the last message read, or 0. */
+    readUpTo: number;
+    /** Orders the member's list. A message hidden from them does not move it. */
+    activeAt: number;
+  };
+  messages: {
+    key: Generated<number>;
+    id: string;
+    threadKey: number;
+    senderKey: number | null;
+    body: string;
+    preset: Preset | null;
+    sentAt: number;
+  };
+  /** What a block hid from a member stays hidden once its sender, and so the block, is deleted. */
+  hiddenMessages: { memberKey: number; messageKey: number };
+}

@@ -1,0 +1,40 @@
+import type { KeyValueStore, UnsentMessage } from '#core/clients.ts';
+import { inTurn } from '#core/in-turn.ts';
+import { readJson } from './storage.ts';
+import { watched } from './watched.ts';
+
+const KEY = 'outbox';
+
+/** The unsent messages, in memory and on the device. */
+export function createOutboxStore(storage: KeyValueStore) {
+  const unsent = watched<readonly UnsentMessage[]>([]);
+  const queue = inTurn();
+  const read = async () => (await readJson<UnsentMessage[]>(storage, KEY)) ?? [];
+  let saved = unsent.get();
+
+  const loaded = queue(async () => {
+    saved = await read();
+    unsent.set(saved);
+  });
+
+  // Browser tabs share their storage, so whatever another tab has queued is kept.
+  async function write() {
+    const ours = unsent.get();
+    if (ours === saved) return;
+    const known = new Set([...saved, ...ours].map(({ id }) => id));
+    const theirs = (await read()).filter(({ id }) => !known.has(id));
+    await storage.setItem(KEY, JSON.stringify([...theirs, ...ours]));
+    saved = ours;
+  }
+
+  return {
+    ...unsent,
+    loaded: loaded.catch(() => undefined),
+    /** On a full device the messages are still sent, from memory. */
+    save: () => queue(write).catch(() => undefined),
+    clear() {
+      unsent.set([]);
+      return queue(() => storage.removeItem(KEY));
+    },
+  };
+}
