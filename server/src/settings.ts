@@ -69,6 +69,8 @@ const schema = z.object({
   S3_ACCESS_KEY_ID: text.optional(),
   S3_SECRET_ACCESS_KEY: text.optional(),
 
+  /** A web build to serve in place of the package's own. */
+  WEB_ROOT: text.optional(),
   /** TileJSON of tiles in the OpenMapTiles schema. Unused once a town's streets are imported. */
   MAP_TILES_URL: z
     .union([z.url({ protocol: /^https?$/ }), z.literal('none')], 'must be a web address, or none')

@@ -1,0 +1,47 @@
+const SYSTEM = '\\.system\\.test\\.ts$';
+const DATA = '\\.data\\.test\\.ts$';
+
+const skipped = ['/node_modules/', ...(process.env.PROXIMITY_TEST_DATA ? [] : [DATA])];
+
+/** Runs on Node's own module loader, so a worker loads the server once, not once per test file. */
+const onNode = (displayName, testMatch, alsoSkipped = []) => ({
+  displayName,
+  runner: 'jest-light-runner/child-process',
+  transform: {},
+  testMatch: [`<rootDir>/${testMatch}`],
+  testPathIgnorePatterns: [...skipped, ...alsoSkipped],
+  modulePathIgnorePatterns: ['<rootDir>/(dist|\\.cache|bench/peers)/'],
+});
+
+/** Packages that ship only as ES modules or as Flow. */
+const UNCOMPILED =
+  '@?react-native|@?expo|@react-navigation|standard-navigation|ky/|immer/|@shopify/flash-list|@formatjs|supercluster|kdbush';
+
+const onPhone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/app', '<rootDir>/dev'],
+  testMatch: ['<rootDir>/{app,dev/local}/**/*.test.{ts,tsx}'],
+  testPathIgnorePatterns: [...skipped, SYSTEM],
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/phone-setup.ts'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNCOMPILED})`,
+    '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+  ],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/app/src/$1',
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+});
+
+export default {
+  testTimeout: 60_000,
+  projects: [
+    onNode('rules', 'core/**/*.test.ts'),
+    onNode('server', '{server,client,dev,bench,scripts}/**/*.test.ts', [SYSTEM, '/dev/local/']),
+    onNode('system', '**/*.system.test.ts'),
+    onPhone('ios'),
+    onPhone('android'),
+  ],
+};

@@ -1,0 +1,34 @@
+// Builds the web app: `node scripts/export-web.ts dist/web`.
+import { execFileSync } from 'node:child_process';
+import { globSync } from 'node:fs';
+import { readFile, writeFile } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { addMapWorker } from './map-worker.ts';
+
+const folder = resolve(process.argv[2] ?? 'dist/web');
+
+/** The two levels above take twenty times as long. */
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+
+/** The server sends these copies as they are, so it compresses nothing while members wait. */
+async function precompress(file: string) {
+  const bytes = await readFile(file);
+  await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, BROTLI));
+}
+
+execFileSync(
+  process.execPath,
+  ['node_modules/expo/bin/cli', 'export', '--platform', 'web', '--output-dir', folder],
+  {
+    stdio: 'inherit',
+    // The .env file holds the server's secrets, and one web build must suit every server.
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1' },
+  },
+);
+await addMapWorker(folder);
+
+const compressible = globSync('**/*.{js,mjs,css,svg,ttf}', { cwd: folder });
+await Promise.all(compressible.map((file) => precompress(join(folder, file))));
