@@ -5,6 +5,8 @@ export const places: Migration = {
     keyedTable('placeImports').addColumn('hasTiles', 'integer', required),
     keyedTable('places')
       .addColumn('ref', 'text', unique)
+      .addColumn('extract', 'text')
+      .addColumn('listId', 'text')
       .addColumn('name', 'text', required)
       .addColumn('category', 'text', required)
       .addColumn('address', 'text')

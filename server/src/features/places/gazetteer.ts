@@ -1,30 +1,70 @@
 import { distance, type Point } from '#core/geo.ts';
-import type { PlaceCategory } from '#core/places/categories.ts';
+import { foldWords } from '#core/places/words.ts';
 import type { Context } from '#server/context.ts';
+import type { Database } from '#server/db/database.ts';
 import { readKnownPlaces, type KnownPlace } from './known-places.ts';
+import { buildPlaceIndex, type PlaceIndex, type Wanted } from './place-index.ts';
 
-interface NearOptions {
-  withinM: number;
-  limit: number;
-  categories?: readonly PlaceCategory[];
+type Reader = Pick<Context, 'db'>;
+
+/** A café mapped both as a point and as its building is one café. */
+const SAME_PLACE_M = 100;
+/** Within a short walk, how well a name fits matters more than which is nearer. */
+const SHORT_WALK_M = 1000;
+
+const held = new WeakMap<Database, { revision: number | null; index: Promise<PlaceIndex> }>();
+
+/** Built at first use, and again after an import by any process. */
+async function currentIndex({ db }: Reader): Promise<PlaceIndex> {
+  const { revision } = await db.read
+    .selectFrom('placeImports')
+    .select(({ fn }) => fn.max<number | null>('key').as('revision'))
+    .executeTakeFirstOrThrow();
+  const current = held.get(db);
+  if (current?.revision === revision) return current.index;
+  const index = buildPlaceIndex(readKnownPlaces(db.read));
+  held.set(db, { revision, index });
+  index.catch(() => held.delete(db));
+  return index;
 }
 
-export async function placesNear(
-  ctx: Pick<Context, 'db'>,
-  point: Point,
-  options: NearOptions,
+/** Nearest first. */
+export const placesNear = async (ctx: Reader, point: Point, wanted: Wanted & { withinM: number }) =>
+  (await currentIndex(ctx)).near(point, wanted.withinM, wanted);
+
+/** False for a dropped pin, which may be someone's home. */
+export const isKnownPlace = async (ctx: Reader, point: Point) =>
+  (await placesNear(ctx, point, { withinM: 1, limit: 1 })).length > 0;
+
+/** How many times further away a name counts for not being just what was typed. */
+function looseness(typed: string[], name: string[]) {
+  if (typed.join(' ') === name.join(' ')) return 1;
+  return typed.every((word) => name.includes(word)) ? 3 : 6;
+}
+
+export async function searchPlaces(
+  ctx: Reader,
+  typed: string[],
+  near: Point | undefined,
+  wanted: Wanted,
 ): Promise<KnownPlace[]> {
-  return (await Array.fromAsync(readKnownPlaces(ctx.db.read)))
-    .flat()
+  const found = (await currentIndex(ctx)).named(typed, near, wanted).map((place) => {
+    const words = foldWords(place.name);
+    const metres = near ? distance(place, near) : 0;
+    return {
+      place,
+      name: words.join(' '),
+      cost: (metres + SHORT_WALK_M) * looseness(typed, words),
+    };
+  });
+  return found
     .filter(
-      (place) =>
-        distance(place, point) <= options.withinM &&
-        (options.categories?.includes(place.category) ?? true),
+      (one) =>
+        one ===
+        found.find(
+          ({ name, place }) => name === one.name && distance(place, one.place) < SAME_PLACE_M,
+        ),
     )
-    .sort((a, b) => distance(a, point) - distance(b, point))
-    .slice(0, options.limit);
-}
-
-export async function isKnownPlace(ctx: Pick<Context, 'db'>, point: Point): Promise<boolean> {
-  return (await placesNear(ctx, point, { withinM: 1, limit: 1 })).length > 0;
+    .sort((a, b) => a.cost - b.cost)
+    .map(({ place }) => place);
 }

@@ -1,3 +1,5 @@
 import type { Feature } from '#server/feature.ts';
+import { handlers } from './routes.ts';
+import { mountTiles } from './tiles.ts';
 
-export const places: Feature = { handlers: {} };
+export const places: Feature = { handlers, mount: mountTiles };

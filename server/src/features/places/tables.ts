@@ -6,8 +6,12 @@ export interface PlacesTables {
   placeImports: { key: Generated<number>; hasTiles: 0 | 1 };
   places: {
     key: Generated<number>;
-    /** `osm:node/42`, or `list:` and a uuid. */
+    /** OpenStreetMap's `node/42`, or a uuid for a place from a list. */
     ref: string;
+    /** From OpenStreetMap: the area of its extract, whose next import replaces it. */
+    extract: string | null;
+    /** From a list: its id there, if it had one. */
+    listId: string | null;
     name: string;
     category: PlaceCategory;
     address: string | null;

@@ -1,0 +1,2 @@
+/** Where the web export holds MapLibre's worker, which a bundler cannot inline. */
+export const MAP_WORKER_PATH = '/maplibre-worker.js';
