@@ -1,4 +1,4 @@
-import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 
 /** The longest emoji takes 15 code units. More than this per character is a pile of accents. */
 const UNITS_PER_CHARACTER = 16;
@@ -9,3 +9,8 @@ export const countCharacters = (text: string) => countGraphemes(text);
 export const fitsLength = (text: string, most: number) =>
   text.length <= most ||
   (text.length <= most * UNITS_PER_CHARACTER && countCharacters(text) <= most);
+
+export function initialOf(name: string): string {
+  const [first = ''] = splitGraphemes(name.toUpperCase());
+  return first;
+}

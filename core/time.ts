@@ -5,3 +5,6 @@ export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
 export const toInstant = (at: number) => new Date(at).toISOString();
+
+/** `YYYY-MM-DD` on the UTC calendar. */
+export const toDay = (at: number) => toInstant(at).slice(0, 10);

@@ -2,4 +2,6 @@ import type { ErrorTable, RouteTable } from '../contract/route.ts';
 
 export const moderationRoutes = {} satisfies RouteTable;
 
-export const moderationErrors = {} satisfies ErrorTable;
+export const moderationErrors = {
+  offensive: [400, 'Others can read this text. Please word it more kindly.'],
+} satisfies ErrorTable;

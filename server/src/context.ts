@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { Database } from './db/database.ts';
 import type { EventBus } from './events/bus.ts';
+import type { Feature } from './feature.ts';
 import type { Keyring } from './keyring.ts';
 import type { Clock } from './ports/clock.ts';
 import type { MailSender } from './ports/mail.ts';
@@ -25,4 +26,6 @@ export interface Context extends Ports {
   db: Database;
   events: EventBus;
   log: Logger;
+  /** Export and deletion ask each feature for its part. */
+  features: Feature[];
 }

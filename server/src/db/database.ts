@@ -17,5 +17,7 @@ export interface Database {
    * a file of their own, which `write` cannot see.
    */
   writeCrossings: Write;
+  /** Drops the copies of deleted rows that SQLite's log still holds. */
+  scrub(): Promise<void>;
   close(): Promise<void>;
 }

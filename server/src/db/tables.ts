@@ -11,6 +11,8 @@ import type { ProfileTables } from '#server/features/profile/tables.ts';
 
 interface ServerTables {
   migrations: { name: string };
+  /** Whether the demo or a real town owns this database. */
+  purpose: { name: 'demo' | 'serve' };
   jobs: { name: string; dueAt: number; runner: string | null; leaseUntil: number };
   rateLimits: { name: string; subject: string; used: number; resetsAt: number };
 }

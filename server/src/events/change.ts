@@ -18,17 +18,18 @@ export async function transact<T>(
   ctx: Pick<Context, 'db' | 'clock' | 'events'>,
   action: (change: Change) => Promise<T>,
 ): Promise<T> {
-  const events: ServerEvent[] = [];
-  const followUps: (() => Promise<unknown>)[] = [];
-  const result = await ctx.db.write((sql) =>
-    action({
+  const { result, events, followUps } = await ctx.db.write(async (sql) => {
+    const events: ServerEvent[] = [];
+    const followUps: (() => Promise<unknown>)[] = [];
+    const result = await action({
       sql,
       now: ctx.clock.now(),
       emit: (event) => events.push(event),
       hint: (to, kind, id) => events.push({ type: 'hint', to, hint: { kind, id } }),
       afterCommit: (work) => followUps.push(work),
-    }),
-  );
+    });
+    return { result, events, followUps };
+  });
   for (const event of events) ctx.events.publish(event);
   for (const work of followUps) await work();
   return result;

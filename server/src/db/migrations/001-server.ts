@@ -1,7 +1,8 @@
 import { required, type Migration } from '../migration.ts';
 
 export const server: Migration = {
-  steps: ({ orderedTable }) => [
+  steps: ({ orderedTable, index }) => [
+    orderedTable('purpose', ['name']).addColumn('name', 'text', required),
     orderedTable('jobs', ['name'])
       .addColumn('name', 'text', required)
       .addColumn('dueAt', 'bigint', required)
@@ -12,5 +13,6 @@ export const server: Migration = {
       .addColumn('name', 'text', required)
       .addColumn('used', 'integer', required)
       .addColumn('resetsAt', 'bigint', required),
+    index('rateLimits', 'resetsAt'),
   ],
 };

@@ -1,0 +1,71 @@
+import { sql as raw, type SqlBool } from 'kysely';
+import type { Relationship } from '#core/people/tiers.ts';
+import { DOT_LIFE_MS } from '#core/presence/dots.ts';
+import { currentVisibility } from '#core/presence/visibility.ts';
+import type { Sql } from '#server/db/database.ts';
+import { prepared, type Slots } from '#server/db/prepared.ts';
+import { reachable } from './reachable.ts';
+
+const selectMembers = prepared((sql, $: Slots<{ viewer: number; keys: number[] }>) => {
+  const viewer = $('viewer');
+  return sql
+    .selectFrom('members as other')
+    .select(['key', 'id', 'about', 'birthDate', 'visibility', 'openUntil'])
+    .select([
+      raw<string | null>`(
+        select string_agg(p.id || ' ' || p."blurredId", ',' order by p.position)
+        from photos p where p."memberKey" = other.key
+      )`.as('photos'),
+      raw<SqlBool>`exists (
+        select 1 from connections c where c."memberKey" = ${viewer} and c."otherKey" = other.key
+      )`.as('connected'),
+      raw<number | null>`(
+        select c.count from crossings c
+        where c."memberA" = case when other.key < ${viewer} then other.key else ${viewer} end
+          and c."memberB" = case when other.key < ${viewer} then ${viewer} else other.key end
+      )`.as('crossings'),
+      // 1: accepted in one Moment. 2: one approached the other. The greatest covers the least.
+      raw<number | null>`(
+        select max(case
+          when m."hostKey" = ${viewer} and theirs.state in ('requested', 'waitlisted', 'accepted') then 2
+          when m."hostKey" = other.key and m."meetNow" = 1 and mine.state in ('invited', 'accepted') then 2
+          when mine.state = 'accepted' and theirs.state = 'accepted' then 1
+        end)
+        from participations mine
+        cross join participations theirs
+        cross join moments m
+        where mine."memberKey" = ${viewer}
+          and theirs."momentKey" = mine."momentKey" and theirs."memberKey" = other.key
+          and m.key = theirs."momentKey"
+      )`.as('momentTie'),
+      raw<number | null>`(select d."seenAt" from dots d where d."memberKey" = other.key)`.as(
+        'seenAt',
+      ),
+    ])
+    .where($.includes('keys', 'other.key'))
+    .where('onboardedAt', 'is not', null)
+    .where(reachable(viewer, 'other.key'))
+    .$narrowType<{ birthDate: string }>();
+});
+
+/** The members whom a viewer can reach, each with what ties the two, in one statement. */
+export async function loadRelationships(sql: Sql, viewer: number, keys: number[], now: number) {
+  const rows = keys.length === 0 ? [] : await selectMembers(sql, { viewer, keys });
+  return rows.map((member) => {
+    const visibility = currentVisibility(member, now);
+    const relationship: Relationship = {
+      connected: member.key === viewer || Boolean(member.connected),
+      crossings: visibility === 'invisible' ? 0 : (member.crossings ?? 0),
+      onMap: visibility === 'open' && member.seenAt !== null && member.seenAt >= now - DOT_LIFE_MS,
+      sameMoment: member.momentTie === 1,
+      approached: member.momentTie === 2,
+    };
+    const photos = (member.photos?.split(',') ?? []).map((pair) => {
+      const [id = '', blurredId = ''] = pair.split(' ');
+      return { id, blurredId };
+    });
+    return { member, photos, relationship };
+  });
+}
+
+export type Related = Awaited<ReturnType<typeof loadRelationships>>[number];

@@ -1,0 +1,14 @@
+/** The `code` that Node, SQLite and PostgreSQL put on their errors. */
+export const errorCode = (error: unknown) =>
+  typeof error === 'object' && error !== null && 'code' in error ? String(error.code) : '';
+
+export const isDiskFull = (error: unknown) =>
+  ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', 'SQLITE_IOERR_SHMSIZE', '53100'].includes(errorCode(error));
+
+const OUTAGE_CODES = /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|SQLITE_(BUSY|IOERR)|08|53|57P)/;
+/** The pg driver gives these no code. */
+const OUTAGE_MESSAGES = /Connection terminated|connection error|timeout exceeded/;
+
+/** The database is away or busy: the same request may work later. */
+export const isOutage = (error: Error) =>
+  OUTAGE_CODES.test(errorCode(error)) || OUTAGE_MESSAGES.test(error.message);

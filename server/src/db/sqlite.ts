@@ -1,0 +1,61 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect, type KyselyConfig } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Database, Sql } from './database.ts';
+import { groupCommit } from './group-commit.ts';
+
+export const sqliteFiles = (folder: string) => ({
+  main: join(folder, 'proximity.db'),
+  crossings: join(folder, 'crossings.db'),
+});
+
+function connect(file: string) {
+  const connection = new Sqlite(file);
+  connection.pragma('journal_mode = WAL');
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+  // Deleted pings and profiles are overwritten, not only unlinked.
+  connection.pragma('secure_delete = ON');
+  connection.pragma('temp_store = MEMORY');
+  return connection;
+}
+
+function kyselyOn(connection: Sqlite.Database, log: KyselyConfig['log']): Sql {
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: 500,
+    memoMethod: (text) => connection.prepare(text),
+  });
+  const database = { prepare: (text: string) => statements.memo(text), close: () => undefined };
+  return new Kysely({ dialect: new SqliteDialect({ database }), log });
+}
+
+export function openSqlite(folder: string, log: KyselyConfig['log']): Database {
+  mkdirSync(folder, { recursive: true, mode: 0o700 });
+  const files = sqliteFiles(folder);
+  const writerOf = (file: string) => {
+    const connection = connect(file);
+    return groupCommit(connection, kyselyOn(connection, log));
+  };
+  const main = writerOf(files.main);
+  const crossings = writerOf(files.crossings);
+
+  const reader = connect(files.main);
+  reader.prepare('attach ? as crossed').run(files.crossings);
+  reader.pragma('query_only = ON');
+
+  return {
+    engine: 'sqlite',
+    read: kyselyOn(reader, log),
+    write: main.write,
+    writeCrossings: crossings.write,
+    async scrub() {
+      await Promise.all([main.emptyLog(), crossings.emptyLog()]);
+    },
+    async close() {
+      reader.close();
+      await Promise.all([main.close(), crossings.close()]);
+    },
+  };
+}

@@ -1,0 +1,54 @@
+import { LIMITS } from '#core/limits.ts';
+import { HOUR } from '#core/time.ts';
+import type { Viewer } from '#server/access/viewer.ts';
+import type { Context } from '#server/context.ts';
+import { prepared, type Slots } from '#server/db/prepared.ts';
+import { sessionIdOf } from './tokens.ts';
+
+/** `lastUsedAt` is kept to this precision, so that most reads write nothing. */
+const TOUCH_MS = HOUR;
+
+const selectSession = prepared((sql, $: Slots<{ id: string }>) =>
+  sql
+    .selectFrom('sessions')
+    .innerJoin('members', 'members.key', 'sessions.memberKey')
+    .leftJoin('moderators', 'moderators.address', 'members.address')
+    .select(['members.key', 'members.id', 'language', 'visibility', 'openUntil', 'onboardedAt'])
+    .select(['sessions.key as sessionKey', 'lastUsedAt', 'moderators.address as moderatorAddress'])
+    .where('sessions.id', '=', $('id'))
+    .where('suspendedAt', 'is', null),
+);
+
+/** The member that a token signs in, unless it is forged, revoked, idle or suspended. */
+export async function authenticate(
+  ctx: Context,
+  token: string | undefined,
+): Promise<Viewer | null> {
+  const id = token && (await sessionIdOf(ctx.keys, token));
+  const [row] = id ? await selectSession(ctx.db.read, { id }) : [];
+  const now = ctx.clock.now();
+  if (!row || now - row.lastUsedAt >= LIMITS.signInIdleMs) return null;
+
+  if (now - row.lastUsedAt >= TOUCH_MS) {
+    await ctx.db
+      .write((sql) =>
+        sql
+          .updateTable('sessions')
+          .set({ lastUsedAt: now })
+          .where('key', '=', row.sessionKey)
+          .execute(),
+      )
+      // Members can still read while the disk is full.
+      .catch((err: unknown) => ctx.log.warn({ err }, 'sign-in not touched'));
+  }
+  return {
+    key: row.key,
+    id: row.id,
+    sessionKey: row.sessionKey,
+    language: row.language,
+    visibility: row.visibility,
+    openUntil: row.openUntil,
+    onboarded: row.onboardedAt !== null,
+    moderator: row.moderatorAddress !== null,
+  };
+}

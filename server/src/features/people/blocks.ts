@@ -1,0 +1,121 @@
+import { randomUUID } from 'node:crypto';
+import type { Selectable } from 'kysely';
+import { refusal } from '#core/contract/errors.ts';
+import type { Blocked } from '#core/people/contract.ts';
+import { toDay } from '#core/time.ts';
+import { loadGlimpses } from '#server/access/glimpses.ts';
+import { memberKeyOf, requirePerson } from '#server/access/people.ts';
+import type { Viewer } from '#server/access/viewer.ts';
+import type { Context } from '#server/context.ts';
+import { transact } from '#server/events/change.ts';
+import { momentEvidence, separateInMoments } from '#server/features/moments/safety.ts';
+import { openCursor, PAGE_ROWS, toPage } from '#server/http/paging.ts';
+import { disconnect } from './connections.ts';
+import type { PeopleTables } from './tables.ts';
+import { withdraw } from './unlocks.ts';
+
+type Block = Selectable<PeopleTables['blocks']>;
+
+const sharedKeys = (block: Block) => JSON.parse(block.sharedMoments) as number[];
+
+/** Loads what the blocks refer to, and gives the function that shapes one of them. */
+async function shaperFor({ db, clock }: Context, blocks: Block[]) {
+  const coming = await db.read
+    .selectFrom('moments')
+    .select(['key', 'id', 'title'])
+    .where('key', 'in', [0, ...blocks.flatMap(sharedKeys)])
+    .where('endsAt', '>', clock.now())
+    .where('cancelledAt', 'is', null)
+    .execute();
+  return (block: Block): Blocked => ({
+    id: block.id,
+    label: block.label,
+    day: toDay(block.createdAt),
+    sharedMoments: coming.flatMap(({ key, ...moment }) =>
+      sharedKeys(block).includes(key) ? moment : [],
+    ),
+  });
+}
+
+const shape = async (ctx: Context, block: Block) => (await shaperFor(ctx, [block]))(block);
+
+const block = (ctx: Context, blockerKey: number, blockedKey: number, label: string) =>
+  transact(ctx, async (change) => {
+    if (blockedKey === blockerKey) throw refusal('forbidden');
+    await disconnect(change, blockerKey, blockedKey);
+    await withdraw(change, blockerKey, blockedKey);
+    await withdraw(change, blockedKey, blockerKey);
+    const sharedMoments = JSON.stringify(await separateInMoments(change, blockerKey, blockedKey));
+    change.emit({ type: 'access', members: [blockerKey, blockedKey] });
+    change.hint([blockerKey], 'person');
+    return change.sql
+      .insertInto('blocks')
+      .values({
+        id: randomUUID(),
+        blockerKey,
+        blockedKey,
+        label,
+        sharedMoments,
+        createdAt: change.now,
+      })
+      .onConflict((conflict) =>
+        conflict.columns(['blockerKey', 'blockedKey']).doUpdateSet({ label }),
+      )
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  });
+
+export const findBlock = ({ db }: Context, viewer: Viewer, personId: string) =>
+  db.read
+    .selectFrom('blocks')
+    .innerJoin('members', 'members.key', 'blockedKey')
+    .selectAll('blocks')
+    .where('blockerKey', '=', viewer.key)
+    .where('members.id', '=', personId)
+    .executeTakeFirst();
+
+export async function blockPerson(ctx: Context, viewer: Viewer, id: string) {
+  const already = await findBlock(ctx, viewer, id);
+  if (already) return shape(ctx, already);
+  const { key, person } = await requirePerson(ctx, viewer, id);
+  return shape(ctx, await block(ctx, viewer.key, key, person.firstName ?? `${person.initial}.`));
+}
+
+export async function blockHost(ctx: Context, viewer: Viewer, momentId: string) {
+  const { hostKey } = await momentEvidence(ctx, viewer, momentId);
+  const [host] = await loadGlimpses(ctx, viewer.key, [hostKey]);
+  if (!host) throw refusal('not_found');
+  return shape(ctx, await block(ctx, viewer.key, host[0], host[1].firstName));
+}
+
+/** Restores no Connection. Undoing a block that is not there is no error. */
+export const unblock = (
+  ctx: Context,
+  viewer: Viewer,
+  which: { id: string } | { blockedKey: number },
+) =>
+  transact(ctx, async ({ sql, hint }) => {
+    await sql
+      .deleteFrom('blocks')
+      .where((eb) => eb.and({ ...which, blockerKey: viewer.key }))
+      .execute();
+    hint([viewer.key], 'person');
+  });
+
+export async function unblockPerson(ctx: Context, viewer: Viewer, id: string) {
+  const blockedKey = await memberKeyOf(ctx.db.read, id);
+  await unblock(ctx, viewer, { blockedKey: blockedKey ?? 0 });
+}
+
+export async function listBlocks(ctx: Context, viewer: Viewer, cursor?: string) {
+  const found = await ctx.db.read
+    .selectFrom('blocks')
+    .selectAll()
+    .where('blockerKey', '=', viewer.key)
+    .where('key', '<', openCursor(ctx, cursor, 'key')?.key ?? Number.MAX_SAFE_INTEGER)
+    .orderBy('key', 'desc')
+    .limit(PAGE_ROWS)
+    .execute();
+  const { rows, next } = toPage(ctx, found, (row) => [row.key]);
+  return { items: rows.map(await shaperFor(ctx, rows)), next };
+}

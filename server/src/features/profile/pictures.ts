@@ -1,0 +1,43 @@
+import { refusal } from '#core/contract/errors.ts';
+import { LIMITS } from '#core/limits.ts';
+
+const LARGE = { width: 1440, height: 1440, fit: 'inside', withoutEnlargement: true } as const;
+const SMALL_PX = 240;
+/** All that a blurred photo knows of the clear one is a square of this many pixels a side. */
+const BLUR_SOURCE_PX = 8;
+const FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
+
+export type Renditions = Record<'large' | 'small' | 'blurred', Buffer>;
+
+const unreadable = (): never => {
+  throw refusal('photo_unreadable');
+};
+
+/** Re-encodes an upload: upright, in sRGB, and with none of its metadata. */
+export async function renderPhoto(upload: Buffer): Promise<Renditions> {
+  // Loaded at first use, to keep an idle server small.
+  const { default: sharp } = await import('sharp');
+  sharp.cache(false);
+  sharp.block({ operation: ['VipsForeignLoadSvg', 'VipsForeignLoadTiff'] });
+
+  if (upload.length === 0) unreadable();
+  const found = await sharp(upload, { limitInputPixels: false }).metadata().catch(unreadable);
+  if (found.compression === 'hevc') throw refusal('photo_heic');
+  if (!FORMATS.includes(found.format)) unreadable();
+  if (found.width * found.height > LIMITS.photo.pixels) throw refusal('photo_too_many_pixels');
+
+  const large = await sharp(upload, { autoOrient: true, failOn: 'error' })
+    .resize(LARGE)
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 82 })
+    .toBuffer()
+    .catch(unreadable);
+  const small = await sharp(large).resize(SMALL_PX, SMALL_PX).jpeg().toBuffer();
+  const reduced = await sharp(small).resize(BLUR_SOURCE_PX).png().toBuffer();
+  const blurred = await sharp(reduced)
+    .resize(SMALL_PX / 2)
+    .blur(4)
+    .jpeg({ quality: 90 })
+    .toBuffer();
+  return { large, small, blurred };
+}

@@ -1,0 +1,124 @@
+:root {
+  color-scheme: light dark;
+  --paper: #fbf7f1;
+  --card: #fff;
+  --ink: #1f2430;
+  --soft: #5a6070;
+  --line: #e6dfd3;
+  --teal: #0b7268;
+  --on-teal: #fff;
+  --danger: #b3261e;
+}
+@media (prefers-color-scheme: dark) {
+  :root {
+    --paper: #14171e;
+    --card: #1f2430;
+    --ink: #f3efe8;
+    --soft: #aeb3bf;
+    --line: #343b4a;
+    --teal: #5cc9bb;
+    --on-teal: #0c1f1d;
+    --danger: #ff9c94;
+  }
+}
+* {
+  box-sizing: border-box;
+}
+body {
+  margin: 0 auto;
+  max-width: 40rem;
+  padding: 24px 16px;
+  background: var(--paper);
+  color: var(--ink);
+  font:
+    1.0625rem/1.55 Figtree,
+    system-ui,
+    sans-serif;
+  overflow-wrap: anywhere;
+}
+header a {
+  font-weight: 700;
+  font-size: 1.25rem;
+  text-decoration: none;
+}
+main {
+  margin: 20px 0;
+  padding: 24px;
+  background: var(--card);
+  border: 1px solid var(--line);
+  border-radius: 16px;
+}
+h1 {
+  margin: 0 0 12px;
+  font-size: 1.75rem;
+  line-height: 1.2;
+}
+h2 {
+  margin: 24px 0 4px;
+  font-size: 1.125rem;
+}
+p {
+  margin: 0 0 12px;
+}
+a {
+  color: var(--teal);
+}
+footer {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0 20px;
+  font-size: 0.9375rem;
+}
+footer a {
+  padding: 12px 0;
+  color: var(--soft);
+}
+label {
+  display: block;
+  margin: 16px 0 4px;
+  font-weight: 600;
+}
+input {
+  width: 100%;
+  min-height: 48px;
+  padding: 0 12px;
+  border: 1px solid var(--soft);
+  border-radius: 12px;
+  background: var(--paper);
+  color: inherit;
+  font: inherit;
+}
+.button {
+  display: block;
+  width: 100%;
+  margin-top: 16px;
+  padding: 12px 20px;
+  border: 0;
+  border-radius: 26px;
+  background: var(--teal);
+  color: var(--on-teal);
+  font: inherit;
+  font-weight: 700;
+  text-align: center;
+  text-decoration: none;
+  cursor: pointer;
+}
+.button.danger {
+  background: var(--danger);
+}
+.tag {
+  display: inline-block;
+  margin-bottom: 12px;
+  padding: 4px 12px;
+  border-radius: 16px;
+  background: #f2a33a;
+  color: #1f2430;
+  font-weight: 700;
+}
+.soft {
+  color: var(--soft);
+}
+.error {
+  margin-top: 8px;
+  color: var(--danger);
+}

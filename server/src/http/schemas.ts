@@ -1,0 +1,49 @@
+import type { FastifySchemaCompiler, FastifySerializerCompiler } from 'fastify';
+import { z } from 'zod';
+import { errors, refusal, type ErrorCode } from '#core/contract/errors.ts';
+
+const MOST_FIELDS_NAMED = 20;
+
+function codeOf(issue: z.core.$ZodIssue): ErrorCode {
+  if (Object.hasOwn(errors, issue.message)) return issue.message as ErrorCode;
+  if (issue.code === 'too_big' && issue.origin === 'string') return 'too_long';
+  if (issue.code === 'too_big' && issue.origin === 'array') return 'too_many';
+  if (issue.code === 'too_big' || issue.code === 'too_small') return 'out_of_range';
+  return issue.message.endsWith('received undefined') ? 'required' : 'invalid';
+}
+
+function invalid({ issues }: z.ZodError) {
+  const problems = issues.slice(0, MOST_FIELDS_NAMED).map((issue) => {
+    const code = codeOf(issue);
+    const why = code === issue.message ? errors[code][1] : issue.message;
+    return {
+      field: String(issue.path[0] ?? 'body'),
+      code,
+      text: `${issue.path.join('.') || 'body'}: ${why}`,
+    };
+  });
+  return refusal('invalid', {
+    message: problems.map(({ text }) => text).join('; '),
+    fields: Object.fromEntries(problems.reverse().map(({ field, code }) => [field, code])),
+  });
+}
+
+/** Compiled at first use, so that routes nobody calls cost no start-up time or memory. */
+function lazily(schema: z.ZodType) {
+  let compiled: z.ZodType | undefined;
+  return () => (compiled ??= z.compile(schema));
+}
+
+export const validatorCompiler: FastifySchemaCompiler<z.ZodType> = ({ schema }) => {
+  const compiled = lazily(schema);
+  return (data: unknown) => {
+    const result = compiled().safeParse(data ?? {});
+    return result.success ? { value: result.data } : { error: invalid(result.error) };
+  };
+};
+
+/** Parsing an answer drops every field that its schema does not name. */
+export const serializerCompiler: FastifySerializerCompiler<z.ZodType> = ({ schema }) => {
+  const compiled = lazily(schema);
+  return (data) => JSON.stringify(compiled().parse(data));
+};
