@@ -1,5 +1,25 @@
+import { z } from 'zod';
+import { day, list, paged } from '../contract/fields.ts';
 import type { ErrorTable, RouteTable } from '../contract/route.ts';
+import { person } from '../people/contract.ts';
+import { CROSSING_PLACES } from './rules.ts';
 
-export const crossingsRoutes = {} satisfies RouteTable;
+const crossing = z.object({
+  person,
+  count: z.number(),
+  /** By the calendar of the place where they crossed. */
+  lastDay: day,
+  placeCategory: z.enum(CROSSING_PLACES),
+});
+export type Crossing = z.infer<typeof crossing>;
+
+export const crossingsRoutes = {
+  'GET /crossings': {
+    summary: 'The people crossed, latest day first. The order within a day says nothing of time',
+    access: 'member',
+    query: paged,
+    response: list(crossing),
+  },
+} satisfies RouteTable;
 
 export const crossingsErrors = {} satisfies ErrorTable;

@@ -1,5 +1,10 @@
+import { HOUR } from '../time.ts';
+
 export const VISIBILITY_MODES = ['invisible', 'discreet', 'open'] as const;
 export type Visibility = (typeof VISIBILITY_MODES)[number];
+
+/** How long one tap on Open lasts. */
+export const OPEN_FOR_MS = 3 * HOUR;
 
 export interface VisibilityFacts {
   /** The lasting mode, which a timed Open returns to. */

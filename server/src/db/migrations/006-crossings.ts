@@ -1,3 +1,24 @@
-import type { Migration } from '../migration.ts';
+import { required, type Migration } from '../migration.ts';
 
-export const crossings: Migration = { steps: () => [] };
+export const crossings: Migration = {
+  file: 'crossings',
+  steps({ orderedTable, index }) {
+    const pairs = (name: string) =>
+      orderedTable(name, ['memberA', 'memberB'])
+        .addColumn('memberA', 'integer', required)
+        .addColumn('memberB', 'integer', required)
+        .addColumn('count', 'integer', required)
+        .addColumn('lastDay', 'integer', required)
+        .addColumn('placeA', 'smallint', required)
+        .addColumn('placeB', 'smallint', required);
+    return [
+      pairs('recentCrossings')
+        .addColumn('lastAt', 'bigint', required)
+        .addColumn('previousAt', 'bigint', required),
+      index('recentCrossings', 'memberB'),
+      pairs('crossings'),
+      index('crossings', 'memberA', 'lastDay', 'memberB'),
+      index('crossings', 'memberB', 'lastDay', 'memberA'),
+    ];
+  },
+};

@@ -1,0 +1,95 @@
+import { distance, METRES_PER_DEGREE, RADIANS, wrapLongitude, type Point } from '../geo.ts';
+
+/**
+ * One fixed grid covers the Earth: rows 200 m tall, each cut into as many 200 m cells as fit round
+ * it. A cell's number is its row times `ROW_STRIDE`, plus its column.
+ */
+export const CELL_M = 200;
+const ROWS = Math.round((180 * METRES_PER_DEGREE) / CELL_M);
+const ROW_DEGREES = 180 / ROWS;
+const ROW_STRIDE = 2 ** 18;
+
+/** The side, in cells, of the 5 km squares that the limit on sweeping the map counts. */
+const SQUARE_CELLS = 25;
+
+export const rowOf = (lat: number) =>
+  Math.max(0, Math.min(ROWS - 1, Math.floor((lat + 90) / ROW_DEGREES)));
+
+const latitudeOf = (row: number) => (row + 0.5) * ROW_DEGREES - 90;
+
+const columnsIn = (row: number) => Math.round(2 * ROWS * Math.cos(latitudeOf(row) * RADIANS));
+
+const columnOf = (lng: number, row: number) => {
+  const columns = columnsIn(row);
+  return Math.floor(((lng + 180) / 360) * columns) % columns;
+};
+
+export function cellOf({ lat, lng }: Point): number {
+  const row = rowOf(lat);
+  return row * ROW_STRIDE + columnOf(lng, row);
+}
+
+export function squareOf({ lat, lng }: Point): number {
+  const band = Math.floor(rowOf(lat) / SQUARE_CELLS);
+  return band * ROW_STRIDE + Math.floor(columnOf(lng, band * SQUARE_CELLS) / SQUARE_CELLS);
+}
+
+/** In degrees. `west` is greater than `east` when the box lies across the date line. */
+export interface Box {
+  south: number;
+  north: number;
+  west: number;
+  east: number;
+}
+
+export function cellBox(cell: number): Box {
+  const row = Math.floor(cell / ROW_STRIDE);
+  const width = 360 / columnsIn(row);
+  const south = row * ROW_DEGREES - 90;
+  const west = (cell % ROW_STRIDE) * width - 180;
+  return { south, north: south + ROW_DEGREES, west, east: west + width };
+}
+
+const middle = (from: number, to: number) => Math.round(((from + to) / 2) * 1e6) / 1e6;
+
+/** The centre of a point's cell: all that another member may learn of a position. */
+export function snap(point: Point): Point {
+  const { south, north, west, east } = cellBox(cellOf(point));
+  return { lat: middle(south, north), lng: middle(west, east) };
+}
+
+/** The smallest box that holds a circle. Round a pole, it spans every longitude. */
+export function boxAround({ lat, lng }: Point, radiusM: number): Box {
+  const radius = radiusM / METRES_PER_DEGREE;
+  const [south, north] = [lat - radius, lat + radius];
+  if (south <= -90 || north >= 90) return { south, north, west: -180, east: 180 };
+  const reach = Math.asin(Math.sin(radius * RADIANS) / Math.cos(lat * RADIANS)) / RADIANS;
+  return { south, north, west: wrapLongitude(lng - reach), east: wrapLongitude(lng + reach) };
+}
+
+export const upTo = (first: number, last: number) =>
+  Array.from({ length: last - first + 1 }, (_, step) => first + step);
+
+export const rowsOf = ({ south, north }: Box) => upTo(rowOf(south), rowOf(north));
+
+function distanceToCell(point: Point, cell: number): number {
+  const { south, north, west, east } = cellBox(cell);
+  const halfWidth = (east - west) / 2;
+  const beside = Math.abs(wrapLongitude(point.lng - west - halfWidth)) - halfWidth;
+  const lat = Math.max(south, Math.min(north, point.lat));
+  return distance(point, { lat, lng: point.lng + Math.max(0, beside) });
+}
+
+/** Every cell that has some part within a short distance of a point. */
+export function cellsWithin(point: Point, radiusM: number): number[] {
+  const box = boxAround(point, radiusM);
+  const degrees = box.east - box.west + (box.west > box.east ? 360 : 0);
+  return rowsOf(box)
+    .flatMap((row) => {
+      const columns = columnsIn(row);
+      const first = columnOf(box.west, row);
+      const more = Math.min(columns - 1, Math.ceil((degrees / 360) * columns));
+      return upTo(first, first + more).map((column) => row * ROW_STRIDE + (column % columns));
+    })
+    .filter((cell) => distanceToCell(point, cell) <= radiusM);
+}

@@ -1,0 +1,45 @@
+import { fieldRefusal } from '#core/contract/errors.ts';
+import type { presenceRoutes } from '#core/presence/contract.ts';
+import { OPEN_FOR_MS } from '#core/presence/visibility.ts';
+import type { Context } from '#server/context.ts';
+import { transact } from '#server/events/change.ts';
+import { loadMe } from '#server/features/profile/queries.ts';
+import type { Body, Handlers } from '#server/http/handler.ts';
+import { dotsAround } from './dots.ts';
+import { countSquare } from './sweep-limit.ts';
+import { storePings } from './upload.ts';
+import { setVisibility } from './visibility.ts';
+
+function endOfOpen({ clock, settings }: Context, { mode, until }: Body<'PUT /me/visibility'>) {
+  if (until === undefined) return settings.lifted?.openLasts ? null : clock.now() + OPEN_FOR_MS;
+  if (until === null) return null;
+  if (mode !== 'open') throw fieldRefusal('until', 'invalid');
+  if (Date.parse(until) <= clock.now()) throw fieldRefusal('until', 'out_of_range');
+  return Date.parse(until);
+}
+
+export const handlers: Handlers<typeof presenceRoutes> = {
+  async 'POST /pings'(ctx, { viewer, body }) {
+    const offered = body.pings.map(({ lat, lng, accuracy, recordedAt, nearHome, simulated }) => ({
+      lat,
+      lng,
+      accuracy,
+      recordedAt: Date.parse(recordedAt),
+      nearHome: nearHome ?? false,
+      simulated: simulated && ctx.settings.lifted?.simulatedPings,
+    }));
+    const refusals = await storePings(ctx, viewer.key, offered);
+    return { accepted: offered.length - refusals.length, refused: refusals.length, refusals };
+  },
+
+  async 'PUT /me/visibility'(ctx, { viewer, body }) {
+    const until = endOfOpen(ctx, body);
+    await transact(ctx, (change) => setVisibility(change, viewer.key, body.mode, until));
+    return loadMe(ctx, viewer);
+  },
+
+  async 'GET /map'(ctx, { viewer, query }) {
+    await countSquare(ctx, viewer.key, query);
+    return { people: await dotsAround(ctx, viewer.key, query) };
+  },
+};
