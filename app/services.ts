@@ -1,0 +1,20 @@
+import { getRandomBytes } from 'expo-crypto';
+import { createClients } from '#client/index.ts';
+import type { Clients } from '#core/clients.ts';
+import { provideServices } from '@/data/services';
+import { host } from '@/platform/host';
+
+const { baseUrl, demo, ...device } = host;
+
+function chooseClients(): Clients {
+  if (!baseUrl) throw new Error('Set EXPO_PUBLIC_SERVER_URL to the address of your server.');
+  const network = demo && { fetch: demo.fetch, WebSocket: demo.WebSocket };
+  return createClients({ ...device, ...network, baseUrl, randomBytes: getRandomBytes });
+}
+
+provideServices({
+  ...chooseClients(),
+  storage: device.storage,
+  serverUrl: (baseUrl ?? '').replace(/\/$/, ''),
+  demo,
+});

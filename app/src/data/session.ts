@@ -1,0 +1,49 @@
+import { Image } from 'expo-image';
+import { Platform } from 'react-native';
+import { create } from 'zustand';
+import type { Failure } from '#core/api-error.ts';
+import type { Session, Unsubscribe } from '#core/clients.ts';
+import { inTurn } from '#core/in-turn.ts';
+import { openKept, wipeKept } from './kept';
+import { prefetchMe } from './me';
+import { services } from './services';
+import { openStoredCache, wipeStoredCache } from './stored-cache';
+
+interface SessionState {
+  /** `undefined` until storage has been read. */
+  session?: Session | null;
+  /** Why the server ended the last sign-in. */
+  refusal?: Failure;
+}
+
+export const useSession = create<SessionState>(() => ({}));
+
+let stopStoring: Unsubscribe | undefined;
+
+/** Leaves nothing of a member for the next user of the device. */
+async function wipe() {
+  await Promise.all([wipeStoredCache(), wipeKept()]);
+  stopStoring?.();
+  if (Platform.OS !== 'web') await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+}
+
+async function enter(session: Session | null, refusal?: Failure) {
+  const before = useSession.getState().session;
+  if (session && session.memberId === before?.memberId) return;
+  if (before || !session) {
+    useSession.setState({ session: null, refusal });
+    await wipe();
+  }
+  if (!session) return;
+  [stopStoring] = await Promise.all([openStoredCache(session.memberId), openKept()]);
+  // Just signed in: the account says which screen comes next.
+  if (before === null) await prefetchMe();
+  useSession.setState({ session, refusal: undefined });
+}
+
+const inOrder = inTurn();
+
+export const restoreSession = () => inOrder(async () => enter(await services.auth.restore()));
+
+export const followSession = (): Unsubscribe =>
+  services.auth.onChange((session, refusal) => void inOrder(() => enter(session, refusal)));

@@ -1,0 +1,3 @@
+export const crossings = {
+  errors: {},
+} as const;

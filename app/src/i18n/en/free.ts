@@ -1,0 +1,3 @@
+export const free = {
+  errors: {},
+} as const;

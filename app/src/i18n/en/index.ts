@@ -1,0 +1,17 @@
+export { account } from './account';
+export { auth } from './auth';
+export { chat } from './chat';
+export { common } from './common';
+export { crossings } from './crossings';
+export { free } from './free';
+export { history } from './history';
+export { map } from './map';
+export { moderation } from './moderation';
+export { moments } from './moments';
+export { notifications } from './notifications';
+export { people } from './people';
+export { places } from './places';
+export { presence } from './presence';
+export { profile } from './profile';
+export { requests } from './requests';
+export { settings } from './settings';

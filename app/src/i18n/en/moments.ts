@@ -1,0 +1,3 @@
+export const moments = {
+  errors: {},
+} as const;

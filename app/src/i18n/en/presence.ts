@@ -1,0 +1,3 @@
+export const presence = {
+  errors: {},
+} as const;

@@ -1,0 +1,6 @@
+import type { people as english } from '../en/people';
+import type { Translation } from '../translation';
+
+export const people: Translation<typeof english> = {
+  errors: {},
+};

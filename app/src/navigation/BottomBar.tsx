@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Badge } from '@/ui/Badge';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { makeStyles } from '@/ui/theme';
+import { radius, size, space } from '@/ui/tokens';
+import { Touch } from '@/ui/Touch';
+import { useTabs } from './tabs';
+
+export function BottomBar() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const tabs = useTabs();
+  return (
+    <View
+      role="navigation"
+      aria-label={t('common.tabs.label')}
+      style={[styles.bar, { paddingBottom: bottom }]}
+    >
+      <View role="tablist" style={styles.tabs}>
+        {tabs.map(({ label, icon, count, selected, touch }) => (
+          <Touch key={label} {...touch} style={styles.tab}>
+            <View style={[styles.pill, selected && styles.selected]}>
+              <Icon icon={icon} color={selected ? 'teal' : 'muted'} size={22} />
+              <Badge count={count} style={styles.badge} />
+            </View>
+            <Text
+              variant="caption"
+              color={selected ? 'teal' : 'muted'}
+              allowFontScaling={false}
+              numberOfLines={1}
+              style={styles.label}
+            >
+              {label}
+            </Text>
+          </Touch>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  bar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.line },
+  tabs: { width: '100%', maxWidth: size.column, alignSelf: 'center', flexDirection: 'row' },
+  tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm, outlineOffset: -2 },
+  pill: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: radius.card },
+  selected: { backgroundColor: colors.tealSoft },
+  badge: { position: 'absolute', top: -space.xs, left: space.xxl },
+  // As on both platforms' own tab bars, five labels keep their size so that they fit.
+  label: { fontSize: 12, lineHeight: 16 },
+}));

@@ -1,0 +1,40 @@
+import { Stack } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useRead } from '@/data/read';
+import { useSession } from '@/data/session';
+import { useOnboardingStep } from '@/features/profile/onboarding-step';
+import { Screen } from '@/ui/Screen';
+import { Unloaded } from '@/ui/Unloaded';
+import { useRememberLink } from './wanted-link';
+
+/** Opens the screens that fit who is here: a visitor, a newcomer or a member. */
+export function Stages() {
+  const { t } = useTranslation();
+  const { session } = useSession();
+  const me = useRead('GET /me', session ? undefined : null);
+  const [step] = useOnboardingStep();
+  const isMember = !!session && !!me.data?.onboarded && !step;
+  const waiting = !!session && !me.data;
+  useRememberLink(!isMember && !waiting);
+
+  if (waiting) {
+    return (
+      <Screen title={t('common.appName')}>
+        <Unloaded error={me.error} retry={me.refetch} />
+      </Screen>
+    );
+  }
+  return (
+    <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+      <Stack.Protected guard={isMember}>
+        <Stack.Screen name="(member)" />
+      </Stack.Protected>
+      <Stack.Protected guard={!!session && !isMember}>
+        <Stack.Screen name="onboarding" />
+      </Stack.Protected>
+      <Stack.Protected guard={!session}>
+        <Stack.Screen name="welcome" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,18 @@
+:root {
+  color-scheme: light dark;
+  background: var(--paper);
+  -webkit-font-smoothing: antialiased;
+}
+
+:focus-visible {
+  outline: 2px solid var(--teal);
+  outline-offset: 1px;
+}
+
+[tabindex='-1']:focus-visible {
+  outline: none;
+}
+
+* {
+  scrollbar-width: thin;
+}

@@ -1,0 +1,98 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, IconTile, type Glyph } from './Icon';
+import { Text } from './Text';
+import { makeStyles } from './theme';
+import { radius, space, type Tone } from './tokens';
+import { Touch, type Press } from './Touch';
+
+export interface RowProps extends Press {
+  title: string;
+  subtitle?: string;
+  /** Cuts a long subtitle, such as a chat's last message. */
+  subtitleLines?: number;
+  icon?: Glyph;
+  tone?: Tone;
+  /** An avatar, in place of the icon. */
+  leading?: ReactNode;
+  /** In place of a link's chevron. Nothing that can be pressed, if the row itself can. */
+  trailing?: ReactNode;
+  /** Buttons beside the row. They wrap below it when there is no room. */
+  actions?: ReactNode;
+  /** More lines under the subtitle. */
+  children?: ReactNode;
+  spokenLabel?: string;
+}
+
+export function Row(props: RowProps) {
+  const { title, subtitle, subtitleLines, icon, tone, leading, trailing, actions, ...more } = props;
+  const { children, spokenLabel, ...press } = more;
+  const styles = useStyles();
+  const content = (
+    <>
+      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      <View style={styles.lines}>
+        <Text variant="strong" color={tone === 'danger' ? 'danger' : 'ink'}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="small" color="muted" numberOfLines={subtitleLines}>
+            {subtitle}
+          </Text>
+        )}
+        {children}
+      </View>
+      {trailing ?? (!!press.href && <Icon icon={ChevronRight} color="outline" />)}
+    </>
+  );
+  const style = [styles.row, !!actions && styles.besideActions];
+  const row =
+    press.href || press.onPress ? (
+      <Touch {...press} aria-label={spokenLabel} style={style} activeStyle={styles.active}>
+        {content}
+      </Touch>
+    ) : (
+      <View testID={press.testID} style={style}>
+        {content}
+      </View>
+    );
+  if (!actions) return row;
+  return (
+    <View style={styles.withActions}>
+      {row}
+      <View style={styles.actions}>{actions}</View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.card,
+    outlineOffset: -2,
+  },
+  active: { backgroundColor: colors.sunken },
+  lines: { flex: 1, gap: 2 },
+  withActions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  besideActions: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+  actions: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+    paddingRight: space.lg,
+    paddingVertical: space.sm,
+  },
+}));

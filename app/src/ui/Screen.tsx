@@ -1,0 +1,108 @@
+import { useFocusEffect } from 'expo-router';
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { use, useCallback, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from '@/platform/keyboard';
+import { setPageTitle } from '@/platform/page';
+import { OfflineNotice } from './OfflineNotice';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { Text } from './Text';
+import { makeStyles } from './theme';
+import { size, space } from './tokens';
+
+interface Props extends ScreenHeaderProps {
+  /**
+   * `scroll`: a padded column that scrolls. `fixed`: a column for a list or a chat, which scrolls by
+   * itself. `bare`: the whole window and no header, for the map.
+   */
+  layout?: 'scroll' | 'fixed' | 'bare';
+  /** The main action. It stays in sight, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** Room kept between the keyboard and the focused field, for its error and the footer. */
+const ABOVE_KEYBOARD = 120;
+
+export function Screen({ layout = 'scroll', footer, children, ...header }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const aboveTabs = use(BottomTabBarHeightContext) !== undefined;
+  const bottom = aboveTabs ? 0 : insets.bottom;
+  const pageTitle = t('common.pageTitle', { title: header.title });
+  useFocusEffect(useCallback(() => setPageTitle(pageTitle), [pageTitle]));
+
+  const bar = !!footer && <View style={[styles.column, styles.footer]}>{footer}</View>;
+  const safe = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: bottom,
+  };
+  return (
+    <View role="main" style={[styles.screen, safe]}>
+      <OfflineNotice />
+      {layout === 'bare' ? (
+        <Text level={1} style={styles.unseen}>
+          {header.title}
+        </Text>
+      ) : (
+        <View style={styles.column}>
+          <ScreenHeader {...header} />
+        </View>
+      )}
+      {layout === 'scroll' ? (
+        <>
+          <KeyboardAwareScrollView
+            tabIndex={0}
+            bottomOffset={ABOVE_KEYBOARD}
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroller}
+            contentContainerStyle={[styles.column, styles.content]}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+          <KeyboardStickyView offset={{ opened: bottom }}>{bar}</KeyboardStickyView>
+        </>
+      ) : (
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.fill, layout === 'fixed' && styles.column]}
+        >
+          <View style={styles.fill}>{children}</View>
+          {bar}
+        </KeyboardAvoidingView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.paper },
+  fill: { flex: 1 },
+  scroller: { flex: 1, outlineOffset: -2 },
+  column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  content: {
+    flexGrow: 1,
+    gap: space.xl,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.xl,
+  },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+    backgroundColor: colors.paper,
+  },
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
+}));

@@ -1,0 +1,41 @@
+import { useId, type ComponentRef, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { countCharacters } from '#core/text.ts';
+import { textStyles } from '../Text';
+import { useTheme } from '../theme';
+import { Field, useBoxStyles, type ValueProps } from './Field';
+
+export interface InputProps extends ValueProps<string>, Omit<TextInputProps, 'value' | 'onChange'> {
+  /** Shows a count as the text nears this many characters. It never cuts what was pasted. */
+  limit?: number;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
+}
+
+export function Input({ label, hideLabel, hint, error, limit, onChange, ...input }: InputProps) {
+  const { colors } = useTheme();
+  const styles = useBoxStyles();
+  const noteId = useId();
+  const used = limit ? countCharacters(input.value) : 0;
+  const tally = limit && used > limit * 0.6 ? `${used}/${limit}` : undefined;
+  return (
+    <Field {...{ label, hideLabel, hint, error, tally, noteId }}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={!!error}
+        aria-describedby={error || hint ? noteId : undefined}
+        placeholderTextColor={colors.muted}
+        cursorColor={colors.teal}
+        onChangeText={onChange}
+        {...input}
+        style={[
+          textStyles.body,
+          styles.box,
+          { color: colors.ink },
+          input.multiline && { minHeight: 112, verticalAlign: 'top' },
+          !!error && styles.invalid,
+          input.style,
+        ]}
+      />
+    </Field>
+  );
+}

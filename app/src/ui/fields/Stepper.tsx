@@ -1,0 +1,49 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../IconButton';
+import { Stack } from '../Stack';
+import { Text } from '../Text';
+import { size } from '../tokens';
+import { Field, type ValueProps } from './Field';
+
+export interface StepperProps extends ValueProps<number> {
+  min: number;
+  max: number;
+  step?: number;
+  format?: (value: number) => string;
+  /** A picture of the value, such as seat dots. */
+  children?: ReactNode;
+}
+
+export function Stepper(props: StepperProps) {
+  const { value, onChange, min, max, step = 1, format = String, children, ...field } = props;
+  const { t } = useTranslation();
+  return (
+    <Field {...field}>
+      <Stack row wrap role="group" aria-label={field.label}>
+        <IconButton
+          repeatable
+          kind="secondary"
+          icon={Minus}
+          label={t('common.decrease', { label: field.label })}
+          disabled={value <= min}
+          onPress={() => void onChange(Math.max(min, value - step))}
+        />
+        <Text variant="heading" center aria-live="polite" style={{ minWidth: size.target }}>
+          {format(value)}
+        </Text>
+        <IconButton
+          repeatable
+          kind="secondary"
+          icon={Plus}
+          label={t('common.increase', { label: field.label })}
+          disabled={value >= max}
+          onPress={() => void onChange(Math.min(max, value + step))}
+        />
+        {children}
+      </Stack>
+    </Field>
+  );
+}
