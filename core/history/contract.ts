@@ -1,5 +1,22 @@
+import { z } from 'zod';
+import { day, list, paged } from '../contract/fields.ts';
 import type { ErrorTable, RouteTable } from '../contract/route.ts';
+import { moment } from '../moments/contract.ts';
+import { person } from '../people/contract.ts';
 
-export const historyRoutes = {} satisfies RouteTable;
+const kind = z.enum(['crossing', 'moment', 'meetup', 'connection']);
+
+/** A meetup has the Moment at which it was detected, or else the Connection who was there. */
+const entry = z.object({ kind, day, person: person.optional(), moment: moment.optional() });
+export type HistoryEntry = z.infer<typeof entry>;
+
+export const historyRoutes = {
+  'GET /history': {
+    summary: 'Crossings, attended Moments, meetups and new Connections, latest first',
+    access: 'member',
+    query: paged.extend({ kind: kind.optional() }),
+    response: list(entry),
+  },
+} satisfies RouteTable;
 
 export const historyErrors = {} satisfies ErrorTable;
