@@ -1,0 +1,18 @@
+import type { Locator, Page } from '@playwright/test';
+
+type Scope = Page | Locator;
+type Name = string | RegExp;
+
+const byRole = (role: Parameters<Scope['getByRole']>[0]) => (scope: Scope, name: Name) =>
+  scope.getByRole(role, { name, exact: true });
+
+export const button = byRole('button');
+export const link = byRole('link');
+export const radio = byRole('radio');
+export const heading = byRole('heading');
+
+/** Text in sight. Screens that were left stay in the page, hidden. */
+export const shown = (scope: Scope, text: Name) =>
+  scope.getByText(text, { exact: true }).filter({ visible: true });
+
+export const sheet = (page: Page) => page.getByRole('dialog').last();
