@@ -4,11 +4,11 @@ import * as en from './en';
 import { i18n } from './i18n';
 import { duration } from './times';
 
-const features = Object.entries<{ errors?: object }>(en);
+const features = Object.entries(en);
 
 /** The words for a code of the server or of a form, from whichever feature's `errors` has it. */
 export function errorText(code: string): string {
-  const [feature] = features.find(([, texts]) => code in (texts.errors ?? {})) ?? [];
+  const [feature] = features.find(([, texts]) => 'errors' in texts && code in texts.errors) ?? [];
   if (!feature) return i18n.t('common.errors.invalid');
   return i18n.t(`${feature}.errors.${code}` as 'common.errors.invalid');
 }

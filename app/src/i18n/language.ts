@@ -3,6 +3,9 @@ import { services } from '@/data/services';
 import { setPageLanguage } from '@/platform/page';
 import { asLanguage, i18n } from './i18n';
 
+/** Each in its own words, so that someone who cannot read the current one finds theirs. */
+export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', fr: 'Français' };
+
 const KEY = 'language';
 
 async function speak(language: string) {

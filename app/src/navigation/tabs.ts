@@ -5,6 +5,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
+import { usePages } from '@/data/pages';
 import { useRead } from '@/data/read';
 
 /** `holds` names the other screens that count as being under a tab. */
@@ -35,7 +36,7 @@ export function useTabs() {
   const onTab = TABS.some(({ path }) => path === pathname);
   const waiting: Record<string, number | undefined> = {
     chats: useRead('GET /threads/unread').data?.unread,
-    crossings: useRead('GET /requests').data?.items.length,
+    crossings: usePages('GET /requests').items.length,
   };
 
   return TABS.map(({ name, path, icon, holds }) => {

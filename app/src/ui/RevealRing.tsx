@@ -8,7 +8,7 @@ const SEGMENTS = 5;
 const GAP = 0.016;
 
 /** The arcs of the segments from `first` up to `end`, clockwise from the top. */
-function arcs(first: number, end: number, centre: number, radius: number) {
+export function ringArcs(first: number, end: number, centre: number, radius: number) {
   const at = (turn: number) =>
     `${centre + radius * Math.sin(2 * Math.PI * turn)} ${centre - radius * Math.cos(2 * Math.PI * turn)}`;
   return Array.from({ length: end - first }, (_, index) => {
@@ -34,8 +34,8 @@ export function RevealRing({ crossings, url, initial, size = 64 }: Props) {
   return (
     <View aria-hidden style={[styles.ring, { width: size, height: size }]}>
       <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
-        <Path {...line} d={arcs(0, filled, size / 2, radius)} stroke={colors.teal} />
-        <Path {...line} d={arcs(filled, SEGMENTS, size / 2, radius)} stroke={colors.line} />
+        <Path {...line} d={ringArcs(0, filled, size / 2, radius)} stroke={colors.teal} />
+        <Path {...line} d={ringArcs(filled, SEGMENTS, size / 2, radius)} stroke={colors.line} />
       </Svg>
       <Avatar url={url} initial={initial} size={size - 2 * Math.round(2 * width)} />
     </View>

@@ -22,6 +22,8 @@ interface Props extends ScreenHeaderProps {
    * itself. `bare`: the whole window and no header, for the map.
    */
   layout?: 'scroll' | 'fixed' | 'bare';
+  /** A slimmer column in a wide window, for a screen with no side rail. */
+  narrow?: boolean;
   /** The main action. It stays in sight, above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -30,7 +32,7 @@ interface Props extends ScreenHeaderProps {
 /** Room kept between the keyboard and the focused field, for its error and the footer. */
 const ABOVE_KEYBOARD = 120;
 
-export function Screen({ layout = 'scroll', footer, children, ...header }: Props) {
+export function Screen({ layout = 'scroll', narrow, footer, children, ...header }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -39,7 +41,8 @@ export function Screen({ layout = 'scroll', footer, children, ...header }: Props
   const pageTitle = t('common.pageTitle', { title: header.title });
   useFocusEffect(useCallback(() => setPageTitle(pageTitle), [pageTitle]));
 
-  const bar = !!footer && <View style={[styles.column, styles.footer]}>{footer}</View>;
+  const column = [styles.column, narrow && styles.narrow];
+  const bar = !!footer && <View style={[column, styles.footer]}>{footer}</View>;
   const safe = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -50,11 +53,11 @@ export function Screen({ layout = 'scroll', footer, children, ...header }: Props
     <View role="main" style={[styles.screen, safe]}>
       <OfflineNotice />
       {layout === 'bare' ? (
-        <Text level={1} style={styles.unseen}>
+        <Text level={1} spokenOnly>
           {header.title}
         </Text>
       ) : (
-        <View style={styles.column}>
+        <View style={column}>
           <ScreenHeader {...header} />
         </View>
       )}
@@ -65,7 +68,7 @@ export function Screen({ layout = 'scroll', footer, children, ...header }: Props
             bottomOffset={ABOVE_KEYBOARD}
             keyboardShouldPersistTaps="handled"
             style={styles.scroller}
-            contentContainerStyle={[styles.column, styles.content]}
+            contentContainerStyle={[column, styles.content]}
           >
             {children}
           </KeyboardAwareScrollView>
@@ -74,7 +77,7 @@ export function Screen({ layout = 'scroll', footer, children, ...header }: Props
       ) : (
         <KeyboardAvoidingView
           behavior="padding"
-          style={[styles.fill, layout === 'fixed' && styles.column]}
+          style={[styles.fill, layout === 'fixed' && column]}
         >
           <View style={styles.fill}>{children}</View>
           {bar}
@@ -89,6 +92,7 @@ const useStyles = makeStyles(({ colors }) => ({
   fill: { flex: 1 },
   scroller: { flex: 1, outlineOffset: -2 },
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  narrow: { maxWidth: size.narrowColumn },
   content: {
     flexGrow: 1,
     gap: space.xl,
@@ -104,5 +108,4 @@ const useStyles = makeStyles(({ colors }) => ({
     borderTopColor: colors.line,
     backgroundColor: colors.paper,
   },
-  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
 }));

@@ -2,7 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { goBack } from './go-back';
+import { goBack, useHardwareBack } from './go-back';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { space } from './tokens';
@@ -19,15 +19,11 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, back, actions, heading }: ScreenHeaderProps) {
   const { t } = useTranslation();
+  const leave = typeof back === 'string' ? () => goBack(back) : back;
+  useHardwareBack(leave);
   return (
     <View style={[styles.header, !back && styles.tabHeader]}>
-      {!!back && (
-        <IconButton
-          icon={ArrowLeft}
-          label={t('common.back')}
-          onPress={typeof back === 'string' ? () => goBack(back) : back}
-        />
-      )}
+      {!!back && <IconButton icon={ArrowLeft} label={t('common.back')} onPress={leave} />}
       <View style={back || heading !== undefined ? styles.title : styles.tabTitle}>
         {heading === undefined ? (
           <Text variant={back ? 'heading' : 'display'} level={1} numberOfLines={2}>

@@ -91,7 +91,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderTopRightRadius: radius.sheet,
     boxShadow: shadow.floating,
   },
-  widePanel: { maxWidth: 480, borderRadius: radius.sheet },
+  widePanel: { maxWidth: size.narrowColumn, borderRadius: radius.sheet },
   tall: { height: 720 },
   header: {
     flexDirection: 'row',

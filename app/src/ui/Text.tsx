@@ -20,9 +20,21 @@ interface Props extends TextProps {
   center?: boolean;
   /** Makes it a heading for screen readers. A screen's title is level 1. */
   level?: 1 | 2 | 3;
+  /** Read out, and not seen. */
+  spokenOnly?: boolean;
 }
 
-export function Text({ variant = 'body', color = 'ink', center, level, style, ...rest }: Props) {
+// VoiceOver skips anything with no opacity or no size.
+const unseen = {
+  position: 'absolute',
+  width: 1,
+  height: 1,
+  overflow: 'hidden',
+  color: 'transparent',
+} as const;
+
+export function Text(props: Props) {
+  const { variant = 'body', color = 'ink', center, level, spokenOnly, style, ...rest } = props;
   const { colors } = useTheme();
   return (
     <NativeText
@@ -32,6 +44,7 @@ export function Text({ variant = 'body', color = 'ink', center, level, style, ..
         textStyles[variant],
         { color: colors[color] },
         center && { textAlign: 'center' },
+        spokenOnly && unseen,
         style,
       ]}
     />

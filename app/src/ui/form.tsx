@@ -7,15 +7,18 @@ import { Segmented, type SegmentedProps } from './fields/Segmented';
 import { Stepper, type StepperProps } from './fields/Stepper';
 import { Switch, type SwitchProps } from './fields/Switch';
 
-interface Binding<Form extends FieldValues> {
+interface Binding<Form extends FieldValues, Name = Path<Form>> {
   control: Control<Form>;
-  name: Path<Form>;
+  name: Name;
 }
 
 type Bound<Form extends FieldValues, Props> = Binding<Form> & Omit<Props, 'value' | 'onChange'>;
 
 /** `value`, `onChange` and a translated `error` for any control. A schema's messages are error codes. */
-export function useField<Form extends FieldValues>({ control, name }: Binding<Form>) {
+export function useField<Form extends FieldValues, Name extends Path<Form>>({
+  control,
+  name,
+}: Binding<Form, Name>) {
   const { field, fieldState } = useController({ control, name });
   const code = fieldState.error?.message;
   return {

@@ -20,6 +20,10 @@ const light = {
   onDanger: '#FFFFFF',
   dangerSoft: '#FBE6E3',
   scrim: 'rgba(31, 36, 48, 0.45)',
+  land: '#F5EFE4',
+  water: '#C6E0E4',
+  park: '#DCE9CF',
+  street: '#FFFFFF',
 };
 
 export type Color = keyof typeof light;
@@ -43,6 +47,10 @@ const dark: Record<Color, string> = {
   onDanger: '#2B0906',
   dangerSoft: '#41211F',
   scrim: 'rgba(0, 0, 0, 0.62)',
+  land: '#181C24',
+  water: '#15303B',
+  park: '#1A2C25',
+  street: '#303645',
 };
 
 export const palettes = { light, dark };
@@ -67,6 +75,7 @@ export const size = {
   icon: 20,
   /** The widest that a column of text or rows grows. */
   column: 680,
+  narrowColumn: 480,
   /** From this window width on, a side rail replaces the bottom tabs. */
   wide: 900,
   rail: 232,

@@ -13,6 +13,8 @@ export const common = {
   increase: '{{label}}: more',
   decrease: '{{label}}: less',
   choose: { date: 'Choose a date', time: 'Choose a time' },
+  more_one: '{{count}} more',
+  more_other: '{{count}} more',
   seats_one: '{{count}} of {{spots}} spots taken',
   seats_other: '{{count}} of {{spots}} spots taken',
   gone: {

@@ -1,3 +1,19 @@
 export const crossings = {
-  errors: {},
+  count_one: '{{count}} crossing',
+  count_other: '{{count}} crossings',
+  places: {
+    street: 'in the street',
+    cafe: 'at a café',
+    gym: 'at the gym',
+    other: 'out and about',
+    home_area: 'near home',
+  },
+  requests: 'Requests',
+  waiting_one: '{{count}} is waiting for your answer',
+  waiting_other: '{{count}} are waiting for your answer',
+  empty: {
+    title: 'No crossings yet — keep the app visible while you go about your day.',
+    text: 'Each time you pass the same person, a little more of their profile comes clear.',
+    action: 'Find a Moment nearby',
+  },
 } as const;

@@ -16,6 +16,8 @@ export const common: Translation<typeof english> = {
   increase: '{{label}}\u00a0: plus',
   decrease: '{{label}}\u00a0: moins',
   choose: { date: 'Choisir une date', time: 'Choisir une heure' },
+  more_one: '{{count}} autre',
+  more_other: '{{count}} autres',
   seats_one: '{{count}} place prise sur {{spots}}',
   seats_other: '{{count}} places prises sur {{spots}}',
   gone: {

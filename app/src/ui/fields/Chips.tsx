@@ -1,4 +1,6 @@
-import type { ReactNode } from 'react';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Glyph } from '../Icon';
 import { Stack } from '../Stack';
@@ -76,15 +78,23 @@ export function Choice<Value>({ options, value, onChange, tone, ...group }: Choi
 export interface ChipsProps<Value> extends ValueProps<Value[]>, Look {
   options: readonly Option<Value>[];
   most?: number;
+  /** Shows this many options, and those already chosen, until more are asked for. */
+  foldAfter?: number;
 }
 
 /** Any number of several, up to `most`. */
 export function Chips<Value>(props: ChipsProps<Value>) {
-  const { options, value, onChange, tone, most, ...group } = props;
+  const { options, value, onChange, tone, most, foldAfter = Infinity, ...group } = props;
+  const { t } = useTranslation();
+  const [first, setFirst] = useState(foldAfter);
+  const [chosenBefore] = useState(value);
+  const shown = options.filter(
+    (option, index) => index < first || [...value, ...chosenBefore].includes(option.value),
+  );
   const full = most !== undefined && value.length >= most;
   return (
     <Group {...group} role="group" tally={most ? `${value.length}/${most}` : undefined}>
-      {options.map(({ value: option, ...chip }) => {
+      {shown.map(({ value: option, ...chip }) => {
         const selected = value.includes(option);
         return (
           <Chip
@@ -100,6 +110,13 @@ export function Chips<Value>(props: ChipsProps<Value>) {
           />
         );
       })}
+      {shown.length < options.length && (
+        <Chip
+          icon={Plus}
+          label={t('common.more', { count: options.length - shown.length })}
+          onPress={() => setFirst(Infinity)}
+        />
+      )}
     </Group>
   );
 }

@@ -13,11 +13,11 @@ export interface SwitchProps extends ValueProps<boolean> {
   checkbox?: boolean;
 }
 
-/** The tick of a checkbox, for a row that is one. */
-export function Tick({ checked }: { checked: boolean }) {
+/** The mark of a checkbox or, round, of a radio, for a row that is one. */
+export function Tick({ checked, round }: { checked: boolean; round?: boolean }) {
   const styles = useStyles();
   return (
-    <View style={[styles.box, checked && styles.on]}>
+    <View style={[styles.box, checked && styles.on, round && { borderRadius: radius.round }]}>
       {checked && <Icon icon={Check} color="onTeal" size={18} />}
     </View>
   );

@@ -1,0 +1,73 @@
+import Flag from 'lucide-react-native/icons/flag';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Person } from '#core/people/contract.ts';
+import { act } from '@/data/act';
+import { useMe } from '@/data/me';
+import { useRead } from '@/data/read';
+import { SafetySheet } from '@/features/moderation/SafetySheet';
+import { Button } from '@/ui/Button';
+import { confirm } from '@/ui/confirm';
+import { IconButton } from '@/ui/IconButton';
+import { Loaded } from '@/ui/Loaded';
+import { Screen } from '@/ui/Screen';
+import { toast } from '@/ui/toast';
+import { nameOf } from './names';
+import { PersonAction } from './PersonAction';
+import { ProfileView } from './ProfileView';
+import { RevealSteps } from './RevealSteps';
+
+function RemoveConnection({ person }: { person: Person }) {
+  const { t } = useTranslation();
+
+  async function remove() {
+    const sure = await confirm({
+      title: t('people.remove.question', { name: nameOf(person) }),
+      message: t('people.remove.consequence'),
+      confirmLabel: t('people.remove.action'),
+      destructive: true,
+    });
+    if (!sure) return;
+    await act('DELETE /people/:id/connection', { params: { id: person.id } });
+    toast(t('people.remove.done'));
+  }
+
+  return <Button small kind="quietDanger" label={t('people.remove.action')} onPress={remove} />;
+}
+
+/** The Profile Preview, which becomes the Full Profile once the two are connected. */
+export function PersonScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const me = useMe();
+  const read = useRead('GET /people/:id', { params: { id } });
+  const other = id === me.id ? undefined : read.data;
+  // Held apart from the answer, which is gone as soon as the person is blocked.
+  const [flagged, setFlagged] = useState<Person>();
+
+  return (
+    <Screen
+      title={t('people.title')}
+      back="/crossings"
+      actions={
+        other && (
+          <IconButton icon={Flag} label={t('people.safety')} onPress={() => setFlagged(other)} />
+        )
+      }
+      footer={other && <PersonAction person={other} />}
+    >
+      <Loaded read={read}>
+        {(person) => <ProfileView person={person} viewerInterests={other && me.interests} />}
+      </Loaded>
+      {other &&
+        (other.connected ? <RemoveConnection person={other} /> : <RevealSteps person={other} />)}
+      {flagged && (
+        <SafetySheet
+          subject={{ kind: 'person', id, name: nameOf(flagged) }}
+          onClose={() => setFlagged(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Footprints from 'lucide-react-native/icons/footprints';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { VISIBILITY_MODES } from '#core/presence/visibility.ts';
+import { act } from '@/data/act';
+import { useMe } from '@/data/me';
+import { Button } from '@/ui/Button';
+import { Tick } from '@/ui/fields/Switch';
+import { IconTile } from '@/ui/Icon';
+import { Intro } from '@/ui/Intro';
+import { Stack } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { makeStyles } from '@/ui/theme';
+import { radius, space } from '@/ui/tokens';
+import { Touch } from '@/ui/Touch';
+import { StepScreen } from './StepScreen';
+
+const ICONS = { invisible: EyeOff, discreet: Footprints, open: MapPin };
+
+export function VisibilityStep({ onDone }: { onDone: () => void }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { visibility } = useMe();
+  const [chosen, setChosen] = useState(visibility);
+  const title = t('profile.onboarding.visibility.title');
+
+  async function finish() {
+    if (chosen !== visibility) await act('PUT /me/visibility', { body: { mode: chosen } });
+    onDone();
+  }
+
+  return (
+    <StepScreen
+      step="visibility"
+      footer={<Button label={t('profile.onboarding.visibility.finish')} onPress={finish} />}
+    >
+      <Intro title={title} text={t('profile.onboarding.visibility.text')} />
+      <Stack role="radiogroup" aria-label={title}>
+        {VISIBILITY_MODES.map((mode) => (
+          <Touch
+            key={mode}
+            role="radio"
+            aria-checked={mode === chosen}
+            onPress={() => setChosen(mode)}
+            style={[styles.option, mode === chosen && styles.chosen]}
+          >
+            <IconTile icon={ICONS[mode]} tone={mode === chosen ? 'teal' : 'neutral'} />
+            <Stack grow gap="none">
+              <Text variant="strong">{t(`profile.onboarding.modes.${mode}.name`)}</Text>
+              <Text variant="small" color="muted">
+                {t(`profile.onboarding.modes.${mode}.text`)}
+              </Text>
+            </Stack>
+            <Tick round checked={mode === chosen} />
+          </Touch>
+        ))}
+      </Stack>
+    </StepScreen>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.lg,
+    borderWidth: 2,
+    borderColor: colors.line,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  chosen: { borderColor: colors.teal },
+}));

@@ -1,0 +1,95 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Eye from 'lucide-react-native/icons/eye';
+import LogOut from 'lucide-react-native/icons/log-out';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Radar from 'lucide-react-native/icons/radar';
+import Shield from 'lucide-react-native/icons/shield';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useTranslation } from 'react-i18next';
+import { LANGUAGES } from '#core/languages.ts';
+import { useMe } from '@/data/me';
+import { signOut } from '@/features/auth/sign-out';
+import { InboxButton } from '@/features/notifications/InboxButton';
+import { VisibilityPill } from '@/features/presence/VisibilityPill';
+import { currentLanguage } from '@/i18n/i18n';
+import { chooseLanguage, LANGUAGE_NAMES } from '@/i18n/language';
+import { Avatar } from '@/ui/Avatar';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { Segmented } from '@/ui/fields/Segmented';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { Section } from '@/ui/Section';
+import { LegalLinks } from './LegalLinks';
+
+const GROUPS = [
+  {
+    name: 'privacy',
+    rows: [
+      { name: 'seenAs', icon: Eye, href: '/settings/privacy' },
+      { name: 'location', icon: MapPin, href: '/settings/location' },
+      { name: 'blocked', icon: Ban, href: '/settings/blocked' },
+    ],
+  },
+  {
+    name: 'activity',
+    rows: [
+      { name: 'history', icon: BookOpen, href: '/history' },
+      { name: 'notifications', icon: Bell, href: '/settings/notifications' },
+      { name: 'alerts', icon: Radar, href: '/settings/alerts' },
+    ],
+  },
+  {
+    name: 'account',
+    rows: [
+      { name: 'signIns', icon: Smartphone, href: '/settings/sign-ins' },
+      { name: 'account', icon: UserRound, href: '/settings/account' },
+    ],
+  },
+] as const;
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  const me = useMe();
+  return (
+    <Screen title={t('common.tabs.settings')} actions={<InboxButton />}>
+      <Card flush>
+        <Row
+          href="/settings/profile"
+          leading={<Avatar url={me.photos[0]?.url} size={64} />}
+          title={me.firstName}
+          subtitle={t('profile.edit')}
+        />
+        {me.moderator && (
+          <Row href="/moderation" icon={Shield} tone="marigold" title={t('settings.moderation')} />
+        )}
+      </Card>
+      <Section title={t('settings.visibility')}>
+        <VisibilityPill />
+      </Section>
+      {GROUPS.map((group) => (
+        <Section key={group.name} title={t(`settings.groups.${group.name}`)}>
+          <Card flush>
+            {group.rows.map(({ name, ...row }) => (
+              <Row key={name} {...row} title={t(`settings.rows.${name}`)} />
+            ))}
+          </Card>
+        </Section>
+      ))}
+      <Section title={t('settings.language')}>
+        <Segmented
+          hideLabel
+          label={t('settings.language')}
+          value={currentLanguage()}
+          options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
+          onChange={chooseLanguage}
+        />
+      </Section>
+      <Button kind="quietDanger" icon={LogOut} label={t('auth.signOut.action')} onPress={signOut} />
+      <LegalLinks centred pages={['terms', 'privacy', 'child-safety']} />
+    </Screen>
+  );
+}
