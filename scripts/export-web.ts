@@ -6,6 +6,7 @@ import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { addMapWorker } from './map-worker.ts';
+import { finishWebApp } from './web-app/finish.ts';
 
 const folder = resolve(process.argv[2] ?? 'dist/web');
 
@@ -29,6 +30,7 @@ execFileSync(
   },
 );
 await addMapWorker(folder);
+await finishWebApp(folder);
 
 const compressible = globSync('**/*.{js,mjs,css,svg,ttf}', { cwd: folder });
 await Promise.all(compressible.map((file) => precompress(join(folder, file))));

@@ -1,3 +1,4 @@
+import { resolve } from 'node:path';
 import { z } from 'zod';
 import { OperatorError } from './operator-error.ts';
 
@@ -70,7 +71,7 @@ const schema = z.object({
   S3_SECRET_ACCESS_KEY: text.optional(),
 
   /** A web build to serve in place of the package's own. */
-  WEB_ROOT: text.optional(),
+  WEB_ROOT: text.transform((path) => resolve(path)).optional(),
   /** TileJSON of tiles in the OpenMapTiles schema. Unused once a town's streets are imported. */
   MAP_TILES_URL: z
     .union([z.url({ protocol: /^https?$/ }), z.literal('none')], 'must be a web address, or none')
@@ -110,6 +111,10 @@ const GROUPS: [together: SettingName[], alsoNeeded: SettingName[]][] = [
 /** Limits that only code can lift. The demo lifts them; no setting does. */
 interface Lifted {
   networkLimits?: boolean;
+  /** A ping marked `simulated` skips the limits on accuracy, spacing and speed. */
+  simulatedPings?: boolean;
+  /** Open with no end given lasts until switched off. */
+  openLasts?: boolean;
 }
 
 export type Settings = z.infer<typeof schema> & { lifted?: Lifted };

@@ -1,12 +1,10 @@
-import { mkdtempDisposable, readdir } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import { scratchFolder } from '#dev/testing/scratch.ts';
 import { diskPhotoStore } from './disk-photos.ts';
 
-const scratch = () => mkdtempDisposable(join(tmpdir(), 'proximity-'));
-
 test('a photo can be read until it is deleted, and deleting twice is harmless', async () => {
-  await using folder = await scratch();
+  await using folder = await scratchFolder();
   const store = diskPhotoStore(join(folder.path, 'photos'));
 
   await store.put('abc.webp', Buffer.from('first'));
@@ -20,6 +18,6 @@ test('a photo can be read until it is deleted, and deleting twice is harmless', 
 });
 
 test.each(['../secret', 'ab/../../secret', '..', ''])('the name %j is refused', async (name) => {
-  await using folder = await scratch();
+  await using folder = await scratchFolder();
   await expect(diskPhotoStore(folder.path).get(name)).rejects.toThrow("Not a photo's name");
 });

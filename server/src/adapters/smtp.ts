@@ -20,7 +20,7 @@ const blamesTheRecipient = ({ code, command, response = '', responseCode = 500 }
   code === 'EENVELOPE' && command !== 'MAIL FROM' && responseCode >= 500 && !POLICY.test(response);
 
 /** Sign-in codes leave this machine encrypted, unless the URL ends in `?requireTLS=false`. */
-const encryptionFor = ({ hostname, searchParams }: URL) =>
+export const encryptionFor = ({ hostname, searchParams }: URL) =>
   isLoopback(hostname)
     ? // No authority certifies a loopback name, and nobody can sit in between.
       { tls: { rejectUnauthorized: false } }

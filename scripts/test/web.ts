@@ -1,0 +1,3 @@
+import { currentWebApp } from '#server/cli/web-app.ts';
+
+await currentWebApp();

@@ -1,0 +1,106 @@
+import { Command, InvalidArgumentError } from 'commander';
+import { OperatorError } from '#server/operator-error.ts';
+import manifest from '../../../package.json' with { type: 'json' };
+import { explain } from './explain.ts';
+
+const EXIT = { failed: 1, usage: 2 };
+
+function kilometres(value: string) {
+  if (!(Number(value) > 0)) throw new InvalidArgumentError('Give kilometres, such as 12 or 7.5.');
+  return Number(value);
+}
+
+/** Loads a command's code only when it runs, so the server holds no other command in memory. */
+const lazily =
+  <Name extends string>(
+    load: () => Promise<Record<NoInfer<Name>, (...args: never[]) => Promise<unknown>>>,
+    name: Name,
+  ) =>
+  async (...args: unknown[]) =>
+    void (await (await load())[name](...(args as never[])));
+
+const program = new Command('proximity')
+  .description(manifest.description)
+  .version(manifest.version)
+  .showHelpAfterError('Add --help to see how it is used.')
+  .exitOverride(({ exitCode }) => process.exit(exitCode && EXIT.usage))
+  .addHelpText(
+    'after',
+    '\nSettings come from the environment or from .env in this folder.' +
+      '\nExit codes: 0 done, 1 failed, 2 wrong usage.',
+  );
+
+program
+  .command('demo')
+  .description('try it, in a town of simulated residents')
+  .option('--empty', 'leave the residents out')
+  .option('--town <file>', 'settle them in the town of an .osm.pbf extract or a list of places')
+  .option('--phone', 'let phones on the local network in')
+  .option('--no-open', 'do not open the browser')
+  .action(lazily(() => import('./demo.ts'), 'demo'));
+
+program
+  .command('init')
+  .description('write the settings and secrets to .env')
+  .option('--url <address>', 'the address that members will open')
+  .option('--town <name>', 'the name of your town or club')
+  .option('--smtp <url>', 'the mail server, as smtp://user:password@host:587')
+  .option('--from <address>', 'the sender of sign-in codes')
+  .option('--operator <name>', 'who runs this server')
+  .option('--contact <address>', 'their e-mail address')
+  .action(lazily(() => import('./init.ts'), 'init'));
+
+program
+  .command('doctor')
+  .description('try every setting and say what to fix')
+  .option('--mail-to <address>', 'also send a mail there')
+  .option('--sms-to <number>', 'also send a text there')
+  .action(lazily(() => import('./doctor.ts'), 'doctor'));
+
+program
+  .command('serve')
+  .description('run the server for real members')
+  .action(lazily(() => import('./serve.ts'), 'serve'));
+
+program
+  .command('places')
+  .description("manage the town's places and streets")
+  .command('import')
+  .description('load an OpenStreetMap extract, or a list of places')
+  .argument('<file>', '.osm.pbf, .csv, .json or .geojson')
+  .option('--around <city>', 'keep only what lies around this city')
+  .option('--radius <km>', 'how far around it', kilometres)
+  .action(lazily(() => import('./places.ts'), 'importFile'));
+
+const moderators = () => import('./moderators.ts');
+const moderator = program.command('moderator').description('choose who reviews reports');
+moderator
+  .command('add')
+  .description('make a member a moderator')
+  .argument('<address>', 'the e-mail address or phone number they sign in with')
+  .action(lazily(moderators, 'add'));
+moderator
+  .command('remove')
+  .description('make a moderator a plain member again')
+  .argument('<address>')
+  .action(lazily(moderators, 'remove'));
+moderator.command('list').description('list the moderators').action(lazily(moderators, 'list'));
+
+const backups = () => import('./backups.ts');
+program
+  .command('backup')
+  .description('save the database and the photos to one file, also while the server runs')
+  .argument('[file]', 'a new file or an existing folder', '.')
+  .action(lazily(backups, 'backup'));
+program
+  .command('restore')
+  .description('load a backup into a SQLite or PostgreSQL database that has no members')
+  .argument('<file>')
+  .action(lazily(backups, 'restore'));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(error instanceof OperatorError ? error.message : (explain(error) ?? error));
+  process.exit(EXIT.failed);
+}

@@ -1,0 +1,105 @@
+import { hash } from 'node:crypto';
+import { statSync } from 'node:fs';
+import { mkdir, writeFile } from 'node:fs/promises';
+import { sql as raw } from 'kysely';
+import type { Database, Sql } from '#server/db/database.ts';
+import { migrate } from '#server/db/migrate.ts';
+import { migrations } from '#server/db/migrations/index.ts';
+import { OperatorError } from '#server/operator-error.ts';
+import { loadSecret, secretFile } from '#server/secret.ts';
+import { openArchive, type Archive } from './archive.ts';
+import { DIALECTS } from './engines.ts';
+import { decodePage, MANIFEST, pageName, PHOTOS, type Manifest } from './format.ts';
+import { migrationsNamed, tablesOf } from './schema.ts';
+import { eachPhoto, type Town } from './town.ts';
+
+const ROWS_PER_INSERT = 500;
+
+async function insertPage(sql: Sql, table: string, page: Buffer) {
+  const { columns, rows } = decodePage(page);
+  const names = raw.join(columns.map((column) => raw.id(column)));
+  while (rows.length > 0) {
+    const values = raw.join(rows.splice(0, ROWS_PER_INSERT).map((row) => raw`(${raw.join(row)})`));
+    await raw`insert into ${raw.id(table)} (${names}) values ${values}`.execute(sql);
+  }
+}
+
+const countMembers = async (sql: Sql) =>
+  (await raw<{ count: number }>`select count(*) as count from members`.execute(sql)).rows[0]!.count;
+
+async function restorePhotos({ photos, progress }: Town, archive: Archive) {
+  let restored = 0;
+  await eachPhoto(archive.list(PHOTOS), async (name) => {
+    await photos.put(name, archive.read(PHOTOS + name));
+    progress(`Restoring photo files: ${++restored}`);
+  });
+  return restored;
+}
+
+/** Loads the rows at the schema that they were saved in, then migrates them to this release's. */
+async function restoreTables(
+  town: Town,
+  archive: Archive,
+  manifest: Manifest,
+  [main, crossings]: [Sql, Sql],
+) {
+  const saved = migrationsNamed(manifest.migrations, 'backup');
+  const sqlOf = ({ file }: { file?: string }) => (file ? crossings : main);
+  const db: Database = {
+    ...town.db,
+    write: (work) => work(main),
+    writeCrossings: (work) => work(crossings),
+  };
+
+  await migrate(db);
+  if ((await countMembers(main)) > 0) {
+    throw new OperatorError(
+      'This database has members, and was left as it is. Restore into a new DATA_DIR or DATABASE_URL.',
+    );
+  }
+  for (const table of (await tablesOf(migrations)).reverse()) {
+    await sqlOf(table).schema.dropTable(table.name).execute();
+  }
+  for (const sql of [main, crossings]) await sql.deleteFrom('migrations').execute();
+  await migrate(db, saved);
+
+  for (const table of await tablesOf(saved)) {
+    const { name } = table;
+    if (!manifest.tables[name]) continue;
+    const { pages, lastKey } = manifest.tables[name];
+    // A migration may have put rows there.
+    await raw`delete from ${raw.id(name)}`.execute(sqlOf(table));
+    for (let page = 0; page < pages; page++) {
+      town.progress(`Restoring ${name}, page ${page + 1} of ${pages}`);
+      await insertPage(sqlOf(table), name, archive.read(pageName(name, page)));
+    }
+    if (lastKey) await DIALECTS[db.engine].setLastKey(sqlOf(table), name, lastKey);
+  }
+  await migrate(db);
+}
+
+/** Fills a database that has no members. If anything fails, the database stays as it was. */
+export async function restoreBackup(town: Town, file: string) {
+  if (!statSync(file, { throwIfNoEntry: false })?.isFile()) {
+    throw new OperatorError(`There is no file at ${file}.`);
+  }
+  const { db, settings } = town;
+  using archive = openArchive(file);
+  const manifest = JSON.parse(archive.read(MANIFEST).toString()) as Manifest;
+
+  return await DIALECTS[db.engine].writeAll(db, async (...files) => {
+    await restoreTables(town, archive, manifest, files);
+    const photoFiles = await restorePhotos(town, archive);
+    if (manifest.secret) {
+      await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
+      await writeFile(secretFile(settings.DATA_DIR), manifest.secret, { mode: 0o600, flush: true });
+    }
+    return {
+      createdAt: manifest.createdAt,
+      members: await countMembers(files[0]),
+      photoFiles,
+      sameSecret: hash('sha256', loadSecret(settings)) === manifest.secretDigest,
+      holdsSecret: manifest.secret !== undefined,
+    };
+  });
+}

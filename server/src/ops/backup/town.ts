@@ -1,0 +1,28 @@
+import { sql as raw } from 'kysely';
+import type { Context } from '#server/context.ts';
+
+export interface Town extends Pick<Context, 'db' | 'photos' | 'settings'> {
+  progress(text: string): void;
+}
+
+const PHOTOS_AT_ONCE = 16;
+
+/** Each photo waits on a disk or a network, so several share the list. */
+export async function eachPhoto(
+  names: IteratorObject<string>,
+  copy: (name: string) => Promise<void>,
+) {
+  const copyRest = async () => {
+    for (const name of names) await copy(name);
+  };
+  await Promise.all(Array.from({ length: PHOTOS_AT_ONCE }, copyRest));
+}
+
+export async function hasTables({ db }: Pick<Town, 'db'>) {
+  const { rows } = await (
+    db.engine === 'sqlite'
+      ? raw`select 1 from sqlite_schema where name = 'members'`
+      : raw`select 1 where to_regclass('members') is not null`
+  ).execute(db.read);
+  return rows.length > 0;
+}
