@@ -8,7 +8,7 @@ import type { ClientOptions } from './options.ts';
 import { memoryStore } from './storage.ts';
 
 /** The real clients, for Node, browsers and React Native. `close` ends their socket and timers. */
-export function createClients(given: ClientOptions): Clients & { close(): void } {
+export function createClients(given: ClientOptions): Clients & { close: () => void } {
   const options = { ...given, baseUrl: given.baseUrl.replace(/\/$/, '') };
   const { baseUrl, storage = memoryStore(), randomBytes } = options;
   const credentials = createCredentials(storage, options);
@@ -28,10 +28,10 @@ export function createClients(given: ClientOptions): Clients & { close(): void }
       online,
       outbox: chat.outbox,
       conversation: chat.conversation,
-      photoSource: (url) => ({
-        uri: url.startsWith('/') ? baseUrl + url : url,
-        headers: headersFor(credentials.held()),
-      }),
+      photoSource: (url) =>
+        url.startsWith('/')
+          ? { uri: baseUrl + url, headers: headersFor(credentials.held()) }
+          : { uri: url },
       setActive(active) {
         setActive(active);
         if (active) chat.flush();

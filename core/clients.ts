@@ -65,9 +65,9 @@ export interface ConversationState {
 
 /** A thread's sent messages. They are kept up to date for as long as anything subscribes. */
 export interface Conversation extends Watched<ConversationState> {
-  loadEarlier(): Promise<void>;
+  loadEarlier: () => Promise<void>;
   /** Reads the latest messages afresh, as after a failure or a block. */
-  reload(): Promise<void>;
+  reload: () => Promise<void>;
 }
 
 /** What a backend has to supply. `client/chat.ts` builds the rest of `DataClient` on it. */

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { byId, id, instant, list, paged, requiredText } from '../contract/fields.ts';
 import type { ErrorTable, RouteTable } from '../contract/route.ts';
 import { LIMITS } from '../limits.ts';
+import { ACTIVITIES } from '../moments/activities.ts';
 import { person } from '../people/contract.ts';
 import { CLOSED_REASONS, PRESETS } from './rules.ts';
 
@@ -33,7 +34,7 @@ const thread = z.object({
   moment: z
     .object({
       title: z.string(),
-      activity: z.string(),
+      activity: z.enum(ACTIVITIES),
       placeName: z.string(),
       startsAt: instant,
       endsAt: instant,

@@ -2,5 +2,62 @@ import type { chat as english } from '../en/chat';
 import type { Translation } from '../translation';
 
 export const chat: Translation<typeof english> = {
-  errors: {},
+  empty: {
+    title: 'Pas encore de discussion',
+    text: 'Une discussion s’ouvre quand une personne croisée devient un contact, ou quand vous rejoignez un Moment.',
+    action: 'Trouver un Moment',
+  },
+  names: {
+    deleted: 'Compte supprimé',
+    closed: 'Discussion fermée',
+    formerGuest: 'Ne participe plus',
+    you: 'Vous',
+  },
+  said: '{{name}}\u00a0: {{text}}',
+  row: {
+    draft: 'Brouillon',
+    noMessages: 'Pas encore de message',
+    closed: 'Fermée',
+    unread_one: '{{count}} message non lu',
+    unread_other: '{{count}} messages non lus',
+  },
+  start: {
+    title: 'Dites bonjour',
+    direct: '{{name}} et vous êtes en contact. Proposez un café ou une balade.',
+    moment:
+      'Toutes les personnes qui viennent lisent cette discussion. Dites comment vous reconnaître.',
+  },
+  messages: 'Messages',
+  earlier: 'Voir les messages précédents',
+  latest: 'Aller au dernier message',
+  composer: { label: 'Message', placeholder: 'Écrire un message', send: 'Envoyer' },
+  tooLong_one: '{{count}} caractère de trop',
+  tooLong_other: '{{count}} caractères de trop',
+  presets: { on_my_way: 'J’arrive', running_late: 'J’ai du retard' },
+  status: {
+    sending: 'Envoi…',
+    failed: 'Échec de l’envoi',
+    sent: 'Envoyé',
+    read: 'Lu',
+    readBy: 'Lu par {{names}}',
+    readByAll: 'Lu par tout le monde',
+  },
+  retry: 'Réessayer',
+  options: {
+    open: 'Options du message de {{time}}',
+    copy: 'Copier le texte',
+    copied: 'Copié',
+    discard: 'Supprimer ce message non envoyé',
+    safety: 'Bloquer ou signaler',
+  },
+  closed: {
+    disconnected: 'Cette discussion est fermée. Vous n’êtes plus en contact.',
+    deleted: 'Cette discussion est fermée. L’autre personne a supprimé son compte.',
+    cancelled: 'Cette discussion est fermée. Le Moment a été annulé.',
+    ended: 'Cette discussion est fermée. Le Moment est terminé depuis plus de 48\u00a0heures.',
+  },
+  errors: {
+    thread_closed: 'La discussion a été fermée avant l’envoi.',
+    message_id_taken: 'L’envoi est impossible. Copiez ce texte dans un nouveau message.',
+  },
 };
