@@ -1,5 +1,4 @@
 import { ApiError, type Failure } from '../api-error.ts';
-import { accountErrors } from '../account/contract.ts';
 import { authErrors } from '../auth/contract.ts';
 import { chatErrors } from '../chat/contract.ts';
 import { crossingsErrors } from '../crossings/contract.ts';
@@ -48,7 +47,6 @@ export const errors = {
   ...placesErrors,
   ...notificationsErrors,
   ...moderationErrors,
-  ...accountErrors,
 };
 
 export type ErrorCode = keyof typeof errors;

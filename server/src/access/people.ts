@@ -63,10 +63,20 @@ export async function requirePerson(ctx: Reading, viewer: { key: number }, id: s
   return { key: found[0], person: found[1] };
 }
 
-/** The viewer's own profile, as others with each of these relationships would get it. */
-export async function previewSelf(ctx: Reading, viewerKey: number, ties: Relationship[]) {
-  const selves = await loadRelated(ctx, viewerKey, [viewerKey]);
-  return selves.flatMap((self) =>
-    ties.flatMap((relationship) => toPerson({ ...self, relationship }, ctx.clock.now()) ?? []),
+const STRANGER: Relationship = {
+  connected: false,
+  crossings: 0,
+  onMap: false,
+  sameMoment: false,
+  approached: false,
+};
+const PREVIEWS = [{ crossings: 1 }, { crossings: 3 }, { crossings: 5 }, { connected: true }];
+
+/** The viewer's own profile as others get it: at each tier, then as a Connection. */
+export async function previewSelf(ctx: Reading, viewerKey: number) {
+  const [self] = await loadRelated(ctx, viewerKey, [viewerKey]);
+  if (!self) throw refusal('not_found');
+  return PREVIEWS.flatMap(
+    (tie) => toPerson({ ...self, relationship: { ...STRANGER, ...tie } }, ctx.clock.now()) ?? [],
   );
 }

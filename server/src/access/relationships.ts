@@ -4,6 +4,7 @@ import { DOT_LIFE_MS } from '#core/presence/dots.ts';
 import { currentVisibility } from '#core/presence/visibility.ts';
 import type { Sql } from '#server/db/database.ts';
 import { prepared, type Slots } from '#server/db/prepared.ts';
+import { crossingCount } from '#server/features/crossings/count.ts';
 import { reachable } from './reachable.ts';
 
 const selectMembers = prepared((sql, $: Slots<{ viewer: number; keys: number[] }>) => {
@@ -19,11 +20,7 @@ const selectMembers = prepared((sql, $: Slots<{ viewer: number; keys: number[] }
       raw<SqlBool>`exists (
         select 1 from connections c where c."memberKey" = ${viewer} and c."otherKey" = other.key
       )`.as('connected'),
-      raw<number | null>`(
-        select c.count from crossings c
-        where c."memberA" = case when other.key < ${viewer} then other.key else ${viewer} end
-          and c."memberB" = case when other.key < ${viewer} then ${viewer} else other.key end
-      )`.as('crossings'),
+      crossingCount(viewer, raw.ref<number>('other.key')).as('crossings'),
       // 1: accepted in one Moment. 2: one approached the other. The greatest covers the least.
       raw<number | null>`(
         select max(case
@@ -55,7 +52,7 @@ export async function loadRelationships(sql: Sql, viewer: number, keys: number[]
     const visibility = currentVisibility(member, now);
     const relationship: Relationship = {
       connected: member.key === viewer || Boolean(member.connected),
-      crossings: visibility === 'invisible' ? 0 : (member.crossings ?? 0),
+      crossings: visibility === 'invisible' ? 0 : member.crossings,
       onMap: visibility === 'open' && member.seenAt !== null && member.seenAt >= now - DOT_LIFE_MS,
       sameMoment: member.momentTie === 1,
       approached: member.momentTie === 2,

@@ -40,5 +40,5 @@ export function setTokenCookie(ctx: Context, reply: FastifyReply, token: string)
 }
 
 export function clearTokenCookie(ctx: Context, reply: FastifyReply) {
-  reply.clearCookie(COOKIE, cookieOptions(ctx));
+  if (!reply.request.headers.authorization) reply.clearCookie(COOKIE, cookieOptions(ctx));
 }

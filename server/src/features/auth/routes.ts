@@ -23,9 +23,9 @@ export const handlers: Handlers<typeof authRoutes> = {
     return member;
   },
 
-  async 'DELETE /auth/session'(ctx, { viewer, request, reply }) {
+  async 'DELETE /auth/session'(ctx, { viewer, reply }) {
     await endSignIn(ctx, viewer, { key: viewer.sessionKey });
-    if (!request.headers.authorization) clearTokenCookie(ctx, reply);
+    clearTokenCookie(ctx, reply);
   },
 
   'GET /me/sign-ins': async (ctx, { viewer }) => ({

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Selectable } from 'kysely';
 import { refusal } from '#core/contract/errors.ts';
 import type { Blocked } from '#core/people/contract.ts';
+import { nameOf } from '#core/people/names.ts';
 import { toDay } from '#core/time.ts';
 import { loadGlimpses } from '#server/access/glimpses.ts';
 import { memberKeyOf, requirePerson } from '#server/access/people.ts';
@@ -78,7 +79,7 @@ export async function blockPerson(ctx: Context, viewer: Viewer, id: string) {
   const already = await findBlock(ctx, viewer, id);
   if (already) return shape(ctx, already);
   const { key, person } = await requirePerson(ctx, viewer, id);
-  return shape(ctx, await block(ctx, viewer.key, key, person.firstName ?? `${person.initial}.`));
+  return shape(ctx, await block(ctx, viewer.key, key, nameOf(person)));
 }
 
 export async function blockHost(ctx: Context, viewer: Viewer, momentId: string) {

@@ -1,0 +1,51 @@
+import Download from 'lucide-react-native/icons/download';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '@/data/me';
+import { services } from '@/data/services';
+import { saveFile } from '@/platform/save-file';
+import { Button } from '@/ui/Button';
+import { confirm } from '@/ui/confirm';
+import { Screen } from '@/ui/Screen';
+import { Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+import { toast } from '@/ui/toast';
+
+const download = async () =>
+  saveFile('proximity-data.zip', 'application/zip', await services.data.call('GET /me/export'));
+
+export function AccountScreen() {
+  const { t } = useTranslation();
+  const { address } = useMe();
+
+  async function deleteAccount() {
+    const sure = await confirm({
+      title: t('account.delete.question'),
+      message: t('account.delete.what'),
+      confirmLabel: t('account.delete.confirm'),
+      destructive: true,
+    });
+    if (!sure) return;
+    await services.data.call('DELETE /me');
+    await services.auth.signOut();
+    toast(t('account.delete.done'));
+  }
+
+  return (
+    <Screen title={t('account.title')} back="/settings">
+      <Section title={t('account.address')} hint={t('account.addressHint')}>
+        <Text selectable>{address}</Text>
+      </Section>
+      <Section title={t('account.export.title')} hint={t('account.export.what')}>
+        <Button
+          kind="secondary"
+          icon={Download}
+          label={t('account.export.action')}
+          onPress={download}
+        />
+      </Section>
+      <Section title={t('account.delete.title')} hint={t('account.delete.what')}>
+        <Button kind="danger" label={t('account.delete.action')} onPress={deleteAccount} />
+      </Section>
+    </Screen>
+  );
+}

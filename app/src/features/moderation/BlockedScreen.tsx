@@ -1,0 +1,64 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+import type { Blocked } from '#core/people/contract.ts';
+import { initialOf } from '#core/text.ts';
+import { act } from '@/data/act';
+import { usePages } from '@/data/pages';
+import { fullDate } from '@/i18n/times';
+import { Avatar } from '@/ui/Avatar';
+import { Button } from '@/ui/Button';
+import { confirm } from '@/ui/confirm';
+import { Empty } from '@/ui/Empty';
+import { List } from '@/ui/List';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+
+function BlockedRow({ id, label: name, day, sharedMoments }: Blocked) {
+  const { t } = useTranslation();
+  const label = t('moderation.blocked.unblock');
+
+  async function unblock() {
+    const title = t('moderation.blocked.unblockTitle', { name });
+    if (
+      await confirm({ title, message: t('moderation.blocked.unblockWhat'), confirmLabel: label })
+    ) {
+      await act('DELETE /blocks/:id', { params: { id } });
+    }
+  }
+
+  return (
+    <Row
+      leading={<Avatar initial={initialOf(name)} size={44} />}
+      title={name}
+      subtitle={t('moderation.blocked.since', { date: fullDate(day) })}
+      trailing={<Button small kind="secondary" label={label} onPress={unblock} />}
+    >
+      {sharedMoments.map((moment) => (
+        <Text key={moment.id} variant="small" color="danger">
+          {t('moderation.blocked.alsoAt', { title: moment.title })}
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
+export function BlockedScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('moderation.blocked.title')} back="/settings" layout="fixed">
+      <List
+        pages={usePages('GET /blocks')}
+        keyOf={({ id }) => id}
+        renderItem={(block) => <BlockedRow {...block} />}
+        empty={
+          <Empty
+            icon={ShieldCheck}
+            title={t('moderation.blocked.none')}
+            text={t('moderation.blocked.how')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { ModeratorAction } from '#core/moderation/reports.ts';
+import { act } from '@/data/act';
+import { Button } from '@/ui/Button';
+import { TextField } from '@/ui/form';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { toast } from '@/ui/toast';
+import { useSubmit } from '@/ui/use-submit';
+
+export interface Decision {
+  action: ModeratorAction;
+  photoId?: string;
+}
+
+interface Props extends Decision {
+  reportId: string;
+  onClose: () => void;
+}
+
+export const isSanction = (action: ModeratorAction) =>
+  action !== 'dismiss' && action !== 'reinstate';
+
+export function DecisionSheet({ reportId: id, action, photoId, onClose }: Props) {
+  const { t } = useTranslation();
+  const form = useForm({ defaultValues: { reason: '' } });
+  const { submit, busy } = useSubmit(form, async ({ reason }) => {
+    await act('POST /moderation/reports/:id/actions', {
+      params: { id },
+      body: { action, photoId, reason },
+    });
+    onClose();
+    toast(t(`moderation.actions.${action}.done`));
+  });
+  const label = t(`moderation.actions.${action}.label`);
+
+  return (
+    <Sheet
+      title={label}
+      onClose={onClose}
+      footer={
+        <Button
+          kind={isSanction(action) ? 'danger' : 'primary'}
+          label={label}
+          onPress={submit}
+          busy={busy}
+        />
+      }
+    >
+      <Text color="muted">{t(`moderation.actions.${action}.what`)}</Text>
+      <TextField
+        control={form.control}
+        name="reason"
+        label={
+          action === 'dismiss' ? t('moderation.console.logNote') : t('moderation.console.reason')
+        }
+        multiline
+      />
+    </Sheet>
+  );
+}

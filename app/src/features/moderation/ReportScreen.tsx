@@ -1,0 +1,110 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Evidence, ReportDetail } from '#core/moderation/contract.ts';
+import { useNow } from '@/data/now';
+import { useRead } from '@/data/read';
+import { dayAndTime } from '@/i18n/times';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { Loaded } from '@/ui/Loaded';
+import { Photo } from '@/ui/Photo';
+import { Screen } from '@/ui/Screen';
+import { Section } from '@/ui/Section';
+import { Stack } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { radius } from '@/ui/tokens';
+import { DecisionSheet, isSanction, type Decision } from './DecisionSheet';
+import { ReportRow } from './ReportRow';
+
+function EvidenceCard({ name, bio, message, moment }: Evidence) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const words = bio ?? message?.body ?? moment?.title;
+  const detail = message ? dayAndTime(message.sentAt, now) : moment?.placeName;
+  return (
+    <Card>
+      <Text variant="strong">{name ?? t('moderation.console.unnamed')}</Text>
+      {!!words && <Text selectable>{words}</Text>}
+      {!!detail && (
+        <Text variant="small" color="muted">
+          {detail}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+function Case({ report }: { report: ReportDetail }) {
+  const { t } = useTranslation();
+  const [decision, setDecision] = useState<Decision>();
+  const offer = (offered: Decision) => (
+    <Button
+      key={offered.action}
+      kind={isSanction(offered.action) ? 'danger' : 'secondary'}
+      small={offered.action === 'remove_photo'}
+      label={t(`moderation.actions.${offered.action}.label`)}
+      onPress={() => setDecision(offered)}
+    />
+  );
+
+  return (
+    <>
+      <Card flush>
+        <ReportRow report={report} linked={false} />
+      </Card>
+      {!!report.note && (
+        <Section title={t('moderation.console.note')}>
+          <Text selectable>{report.note}</Text>
+        </Section>
+      )}
+      <Section title={t('moderation.console.evidence')} hint={t('moderation.console.evidenceHint')}>
+        <EvidenceCard {...report.evidence} />
+        <Stack row wrap align="flex-start">
+          {report.photos.map(({ id, url, removable }) => (
+            <Stack key={id} gap="sm" style={styles.photoColumn}>
+              <Photo url={url} label={t('moderation.console.photo')} style={styles.photo} />
+              {removable && offer({ action: 'remove_photo', photoId: id })}
+            </Stack>
+          ))}
+        </Stack>
+      </Section>
+      <Stack gap="sm">
+        {report.actions
+          .filter((action) => action !== 'remove_photo')
+          .map((action) => offer({ action }))}
+      </Stack>
+      <Section title={t('moderation.console.earlier')}>
+        {report.earlier.length === 0 ? (
+          <Text color="muted">{t('moderation.console.noEarlier')}</Text>
+        ) : (
+          <Card flush>
+            {report.earlier.map((earlier) => (
+              <ReportRow key={earlier.id} report={earlier} />
+            ))}
+          </Card>
+        )}
+      </Section>
+      {decision && (
+        <DecisionSheet {...decision} reportId={report.id} onClose={() => setDecision(undefined)} />
+      )}
+    </>
+  );
+}
+
+export function ReportScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const read = useRead('GET /moderation/reports/:id', { params: { id } }, { staleTime: 0 });
+  return (
+    <Screen title={t('moderation.console.report')} back="/moderation">
+      <Loaded read={read}>{(report) => <Case report={report} />}</Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  photoColumn: { width: 168 },
+  photo: { width: '100%', aspectRatio: 3 / 4, borderRadius: radius.card },
+});

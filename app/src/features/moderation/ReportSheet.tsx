@@ -1,0 +1,58 @@
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { REPORT_REASONS, type ReportReason } from '#core/moderation/reports.ts';
+import { readKept, useDraft } from '@/data/kept';
+import { Banner } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
+import { ChoiceField, TextField } from '@/ui/form';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { useSubmit } from '@/ui/use-submit';
+import { report, type Subject } from './subject';
+
+interface Props {
+  subject: Subject;
+  onSent: () => void;
+  onClose: () => void;
+}
+
+interface Values {
+  reason: ReportReason | null;
+  note: string;
+}
+
+export function ReportSheet({ subject, onSent, onClose }: Props) {
+  const { t } = useTranslation();
+  const draftKey = `report:${subject.id}`;
+  const form = useForm({ defaultValues: readKept<Values>(draftKey) ?? { reason: null, note: '' } });
+  const { control } = form;
+  const draft = useDraft(draftKey, form);
+  const chosen = useWatch({ control, name: 'reason' });
+  const { submit, busy } = useSubmit(form, async ({ reason, note }) => {
+    if (!reason) return form.setError('reason', { message: 'choose_reason' });
+    await report(subject, { reason, note });
+    draft.discard();
+    onSent();
+  });
+
+  return (
+    <Sheet
+      title={t(`moderation.report.title.${subject.kind}`)}
+      onClose={onClose}
+      footer={<Button label={t('moderation.report.send')} onPress={submit} busy={busy} />}
+    >
+      <Text color="muted">{t('moderation.report.how')}</Text>
+      <ChoiceField
+        control={control}
+        name="reason"
+        label={t('moderation.report.reason')}
+        options={REPORT_REASONS.map((value) => ({
+          value,
+          label: t(`moderation.reasons.${value}`),
+        }))}
+      />
+      {chosen === 'unsafe' && <Banner tone="danger" text={t('moderation.report.emergency')} />}
+      <TextField control={control} name="note" label={t('moderation.report.note')} multiline />
+    </Sheet>
+  );
+}

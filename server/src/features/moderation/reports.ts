@@ -1,0 +1,120 @@
+import { randomUUID } from 'node:crypto';
+import { refusal } from '#core/contract/errors.ts';
+import type { ReportReason } from '#core/moderation/reports.ts';
+import type { Viewer } from '#server/access/viewer.ts';
+import type { Context } from '#server/context.ts';
+import { spend } from '#server/db/rate-limits.ts';
+import type { Change } from '#server/events/change.ts';
+import { hashAddress, isEmail } from '#server/features/auth/address.ts';
+import { queueMail } from '#server/features/notifications/notify.ts';
+import { lockMember } from '#server/features/profile/members.ts';
+import { discardFiles, photoFile, storeFiles } from '#server/features/profile/photo-files.ts';
+import { photosOf } from '#server/features/profile/queries.ts';
+import type { Body } from '#server/http/handler.ts';
+import type { Reported } from './evidence.ts';
+import { texts } from './texts.ts';
+
+/** The member may change or delete the originals at any time. */
+async function copyPhotos(ctx: Context, { targetKey, photoIds }: Reported) {
+  const copies = [];
+  for (const photo of await photosOf(ctx.db.read, targetKey)) {
+    const seen = [photo.id, photo.blurredId].find((id) => photoIds.includes(id));
+    const bytes = seen && (await ctx.photos.get(photoFile(seen)));
+    if (bytes) copies.push({ id: randomUUID(), photoId: photo.id, bytes });
+  }
+  return copies;
+}
+
+async function mailModerators(change: Change, ctx: Context, reason: ReportReason, except: string) {
+  const moderators = await change.sql
+    .selectFrom('moderators')
+    .leftJoin('members', 'members.address', 'moderators.address')
+    .select(['moderators.address', 'language', 'key'])
+    .where('moderators.address', '!=', except)
+    .where('suspendedAt', 'is', null)
+    .execute();
+  const link = `${ctx.settings.PUBLIC_URL ?? ''}/moderation`;
+  for (const { address: to, language, key } of moderators.filter(({ address }) =>
+    isEmail(address),
+  )) {
+    await queueMail(
+      change,
+      { to, ...texts[language ?? 'en'].newReport(reason, link) },
+      key ?? undefined,
+    );
+  }
+}
+
+export async function fileReport(
+  ctx: Context,
+  viewer: Viewer,
+  reported: Reported,
+  { reason, note }: Body<'POST /people/:id/report'>,
+) {
+  const { about, targetKey, momentKey = null, evidence } = reported;
+  if (targetKey === viewer.key) throw refusal('forbidden');
+  const copies = await copyPhotos(ctx, reported);
+  const files = Object.fromEntries(copies.map(({ id, bytes }) => [photoFile(id), bytes]));
+
+  await storeFiles(ctx, files, async (change) => {
+    await spend(change, 'reports', viewer.key);
+    const { address } = await lockMember(change, targetKey);
+    const { key: reportKey } = await change.sql
+      .insertInto('reports')
+      .values({
+        id: randomUUID(),
+        reporterKey: viewer.key,
+        targetKey,
+        targetAddress: address,
+        targetHash: hashAddress(ctx, address),
+        momentKey,
+        about,
+        reason,
+        rank: reason === 'unsafe' ? 0 : 1,
+        note,
+        evidence: JSON.stringify(evidence),
+        state: 'open',
+        createdAt: change.now,
+      })
+      .returning('key')
+      .executeTakeFirstOrThrow();
+    for (const { id, photoId } of copies) {
+      await change.sql.insertInto('reportPhotos').values({ id, photoId, reportKey }).execute();
+    }
+    await mailModerators(change, ctx, reason, address);
+  });
+}
+
+/**
+ * Erases what decided reports hold of a member who is being deleted or, given one report, of its
+ * members who already were. An open report keeps its evidence.
+ */
+export async function forgetDeleted(
+  change: Change,
+  ctx: Context,
+  which: { memberKey: number } | { key: number },
+) {
+  const decided = (side: 'reporterKey' | 'targetKey') => {
+    const reports = change.sql.updateTable('reports').where('state', '!=', 'open');
+    return 'key' in which
+      ? reports.where('key', '=', which.key).where(side, 'is', null)
+      : reports.where(side, '=', which.memberKey);
+  };
+  await decided('reporterKey').set({ note: '' }).execute();
+  const emptied = await decided('targetKey')
+    .set({ note: '', evidence: '{}', targetAddress: null })
+    .returning('key')
+    .execute();
+  for (const { key } of emptied) {
+    const copies = await change.sql
+      .deleteFrom('reportPhotos')
+      .where('reportKey', '=', key)
+      .returning('id')
+      .execute();
+    await discardFiles(
+      change,
+      ctx,
+      copies.map(({ id }) => photoFile(id)),
+    );
+  }
+}
