@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { id, instant, lat, lng, queryPoint } from '../contract/fields.ts';
 import type { ErrorTable, RouteTable } from '../contract/route.ts';
 import { LIMITS } from '../limits.ts';
+import { moment } from '../moments/contract.ts';
 import { me } from '../profile/contract.ts';
 import { PING_REFUSALS } from './pings.ts';
 import { VISIBILITY_MODES } from './visibility.ts';
@@ -48,7 +49,7 @@ export const presenceRoutes = {
     summary: 'The nearest dots of Open members, snapped to the grid, and the Moments nearby',
     access: 'member',
     query: queryPoint,
-    response: z.object({ people: z.array(dot) }),
+    response: z.object({ people: z.array(dot), moments: z.array(moment) }),
   },
 } satisfies RouteTable;
 

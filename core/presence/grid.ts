@@ -29,9 +29,14 @@ export function cellOf({ lat, lng }: Point): number {
   return row * ROW_STRIDE + columnOf(lng, row);
 }
 
+const bandOf = (lat: number) => Math.floor(rowOf(lat) / SQUARE_CELLS);
+
+const squareAt = (band: number, column: number) =>
+  band * ROW_STRIDE + Math.floor(column / SQUARE_CELLS);
+
 export function squareOf({ lat, lng }: Point): number {
-  const band = Math.floor(rowOf(lat) / SQUARE_CELLS);
-  return band * ROW_STRIDE + Math.floor(columnOf(lng, band * SQUARE_CELLS) / SQUARE_CELLS);
+  const band = bandOf(lat);
+  return squareAt(band, columnOf(lng, band * SQUARE_CELLS));
 }
 
 /** In degrees. `west` is greater than `east` when the box lies across the date line. */
@@ -67,8 +72,11 @@ export function boxAround({ lat, lng }: Point, radiusM: number): Box {
   return { south, north, west: wrapLongitude(lng - reach), east: wrapLongitude(lng + reach) };
 }
 
-export const upTo = (first: number, last: number) =>
-  Array.from({ length: last - first + 1 }, (_, step) => first + step);
+export function upTo(first: number, last: number): number[] {
+  const numbers = [];
+  for (let next = first; next <= last; next++) numbers.push(next);
+  return numbers;
+}
 
 export const rowsOf = ({ south, north }: Box) => upTo(rowOf(south), rowOf(north));
 
@@ -80,16 +88,28 @@ function distanceToCell(point: Point, cell: number): number {
   return distance(point, { lat, lng: point.lng + Math.max(0, beside) });
 }
 
+/** The columns of a row that a box touches, and perhaps one more. */
+function columnsOf({ west, east }: Box, row: number): number[] {
+  const columns = columnsIn(row);
+  const first = columnOf(west, row);
+  const turns = (east - west) / 360 + (west > east ? 1 : 0);
+  const more = Math.min(columns - 1, Math.ceil(turns * columns));
+  return upTo(first, first + more).map((column) => column % columns);
+}
+
 /** Every cell that has some part within a short distance of a point. */
 export function cellsWithin(point: Point, radiusM: number): number[] {
   const box = boxAround(point, radiusM);
-  const degrees = box.east - box.west + (box.west > box.east ? 360 : 0);
   return rowsOf(box)
-    .flatMap((row) => {
-      const columns = columnsIn(row);
-      const first = columnOf(box.west, row);
-      const more = Math.min(columns - 1, Math.ceil((degrees / 360) * columns));
-      return upTo(first, first + more).map((column) => row * ROW_STRIDE + (column % columns));
-    })
+    .flatMap((row) => columnsOf(box, row).map((column) => row * ROW_STRIDE + column))
     .filter((cell) => distanceToCell(point, cell) <= radiusM);
+}
+
+/** The squares that may hold a point within a distance of this one. */
+export function squaresAround(point: Point, radiusM: number): number[] {
+  const box = boxAround(point, radiusM);
+  const squares = upTo(bandOf(box.south), bandOf(box.north)).flatMap((band) =>
+    columnsOf(box, band * SQUARE_CELLS).map((column) => squareAt(band, column)),
+  );
+  return [...new Set(squares)];
 }

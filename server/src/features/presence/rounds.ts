@@ -10,21 +10,37 @@ export const holdRoundOpen = raw`pg_advisory_xact_lock_shared(${ROUND_LOCK})`;
 
 export const FIRST_ROUND = 1;
 
-/** Once this returns, every ping of a round up to `ended` is committed. */
-export const endRound = (db: Database) =>
-  db.write(async (sql) => {
+/** One run of the crossing job. */
+export interface Run {
+  now: number;
+  /** The round that this run ended. */
+  ended: number;
+  /** The last round whose run finished, and when that run started. */
+  examined: number;
+  examinedAt: number;
+  /** The greatest key of a member. */
+  lastKey: number;
+}
+
+/** Ends the current round. Once this returns, all of its pings are committed. */
+export const startRun = (db: Database, now: number) =>
+  db.write(async (sql): Promise<Run> => {
     if (db.engine === 'postgres')
       await raw`select pg_advisory_xact_lock(${ROUND_LOCK})`.execute(sql);
-    const { current, examined, examinedAt } = await sql
+    const { current, ...before } = await sql
       .insertInto('pingRounds')
       .values({ key: 1, current: FIRST_ROUND + 1, examined: FIRST_ROUND - 1, examinedAt: 0 })
       .onConflict((conflict) =>
         conflict.column('key').doUpdateSet((eb) => ({ current: eb('pingRounds.current', '+', 1) })),
       )
-      .returningAll()
+      .returning(['current', 'examined', 'examinedAt'])
+      .returning(raw<number>`(select coalesce(max(members.key), 0) from members)`.as('lastKey'))
       .executeTakeFirstOrThrow();
-    return { ended: current - 1, examined, examinedAt };
+    return { ...before, now, ended: current - 1 };
   });
 
-export const markExamined = (db: Database, examined: number, examinedAt: number) =>
-  db.write((sql) => sql.updateTable('pingRounds').set({ examined, examinedAt }).execute());
+/** Until this is written, the next run examines the same pings again, which does no harm. */
+export const finishRun = (db: Database, { ended, now }: Run) =>
+  db.write((sql) =>
+    sql.updateTable('pingRounds').set({ examined: ended, examinedAt: now }).execute(),
+  );

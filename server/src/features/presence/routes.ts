@@ -3,6 +3,8 @@ import type { presenceRoutes } from '#core/presence/contract.ts';
 import { OPEN_FOR_MS } from '#core/presence/visibility.ts';
 import type { Context } from '#server/context.ts';
 import { transact } from '#server/events/change.ts';
+import { endFree } from '#server/features/free/end.ts';
+import { nearbyMoments } from '#server/features/moments/nearby.ts';
 import { loadMe } from '#server/features/profile/queries.ts';
 import type { Body, Handlers } from '#server/http/handler.ts';
 import { dotsAround } from './dots.ts';
@@ -34,12 +36,19 @@ export const handlers: Handlers<typeof presenceRoutes> = {
 
   async 'PUT /me/visibility'(ctx, { viewer, body }) {
     const until = endOfOpen(ctx, body);
-    await transact(ctx, (change) => setVisibility(change, viewer.key, body.mode, until));
+    await transact(ctx, async (change) => {
+      await setVisibility(change, viewer.key, body.mode, until);
+      if (body.mode !== 'open') await endFree(change, viewer.key);
+    });
     return loadMe(ctx, viewer);
   },
 
   async 'GET /map'(ctx, { viewer, query }) {
     await countSquare(ctx, viewer.key, query);
-    return { people: await dotsAround(ctx, viewer.key, query) };
+    const [people, moments] = await Promise.all([
+      dotsAround(ctx, viewer.key, query),
+      nearbyMoments(ctx, viewer, query),
+    ]);
+    return { people, moments };
   },
 };

@@ -1,6 +1,6 @@
 export interface PresenceTables {
   /** A member's pings in one ten-minute slot, packed. `round` is that of the last to arrive. */
-  tracks: { slot: number; memberKey: number; round: number; pings: Buffer };
+  tracks: { slot: number; memberKey: number; round: number; pings: Uint8Array };
   /** One row. Arriving pings join the `current` round, and each crossing run ends one. */
   pingRounds: { key: 1; current: number; examined: number; examinedAt: number };
   /** The snapped position of each Open member's latest ping. */

@@ -1,9 +1,9 @@
 import { sql as raw, type SqlBool } from 'kysely';
 import { upTo } from '#core/presence/grid.ts';
+import { PackedPings, type StoredPing } from '#core/presence/packed-pings.ts';
 import { MINUTE } from '#core/time.ts';
 import type { Sql } from '#server/db/database.ts';
 import { prepared, type Slots } from '#server/db/prepared.ts';
-import { unpackPings, type StoredPing } from './packed-pings.ts';
 
 /**
  * Pings are filed by slot of time, then by member. So an upload writes a row or two, while the
@@ -27,7 +27,7 @@ const selectTracks = prepared((sql, $: Slots<{ slots: number[]; memberKeys: numb
 export async function pingsOf(sql: Sql, memberKeys: number[], from: number, to: number) {
   const tracks = await selectTracks(sql, { slots: slotsBetween(from, to), memberKeys });
   return tracks
-    .flatMap(({ pings }) => unpackPings(pings))
+    .flatMap(({ pings }) => new PackedPings(pings).toArray())
     .filter(({ recordedAt }) => recordedAt >= from && recordedAt <= to);
 }
 
@@ -49,7 +49,7 @@ export async function allPingsOf(sql: Sql, memberKey: number): Promise<StoredPin
     .where('memberKey', '=', memberKey)
     .orderBy('slot')
     .execute();
-  return tracks.flatMap(({ pings }) => unpackPings(pings));
+  return tracks.flatMap(({ pings }) => new PackedPings(pings).toArray());
 }
 
 export async function erasePings(sql: Sql, memberKey: number) {

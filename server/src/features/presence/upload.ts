@@ -1,5 +1,6 @@
 import { sql as raw } from 'kysely';
 import { refusal } from '#core/contract/errors.ts';
+import { PackedPings, type StoredPing } from '#core/presence/packed-pings.ts';
 import {
   PING_RULES,
   pingRefusal,
@@ -13,7 +14,6 @@ import type { Sql } from '#server/db/database.ts';
 import { prepared, type Slots } from '#server/db/prepared.ts';
 import { transact } from '#server/events/change.ts';
 import { moveDot } from './dots.ts';
-import { packPings, unpackPings, type StoredPing } from './packed-pings.ts';
 import { FIRST_ROUND, holdRoundOpen } from './rounds.ts';
 import type { PresenceTables } from './tables.ts';
 import { slotOf, slotsBetween } from './tracks.ts';
@@ -65,7 +65,7 @@ async function loadNeighbours(sql: Sql, memberKey: number, pings: Ping[]) {
   const rows = await selectRoundAndTracks(sql, { memberKey, slots: [...slots] });
   return {
     round: rows[0]?.round ?? FIRST_ROUND,
-    stored: rows.flatMap((row) => (row.pings ? unpackPings(row.pings) : [])),
+    stored: rows.flatMap((row) => (row.pings ? new PackedPings(row.pings).toArray() : [])),
   };
 }
 
@@ -93,7 +93,7 @@ export const storePings = (ctx: Context, memberKey: number, offered: OfferedPing
 
     for (const slot of new Set(accepted.map(({ recordedAt }) => slotOf(recordedAt)))) {
       const track = stored.filter(({ recordedAt }) => slotOf(recordedAt) === slot).sort(byTime);
-      await upsertTrack(sql, { slot, memberKey, round, pings: packPings(track) });
+      await upsertTrack(sql, { slot, memberKey, round, pings: PackedPings.of(track).bytes });
     }
     const latest = accepted.at(-1);
     if (latest && visibility === 'open') await moveDot(sql, memberKey, latest);

@@ -1,0 +1,63 @@
+import { once } from 'node:events';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { Worker } from 'node:worker_threads';
+import { CROSSING_JOB_MS } from '#core/crossings/rules.ts';
+import type { Context } from '#server/context.ts';
+import type { Sql } from '#server/db/database.ts';
+import { finishRun, startRun, type Run } from '#server/features/presence/rounds.ts';
+import type { Job } from '#server/jobs/job.ts';
+import { chunksOf } from './bulk.ts';
+import { finishErasing } from './erase.ts';
+import { examine, type Findings } from './examine.ts';
+import { storeMeetups } from './meetups.ts';
+import { recentTracks } from './scenes.ts';
+import { dueToSettle } from './settle.ts';
+import type { Assignment } from './worker.ts';
+
+/** Below these numbers of rows a run takes a few milliseconds: far less than starting a thread. */
+const SMALL = { newTracks: 200, tracks: 3000, toSettle: 1000, places: 3000 };
+const HINTS_AT_ONCE = 10_000;
+
+async function isSmall(sql: Sql, run: Run) {
+  const tracks = recentTracks(sql, run).select('slot');
+  const beyond = [
+    tracks.limit(1).offset(SMALL.tracks),
+    tracks.where('round', '>', run.examined).limit(1).offset(SMALL.newTracks),
+    sql
+      .selectFrom('recentCrossings')
+      .select('count')
+      .where(dueToSettle(run))
+      .limit(1)
+      .offset(SMALL.toSettle),
+    sql.selectFrom('places').select('key').limit(1).offset(SMALL.places),
+  ];
+  for (const query of beyond) if (await query.executeTakeFirst()) return false;
+  return true;
+}
+
+/** The thread ends with its run, and gives back all of its memory. */
+async function examineInWorker({ settings: { DATA_DIR, DATABASE_URL } }: Context, run: Run) {
+  const workerData: Assignment = { settings: { DATA_DIR, DATABASE_URL }, run };
+  const worker = new Worker(new URL('worker.ts', import.meta.url), { workerData });
+  const [message] = await Promise.all([once(worker, 'message'), once(worker, 'exit')]);
+  return message[0] as Findings;
+}
+
+export const findCrossings: Job = {
+  name: 'crossings',
+  everyMs: CROSSING_JOB_MS,
+  async run(ctx) {
+    const { db } = ctx;
+    const run = await startRun(db, ctx.clock.now());
+    const { crossed, meetups } = (await isSmall(db.read, run))
+      ? await examine(db, run)
+      : await examineInWorker(ctx, run);
+    const met = await storeMeetups(db, meetups);
+    await finishRun(db, run);
+    await finishErasing(ctx);
+    for (const to of chunksOf(crossed.concat(met), HINTS_AT_ONCE)) {
+      ctx.events.publish({ type: 'hint', to, hint: { kind: 'crossing' } });
+      await nextTurn();
+    }
+  },
+};

@@ -1,0 +1,44 @@
+import type { PairList } from '#core/crossings/pair-list.ts';
+import type { Sql } from '#server/db/database.ts';
+import { prepared, type Slots } from '#server/db/prepared.ts';
+
+const selectTies = prepared((sql, $: Slots<{ keys: number[] }>) => {
+  const blocks = (a: 'blockerKey' | 'blockedKey', b: typeof a) =>
+    sql
+      .selectFrom('blocks')
+      .select(({ ref, lit }) => [ref(a).as('a'), ref(b).as('b'), lit<number>(1).as('blocked')])
+      .where($.includes('keys', a))
+      .whereRef(a, '<', b);
+  return sql
+    .selectFrom('connections')
+    .select(({ lit }) => ['memberKey as a', 'otherKey as b', lit<number>(0).as('blocked')])
+    .where($.includes('keys', 'memberKey'))
+    .whereRef('memberKey', '<', 'otherKey')
+    .unionAll(blocks('blockerKey', 'blockedKey'))
+    .unionAll(blocks('blockedKey', 'blockerKey'));
+});
+
+const MEMBERS_PER_READ = 5000;
+
+function* firstMembers(pairs: PairList) {
+  let keys: number[] = [];
+  for (let index = 0; index < pairs.length; index++) {
+    if (index > 0 && pairs.first(index) === pairs.first(index - 1)) continue;
+    if (keys.push(pairs.first(index)) < MEMBERS_PER_READ) continue;
+    yield keys;
+    keys = [];
+  }
+  yield keys;
+}
+
+/** Which of these pairs, by index, are parted by a block, and which are Connections. */
+export async function findTies(sql: Sql, pairs: PairList) {
+  const ties = { blocked: new Set<number>(), connected: new Set<number>() };
+  for (const keys of firstMembers(pairs)) {
+    for (const { a, b, blocked } of await selectTies(sql, { keys })) {
+      const index = pairs.indexOf(a, b);
+      if (index >= 0) ties[blocked ? 'blocked' : 'connected'].add(index);
+    }
+  }
+  return ties;
+}
