@@ -44,7 +44,6 @@ export const chat = {
     copy: 'Copy text',
     copied: 'Copied',
     discard: 'Delete this unsent message',
-    safety: 'Block or report',
   },
   closed: {
     disconnected: 'This chat is closed. You’re no longer connected.',

@@ -48,7 +48,6 @@ export const chat: Translation<typeof english> = {
     copy: 'Copier le texte',
     copied: 'Copié',
     discard: 'Supprimer ce message non envoyé',
-    safety: 'Bloquer ou signaler',
   },
   closed: {
     disconnected: 'Cette discussion est fermée. Vous n’êtes plus en contact.',

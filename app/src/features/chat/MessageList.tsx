@@ -1,0 +1,93 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import type { ThreadDetail } from '#core/chat/contract.ts';
+import { Button } from '@/ui/Button';
+import { IconButton } from '@/ui/IconButton';
+import { space } from '@/ui/tokens';
+import type { Entry } from './entries';
+import { MessageRow } from './MessageRow';
+
+interface Props {
+  thread: ThreadDetail;
+  entries: Entry[];
+  myId: string;
+  /** Absent at the start of the thread. */
+  loadEarlier?: () => Promise<void>;
+  onOptions: (entry: Entry) => void;
+}
+
+const FROM_THE_END = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+  animateAutoScrollToBottom: false,
+};
+
+const isFarFromEnd = ({ contentSize, contentOffset, layoutMeasurement }: NativeScrollEvent) =>
+  contentSize.height - contentOffset.y > 2 * layoutMeasurement.height;
+
+export function MessageList({ thread, entries, myId, loadEarlier, onOptions }: Props) {
+  const { t } = useTranslation();
+  const list = useRef<FlashListRef<Entry>>(null);
+  const [farFromEnd, setFarFromEnd] = useState(false);
+  const latestSent = entries.findLast((entry) => entry.senderId === myId && !entry.localState);
+
+  const last = entries.at(-1);
+  const justWritten = last?.localState && last.id;
+  useEffect(() => {
+    if (justWritten) list.current?.scrollToEnd({ animated: false });
+  }, [justWritten]);
+
+  return (
+    <>
+      <FlashList
+        ref={list}
+        role="region"
+        aria-label={t('chat.messages')}
+        data={entries}
+        keyExtractor={({ id }) => id}
+        getItemType={({ senderId }) => (senderId === myId ? 'own' : 'other')}
+        renderItem={({ item, index }) => (
+          <MessageRow
+            thread={thread}
+            entry={item}
+            previous={entries[index - 1]}
+            next={entries[index + 1]}
+            own={item.senderId === myId}
+            latestSent={item === latestSent}
+            onOptions={onOptions}
+          />
+        )}
+        ListHeaderComponent={
+          loadEarlier && (
+            <Button small kind="quiet" label={t('chat.earlier')} onPress={loadEarlier} />
+          )
+        }
+        onStartReached={() => void loadEarlier?.()}
+        onStartReachedThreshold={2}
+        onScroll={({ nativeEvent }) => setFarFromEnd(isFarFromEnd(nativeEvent))}
+        maintainVisibleContentPosition={FROM_THE_END}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        contentContainerStyle={styles.content}
+      />
+      {farFromEnd && (
+        <View style={styles.toEnd}>
+          <IconButton
+            icon={ArrowDown}
+            kind="floating"
+            label={t('chat.latest')}
+            onPress={() => list.current?.scrollToEnd({ animated: false })}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: space.sm },
+  toEnd: { position: 'absolute', right: space.lg, bottom: space.md },
+});

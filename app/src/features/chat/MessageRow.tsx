@@ -1,0 +1,106 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { ThreadDetail } from '#core/chat/contract.ts';
+import { useNow } from '@/data/now';
+import { capitalize, clockTime, dayName, dayOf } from '@/i18n/times';
+import { Avatar } from '@/ui/Avatar';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { radius, size, space } from '@/ui/tokens';
+import { Touch } from '@/ui/Touch';
+import { Bubble } from './Bubble';
+import { inOneRun, startsDay, type Entry } from './entries';
+import { MessageStatus } from './MessageStatus';
+import { senderName, senderOf } from './words';
+
+interface Props {
+  thread: ThreadDetail;
+  entry: Entry;
+  previous: Entry | undefined;
+  next: Entry | undefined;
+  own: boolean;
+  latestSent: boolean;
+  onOptions: (entry: Entry) => void;
+}
+
+const FACE = 28;
+
+function DaySeparator({ at }: { at: string }) {
+  const now = useNow();
+  return (
+    <Text variant="caption" color="muted" level={2} center style={styles.day}>
+      {capitalize(dayName(dayOf(at), now))}
+    </Text>
+  );
+}
+
+export const MessageRow = memo(function MessageRow(props: Props) {
+  const { thread, entry, previous, next, own, latestSent, onOptions } = props;
+  const { t } = useTranslation();
+  const [pointedAt, setPointedAt] = useState(false);
+  const [first, last] = [!inOneRun(previous, entry), !inOneRun(entry, next)];
+  const withFace = !own && thread.kind === 'moment';
+  const name = own ? t('chat.names.you') : senderName(t, thread, entry);
+  const sender = senderOf(thread, entry);
+  const aside = [styles.aside, withFace && styles.besideFace];
+  return (
+    <View style={styles.row}>
+      {startsDay(entry, previous) && <DaySeparator at={entry.sentAt} />}
+      <View testID="message" style={[first && styles.first, own && styles.own]}>
+        {first && (
+          <Text variant="caption" color="muted" spokenOnly={!withFace} style={withFace && aside}>
+            {name}
+          </Text>
+        )}
+        <View
+          onPointerEnter={() => setPointedAt(true)}
+          onPointerLeave={() => setPointedAt(false)}
+          style={[styles.line, own && styles.ownLine]}
+        >
+          {withFace && (
+            <View style={styles.face}>
+              {last && (
+                <Avatar url={sender?.photos[0]?.url} initial={sender?.initial} size={FACE} />
+              )}
+            </View>
+          )}
+          <Bubble entry={entry} own={own} tail={last} onPress={() => onOptions(entry)} />
+          <Touch
+            aria-label={t('chat.options.open', { time: clockTime(entry.sentAt) })}
+            onPress={() => onOptions(entry)}
+            onFocus={() => setPointedAt(true)}
+            onBlur={() => setPointedAt(false)}
+            style={styles.options}
+          >
+            {pointedAt && <Icon icon={Ellipsis} color="muted" />}
+          </Touch>
+        </View>
+        {(last || latestSent || !!entry.refusal || entry.localState !== next?.localState) && (
+          <View style={aside}>
+            <MessageStatus thread={thread} entry={entry} latestSent={latestSent} />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.lg, paddingTop: 2 },
+  day: { paddingTop: space.lg },
+  first: { paddingTop: space.sm },
+  own: { alignItems: 'flex-end' },
+  line: { alignSelf: 'stretch', flexDirection: 'row' },
+  ownLine: { flexDirection: 'row-reverse' },
+  face: { width: FACE + space.sm, justifyContent: 'flex-end' },
+  aside: { maxWidth: '100%', paddingHorizontal: space.xs, paddingVertical: 2 },
+  besideFace: { marginLeft: FACE + space.sm },
+  options: {
+    width: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.sheet,
+  },
+});

@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import type { Thread } from '#core/chat/contract.ts';
+import { useMe } from '@/data/me';
+import { useNow } from '@/data/now';
+import { capitalize, clockTime, dayName, dayOf } from '@/i18n/times';
+import { Badge } from '@/ui/Badge';
+import { Row } from '@/ui/Row';
+import { Stack } from '@/ui/Stack';
+import { Tag } from '@/ui/Tag';
+import { Text } from '@/ui/Text';
+import type { Color } from '@/ui/tokens';
+import { ThreadFace } from './ThreadFace';
+import { useTyped, useUnsent } from './unsent';
+import { textOf, titleOf } from './words';
+
+const shortTime = (at: string, now: number) =>
+  dayOf(at) === dayOf(now) ? clockTime(at) : capitalize(dayName(dayOf(at), now));
+
+function usePreview({ id, lastMessage, unread, closed }: Thread): { text: string; color: Color } {
+  const { t } = useTranslation();
+  const me = useMe();
+  const [typed] = useTyped(id);
+  const unsent = useUnsent(id).at(-1);
+  const said = (name: string, text: string) => t('chat.said', { name, text });
+
+  if (unsent) {
+    const text = said(t(`chat.status.${unsent.localState}`).replace('…', ''), textOf(t, unsent));
+    return { text, color: unsent.localState === 'failed' ? 'danger' : 'muted' };
+  }
+  if (typed.trim() && unread === 0 && !closed) {
+    return { text: said(t('chat.row.draft'), typed), color: 'amber' };
+  }
+  if (!lastMessage) return { text: t('chat.row.noMessages'), color: 'muted' };
+  const text = textOf(t, lastMessage);
+  return {
+    text: lastMessage.senderId === me.id ? said(t('chat.names.you'), text) : text,
+    color: unread > 0 ? 'ink' : 'muted',
+  };
+}
+
+export function ThreadRow({ thread }: { thread: Thread }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { id, unread, closed, lastMessage } = thread;
+  const title = titleOf(t, thread);
+  const preview = usePreview(thread);
+  const time = lastMessage && shortTime(lastMessage.sentAt, now);
+  const spoken = [
+    title,
+    unread > 0 && t('chat.row.unread', { count: unread }),
+    preview.text,
+    time,
+    closed && t('chat.row.closed'),
+  ];
+  return (
+    <Row
+      href={`/chats/${id}`}
+      title={title}
+      spokenLabel={spoken.filter(Boolean).join(', ')}
+      leading={<ThreadFace thread={thread} size={56} />}
+      trailing={
+        <Stack gap="xs" align="flex-end">
+          <Text variant="caption" color="muted">
+            {time}
+          </Text>
+          {closed && unread === 0 ? <Tag label={t('chat.row.closed')} /> : <Badge count={unread} />}
+        </Stack>
+      }
+    >
+      <Text variant={unread > 0 ? 'label' : 'small'} color={preview.color} numberOfLines={1}>
+        {preview.text}
+      </Text>
+    </Row>
+  );
+}

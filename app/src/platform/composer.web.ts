@@ -1,0 +1,19 @@
+import type { KeyboardEvent } from 'react';
+import type { TextInputProps } from 'react-native';
+import type * as native from './composer';
+
+/** An on-screen keyboard has no Shift+Enter for a new line, and covers the chat when it opens. */
+const hasKeyboard = () => matchMedia('(pointer: fine)').matches;
+
+export const composerProps: typeof native.composerProps = (send) =>
+  ({
+    rows: 1,
+    style: { fieldSizing: 'content' },
+    autoFocus: hasKeyboard(),
+    onKeyPress(event: KeyboardEvent) {
+      const sends = event.key === 'Enter' && !event.shiftKey && !event.nativeEvent.isComposing;
+      if (!sends || !hasKeyboard()) return;
+      event.preventDefault();
+      send();
+    },
+  }) as unknown as TextInputProps;
