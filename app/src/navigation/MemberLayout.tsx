@@ -3,6 +3,8 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { followHints } from '@/data/live';
 import { useMe } from '@/data/me';
+import { Notifier } from '@/features/notifications/Notifier';
+import { Recorder } from '@/features/presence/Recorder';
 import { useLanguageOnServer } from '@/features/settings/use-language-on-server';
 import { useWide } from '@/ui/theme';
 import { SideRail } from './SideRail';
@@ -23,6 +25,8 @@ export function MemberLayout() {
           <Stack.Screen name="(tabs)" />
         </Stack>
       </View>
+      <Recorder />
+      <Notifier />
     </View>
   );
 }

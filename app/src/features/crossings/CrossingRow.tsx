@@ -1,9 +1,10 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Crossing } from '#core/crossings/contract.ts';
+import { nameOf } from '#core/people/names.ts';
 import type { Interest } from '#core/profile/interests.ts';
 import { compareInterests } from '@/features/people/InterestTags';
-import { nameOf, nextReveal } from '@/features/people/names';
+import { nextReveal } from '@/features/people/words';
 import { PersonRow } from '@/features/people/PersonRow';
 import { dayName } from '@/i18n/times';
 import { Text } from '@/ui/Text';

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Person } from '#core/people/contract.ts';
+import { nameOf } from '#core/people/names.ts';
 import { Photo } from '@/ui/Photo';
 import { Stack } from '@/ui/Stack';
 import { makeStyles } from '@/ui/theme';
 import { radius, size } from '@/ui/tokens';
 import { Touch } from '@/ui/Touch';
-import { nameOf } from './names';
 
 /** All of a Connection's photos: one large, and the rest to choose from. */
 export function Gallery({ person }: { person: Person }) {

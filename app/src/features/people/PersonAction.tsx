@@ -3,12 +3,12 @@ import Hand from 'lucide-react-native/icons/hand';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 import type { PersonDetail } from '#core/people/contract.ts';
+import { nameOf } from '#core/people/names.ts';
 import { act } from '@/data/act';
 import { fullDate } from '@/i18n/times';
 import { Button } from '@/ui/Button';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-import { nameOf } from './names';
 
 function Note({ children }: { children: string }) {
   return (

@@ -1,6 +1,6 @@
 import type { Person } from '#core/people/contract.ts';
+import { nameOf } from '#core/people/names.ts';
 import { Row, type RowProps } from '@/ui/Row';
-import { nameOf } from './names';
 import { PersonAvatar } from './PersonAvatar';
 
 /** Opens the profile, unless it is given something else to do. */

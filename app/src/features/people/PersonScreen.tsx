@@ -3,17 +3,18 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Person } from '#core/people/contract.ts';
+import { nameOf } from '#core/people/names.ts';
 import { act } from '@/data/act';
 import { useMe } from '@/data/me';
 import { useRead } from '@/data/read';
 import { SafetySheet } from '@/features/moderation/SafetySheet';
 import { Button } from '@/ui/Button';
 import { confirm } from '@/ui/confirm';
+import { goBack } from '@/ui/go-back';
 import { IconButton } from '@/ui/IconButton';
 import { Loaded } from '@/ui/Loaded';
 import { Screen } from '@/ui/Screen';
 import { toast } from '@/ui/toast';
-import { nameOf } from './names';
 import { PersonAction } from './PersonAction';
 import { ProfileView } from './ProfileView';
 import { RevealSteps } from './RevealSteps';
@@ -55,7 +56,7 @@ export function PersonScreen() {
           <IconButton icon={Flag} label={t('people.safety')} onPress={() => setFlagged(other)} />
         )
       }
-      footer={other && <PersonAction person={other} />}
+      footer={other && <PersonAction key={`${other.connected} ${other.unlock}`} person={other} />}
     >
       <Loaded read={read}>
         {(person) => <ProfileView person={person} viewerInterests={other && me.interests} />}
@@ -66,6 +67,7 @@ export function PersonScreen() {
         <SafetySheet
           subject={{ kind: 'person', id, name: nameOf(flagged) }}
           onClose={() => setFlagged(undefined)}
+          onBlocked={() => goBack('/crossings')}
         />
       )}
     </Screen>

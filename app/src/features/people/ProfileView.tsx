@@ -4,6 +4,7 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Person } from '#core/people/contract.ts';
+import { nameOf } from '#core/people/names.ts';
 import type { Interest } from '#core/profile/interests.ts';
 import { Pop } from '@/ui/motion';
 import { Section } from '@/ui/Section';
@@ -12,7 +13,7 @@ import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 import { Gallery } from './Gallery';
 import { compareInterests, InterestTags } from './InterestTags';
-import { ageOf, nameOf } from './names';
+import { ageOf } from './words';
 import { PersonAvatar } from './PersonAvatar';
 
 function Portrait({ person }: { person: Person }) {

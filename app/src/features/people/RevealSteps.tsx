@@ -7,7 +7,7 @@ import { Card } from '@/ui/Card';
 import { IconTile } from '@/ui/Icon';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-import { nextReveal } from './names';
+import { nextReveal } from './words';
 
 /** How a profile comes clear, and how far this one has. */
 export function RevealSteps({ person }: { person: Person }) {

@@ -5,7 +5,7 @@ import { signOut } from '@/features/auth/sign-out';
 import { Screen } from '@/ui/Screen';
 import { makeStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
-import { ONBOARDING_STEPS, useOnboardingStep, type OnboardingStep } from './onboarding-step';
+import { onboardingSteps, useOnboardingStep, type OnboardingStep } from './onboarding-step';
 
 interface Props {
   step: OnboardingStep;
@@ -18,9 +18,10 @@ export function StepScreen({ step, ...content }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [, goTo] = useOnboardingStep();
-  const position = ONBOARDING_STEPS.indexOf(step);
-  const before = ONBOARDING_STEPS[position - 1];
-  const title = t('profile.onboarding.step', { step: position + 1, of: ONBOARDING_STEPS.length });
+  const steps = onboardingSteps();
+  const position = steps.indexOf(step);
+  const before = steps[position - 1];
+  const title = t('profile.onboarding.step', { step: position + 1, of: steps.length });
   return (
     <Screen
       {...content}
@@ -29,7 +30,7 @@ export function StepScreen({ step, ...content }: Props) {
       back={() => (before ? goTo(before) : void signOut())}
       heading={
         <View accessible role="img" aria-label={title} style={styles.progress}>
-          {ONBOARDING_STEPS.map((name, index) => (
+          {steps.map((name, index) => (
             <View key={name} style={[styles.bar, index <= position && styles.reached]} />
           ))}
         </View>

@@ -1,11 +1,11 @@
+import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Footprints from 'lucide-react-native/icons/footprints';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { VISIBILITY_MODES } from '#core/presence/visibility.ts';
-import { act } from '@/data/act';
 import { useMe } from '@/data/me';
+import { chooseVisibility } from '@/features/presence/choose-visibility';
 import { Button } from '@/ui/Button';
 import { Tick } from '@/ui/fields/Switch';
 import { IconTile } from '@/ui/Icon';
@@ -17,7 +17,7 @@ import { radius, space } from '@/ui/tokens';
 import { Touch } from '@/ui/Touch';
 import { StepScreen } from './StepScreen';
 
-const ICONS = { invisible: EyeOff, discreet: Footprints, open: MapPin };
+const ICONS = { invisible: EyeOff, discreet: Footprints, open: Eye };
 
 export function VisibilityStep({ onDone }: { onDone: () => void }) {
   const { t } = useTranslation();
@@ -27,7 +27,7 @@ export function VisibilityStep({ onDone }: { onDone: () => void }) {
   const title = t('profile.onboarding.visibility.title');
 
   async function finish() {
-    if (chosen !== visibility) await act('PUT /me/visibility', { body: { mode: chosen } });
+    if (chosen !== visibility) await chooseVisibility(chosen);
     onDone();
   }
 
@@ -48,9 +48,9 @@ export function VisibilityStep({ onDone }: { onDone: () => void }) {
           >
             <IconTile icon={ICONS[mode]} tone={mode === chosen ? 'teal' : 'neutral'} />
             <Stack grow gap="none">
-              <Text variant="strong">{t(`profile.onboarding.modes.${mode}.name`)}</Text>
+              <Text variant="strong">{t(`presence.modes.${mode}`)}</Text>
               <Text variant="small" color="muted">
-                {t(`profile.onboarding.modes.${mode}.text`)}
+                {t(`presence.whoSees.${mode}`)}
               </Text>
             </Stack>
             <Tick round checked={mode === chosen} />

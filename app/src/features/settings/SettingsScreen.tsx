@@ -29,24 +29,24 @@ const GROUPS = [
   {
     name: 'privacy',
     rows: [
-      { name: 'seenAs', icon: Eye, href: '/settings/privacy' },
-      { name: 'location', icon: MapPin, href: '/settings/location' },
-      { name: 'blocked', icon: Ban, href: '/settings/blocked' },
+      { title: 'account.privacy.title', icon: Eye, href: '/settings/privacy' },
+      { title: 'presence.title', icon: MapPin, href: '/settings/location' },
+      { title: 'moderation.blocked.title', icon: Ban, href: '/settings/blocked' },
     ],
   },
   {
     name: 'activity',
     rows: [
-      { name: 'history', icon: BookOpen, href: '/history' },
-      { name: 'notifications', icon: Bell, href: '/settings/notifications' },
-      { name: 'alerts', icon: Radar, href: '/settings/alerts' },
+      { title: 'settings.rows.history', icon: BookOpen, href: '/history' },
+      { title: 'settings.rows.notifications', icon: Bell, href: '/settings/notifications' },
+      { title: 'settings.rows.alerts', icon: Radar, href: '/settings/alerts' },
     ],
   },
   {
     name: 'account',
     rows: [
-      { name: 'signIns', icon: Smartphone, href: '/settings/sign-ins' },
-      { name: 'account', icon: UserRound, href: '/settings/account' },
+      { title: 'account.signIns.title', icon: Smartphone, href: '/settings/sign-ins' },
+      { title: 'account.title', icon: UserRound, href: '/settings/account' },
     ],
   },
 ] as const;
@@ -64,17 +64,22 @@ export function SettingsScreen() {
           subtitle={t('profile.edit')}
         />
         {me.moderator && (
-          <Row href="/moderation" icon={Shield} tone="marigold" title={t('settings.moderation')} />
+          <Row
+            href="/moderation"
+            icon={Shield}
+            tone="marigold"
+            title={t('moderation.console.title')}
+          />
         )}
       </Card>
-      <Section title={t('settings.visibility')}>
+      <Section title={t('presence.visibility')}>
         <VisibilityPill />
       </Section>
       {GROUPS.map((group) => (
         <Section key={group.name} title={t(`settings.groups.${group.name}`)}>
           <Card flush>
-            {group.rows.map(({ name, ...row }) => (
-              <Row key={name} {...row} title={t(`settings.rows.${name}`)} />
+            {group.rows.map(({ title, ...row }) => (
+              <Row key={title} {...row} title={t(title)} />
             ))}
           </Card>
         </Section>

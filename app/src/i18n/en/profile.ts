@@ -37,20 +37,6 @@ export const profile = {
       text: 'Change it whenever you like, at the top of the map.',
       finish: 'Open the map',
     },
-    modes: {
-      invisible: {
-        name: 'Invisible',
-        text: 'Nobody. Your location isn’t recorded, and you can still join Moments.',
-      },
-      discreet: {
-        name: 'Discreet',
-        text: 'Only people you cross paths with. You’re never on the map.',
-      },
-      open: {
-        name: 'Open',
-        text: 'Also anyone on the map, as a dot within about 200\u00a0m, for 3 hours.',
-      },
-    },
   },
   interests: {
     coffee: 'Coffee',

@@ -10,6 +10,7 @@ export { moderation } from './moderation';
 export { moments } from './moments';
 export { notifications } from './notifications';
 export { people } from './people';
+export { photos } from './photos';
 export { places } from './places';
 export { presence } from './presence';
 export { profile } from './profile';

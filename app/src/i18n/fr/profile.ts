@@ -40,20 +40,6 @@ export const profile: Translation<typeof english> = {
       text: 'Vous pourrez changer à tout moment, en haut de la carte.',
       finish: 'Ouvrir la carte',
     },
-    modes: {
-      invisible: {
-        name: 'Invisible',
-        text: 'Personne. Votre position n’est pas enregistrée, et les Moments restent accessibles.',
-      },
-      discreet: {
-        name: 'Discret',
-        text: 'Seulement les personnes que vous croisez. Jamais sur la carte.',
-      },
-      open: {
-        name: 'Ouvert',
-        text: 'Aussi tout le monde sur la carte, à environ 200\u00a0m près, pendant 3 heures.',
-      },
-    },
   },
   interests: {
     coffee: 'Café',

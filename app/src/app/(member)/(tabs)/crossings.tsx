@@ -1,0 +1,1 @@
+export { CrossingsScreen as default } from '@/features/crossings/CrossingsScreen';
