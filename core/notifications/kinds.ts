@@ -34,6 +34,7 @@ const facts = {
   waitlist_promoted: { channel: 'acceptances', about: 'moment' },
   invitation: { channel: 'invitations', about: 'moment', personal: true },
   meet_now: { channel: 'invitations', about: 'moment', personal: true },
+  handover_offered: { channel: 'invitations', about: 'moment', personal: true },
   moment_changed: { channel: 'changes', about: 'moment' },
   moment_cancelled: { channel: 'changes', about: 'moment' },
   guest_removed: { channel: 'changes', about: 'moment' },

@@ -33,6 +33,7 @@ export const notifications: Migration = {
     index('pushTokens', 'sessionKey'),
 
     subject(keyedTable('pushQueue'))
+      .addColumn('memberKey', 'bigint', required)
       .addColumn('tokenKey', 'bigint', ownedBy('pushTokens'))
       .addColumn('dueAt', 'bigint', required),
     index('pushQueue', 'dueAt', 'key'),

@@ -1,10 +1,11 @@
+import type { Activity } from '#core/moments/activities.ts';
 import { KINDS, type Kind } from '#core/notifications/kinds.ts';
 import type { Change } from '#server/events/change.ts';
 import type { Mail } from '#server/ports/mail.ts';
 
 export interface Detail {
   /** With `friend_free`. */
-  activity?: string;
+  activity?: Activity;
   /** With `moderation`. */
   action?: 'photo_removed' | 'moment_removed' | 'reinstated';
   reason?: string;

@@ -24,7 +24,7 @@ export interface NotificationsTables {
   notices: Subject & { key: Generated<number>; readers: string };
   /** The inbox. A thread has one row for each reader, about its latest message. */
   notifications: Subject & { key: Generated<number>; id: string; memberKey: number; read: 0 | 1 };
-  pushQueue: Subject & Retried & { tokenKey: number };
+  pushQueue: Subject & Retried & { memberKey: number; tokenKey: number };
   mailQueue: Retried & { memberKey: number | null; to: string; subject: string; text: string };
   pushTokens: {
     key: Generated<number>;

@@ -1,0 +1,50 @@
+import type { Topic } from '#core/notifications/kinds.ts';
+import type { Viewer } from '#server/access/viewer.ts';
+import type { Context } from '#server/context.ts';
+import type { Body } from '#server/http/handler.ts';
+
+/** A token has one owner and a sign-in one token. The last owner's queued pushes go with its row. */
+export const registerToken = (ctx: Context, viewer: Viewer, device: Body<'PUT /me/push-token'>) =>
+  ctx.db.write(async (sql) => {
+    const { key: memberKey, sessionKey } = viewer;
+    const tokens = sql.deleteFrom('pushTokens');
+    await tokens.where('token', '=', device.token).where('sessionKey', '!=', sessionKey).execute();
+    await tokens.where('sessionKey', '=', sessionKey).where('token', '!=', device.token).execute();
+    await sql
+      .insertInto('pushTokens')
+      .values({ ...device, memberKey, sessionKey })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  });
+
+export const forgetToken = (ctx: Context, { sessionKey }: Viewer) =>
+  ctx.db.write(async (sql) => {
+    await sql.deleteFrom('pushTokens').where('sessionKey', '=', sessionKey).execute();
+  });
+
+export const listDevices = (ctx: Context, viewer: Viewer) =>
+  ctx.db.read
+    .selectFrom('pushTokens')
+    .select('platform')
+    .where('memberKey', '=', viewer.key)
+    .execute();
+
+export async function readSettings(ctx: Context, viewer: Viewer) {
+  const muted = await ctx.db.read
+    .selectFrom('mutedTopics')
+    .select('topic')
+    .where('memberKey', '=', viewer.key)
+    .execute();
+  return { muted: muted.map(({ topic }) => topic), webPushKey: ctx.push.webPushKey ?? null };
+}
+
+export const switchTopic = (ctx: Context, { key: memberKey }: Viewer, topic: Topic, on: boolean) =>
+  ctx.db.write(async (sql) => {
+    const change = on
+      ? sql.deleteFrom('mutedTopics').where('memberKey', '=', memberKey).where('topic', '=', topic)
+      : sql
+          .insertInto('mutedTopics')
+          .values({ memberKey, topic })
+          .onConflict((conflict) => conflict.doNothing());
+    await change.execute();
+  });
