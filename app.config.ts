@@ -107,7 +107,7 @@ const config: ExpoConfig = {
         image: asset('splash'),
         imageWidth: 120,
         backgroundColor: '#FBF7F1',
-        dark: { image: asset('splash'), backgroundColor: '#14171F' },
+        dark: { image: asset('splash'), backgroundColor: '#14171E' },
       },
     ],
   ],

@@ -1,1 +1,3 @@
+import './services';
+import './launch';
 import 'expo-router/entry';

@@ -1,0 +1,19 @@
+// What must run on every launch, also one in the background that mounts no screen.
+import { services } from '@/data/services';
+import { forgetWhereabouts, recordWithNoScreen } from '@/features/presence/device';
+import { i18n } from '@/i18n/i18n';
+import { forgetPushes } from '@/platform/push';
+import { followReleases } from '@/platform/releases';
+import { toast } from '@/ui/toast';
+
+recordWithNoScreen();
+
+services.auth.onChange((session) => {
+  if (!session) void Promise.all([forgetWhereabouts(), forgetPushes()]);
+});
+
+followReleases((reload) =>
+  toast(i18n.t('notifications.release.ready'), {
+    action: { label: i18n.t('notifications.release.reload'), onPress: reload },
+  }),
+);

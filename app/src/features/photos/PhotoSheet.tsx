@@ -1,0 +1,53 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Star from 'lucide-react-native/icons/star';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { act } from '@/data/act';
+import { Card } from '@/ui/Card';
+import { confirm } from '@/ui/confirm';
+import { Row } from '@/ui/Row';
+import { Sheet } from '@/ui/Sheet';
+
+interface Props {
+  id: string;
+  /** Of all the member's photos, in order. */
+  ids: string[];
+  onClose: () => void;
+}
+
+export function PhotoSheet({ id, ids, onClose }: Props) {
+  const { t } = useTranslation();
+  const index = ids.indexOf(id);
+
+  function moveTo(place: number) {
+    const order = ids.filter((other) => other !== id);
+    order.splice(place, 0, id);
+    return act('PUT /me/photos/order', { body: { ids: order } }).then(onClose);
+  }
+
+  async function remove() {
+    const sure = await confirm({
+      title: t('photos.removeTitle'),
+      message: t('photos.removeText'),
+      confirmLabel: t('photos.removeConfirm'),
+      destructive: true,
+    });
+    if (sure) await act('DELETE /me/photos/:id', { params: { id } }).then(onClose);
+  }
+
+  return (
+    <Sheet title={t('photos.numbered', { number: index + 1, total: ids.length })} onClose={onClose}>
+      <Card flush>
+        {index > 0 && <Row icon={Star} title={t('photos.makeMain')} onPress={() => moveTo(0)} />}
+        {index > 1 && (
+          <Row icon={ArrowLeft} title={t('photos.earlier')} onPress={() => moveTo(index - 1)} />
+        )}
+        {index < ids.length - 1 && (
+          <Row icon={ArrowRight} title={t('photos.later')} onPress={() => moveTo(index + 1)} />
+        )}
+        <Row icon={Trash} tone="danger" title={t('photos.remove')} onPress={remove} />
+      </Card>
+    </Sheet>
+  );
+}

@@ -1,0 +1,43 @@
+import Clock from 'lucide-react-native/icons/clock';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import House from 'lucide-react-native/icons/house';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { allowWhileOpen } from './access';
+import { recorder, useDevice } from './device';
+import { Disclosure } from './Disclosure';
+import { Explanation } from './Explanation';
+import { canLocate, useDeviceState, useFixes } from './use-fixes';
+import { ZoneStep } from './ZoneStep';
+
+/** "While using", then home, then the disclosure and "always". A browser stops after home. */
+export function LocationSteps({ onDone }: { onDone: () => void }) {
+  const { t } = useTranslation();
+  const [step, setStep] = useState<'whileOpen' | 'home' | 'background'>('whileOpen');
+  const hasBackground = useDevice(({ access }) => access?.background !== 'unsupported');
+  useDeviceState();
+  useFixes();
+
+  const ask = async () => (canLocate(await allowWhileOpen()) ? setStep('home') : onDone());
+  const afterHome = () => (hasBackground ? setStep('background') : onDone());
+  const skipHome = () => recorder.choose({ homeAsked: true }).then(afterHome);
+
+  if (step === 'background') return <Disclosure onDone={onDone} />;
+  if (step === 'home') {
+    const decline = { label: t('presence.skipHome'), onPress: skipHome };
+    return <ZoneStep kind="home" onAdded={afterHome} decline={decline} />;
+  }
+  return (
+    <Explanation
+      title={t('presence.whileOpen.title')}
+      text={t('presence.whileOpen.text')}
+      points={[
+        [EyeOff, t('presence.whileOpen.exact')],
+        [House, t('presence.whileOpen.home')],
+        [Clock, t('presence.whileOpen.kept')],
+      ]}
+      accept={{ label: t('presence.allow'), onPress: ask }}
+      decline={{ label: t('presence.notNow'), onPress: onDone }}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+/** A phone gets its releases from a store. */
+export const followReleases = (_onReady: (reload: () => void) => void) => {};
