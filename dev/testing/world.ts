@@ -10,6 +10,7 @@ import { memberKeyOf } from '#server/access/people.ts';
 import { diskPhotoStore } from '#server/adapters/disk-photos.ts';
 import type { Ports } from '#server/context.ts';
 import { transact } from '#server/events/change.ts';
+import { addModerator } from '#server/features/moderation/moderators.ts';
 import { connect } from '#server/features/people/connections.ts';
 import { startServer, type ServerOptions } from '#server/server.ts';
 import { readSettings, type Environment, type Settings } from '#server/settings.ts';
@@ -67,11 +68,7 @@ export async function startWorld(options: WorldOptions = {}) {
   }: MemberOptions & { moderator?: boolean } = {}) {
     const made = await signUp({ url, codeSentTo: outbox.codeSentTo }, memberOptions);
     opened.push(made.clients);
-    if (moderator) {
-      await ctx.db.write((sql) =>
-        sql.insertInto('moderators').values({ address: made.email }).execute(),
-      );
-    }
+    if (moderator) await addModerator(ctx.db, made.email);
     return {
       ...made,
       key: (await memberKeyOf(ctx.db.read, made.id)) ?? 0,

@@ -10,8 +10,10 @@ import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { toast } from '@/ui/toast';
 
-const download = async () =>
-  saveFile('proximity-data.zip', 'application/zip', await services.data.call('GET /me/export'));
+async function download() {
+  const bytes = await services.data.call('GET /me/export');
+  await saveFile({ bytes, name: 'proximity-data.zip', type: 'application/zip' });
+}
 
 export function AccountScreen() {
   const { t } = useTranslation();

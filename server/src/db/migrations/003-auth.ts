@@ -1,4 +1,4 @@
-import { ownedBy, required, unique, type Migration } from '../migration.ts';
+import { ownedBy, pointsTo, required, unique, type Migration } from '../migration.ts';
 
 export const auth: Migration = {
   steps: ({ keyedTable, orderedTable, index }) => [
@@ -21,6 +21,8 @@ export const auth: Migration = {
     orderedTable('moderators', ['address']).addColumn('address', 'text', required),
     orderedTable('suspensions', ['addressHash'])
       .addColumn('addressHash', 'text', required)
+      .addColumn('memberKey', 'bigint', pointsTo('members'))
       .addColumn('reason', 'text', required),
+    index('suspensions', 'memberKey'),
   ],
 };

@@ -33,16 +33,15 @@ const tellInApp = (change: Change, { report, reason }: Case, action: Detail['act
     detail: { action, reason },
   });
 
-/** By address: the member may have deleted their account and signed up again since the report. */
-const setSuspendedAt = ({ sql }: Change, { report }: Case, suspendedAt: number | null) =>
+const setSuspendedAt = (
+  { sql }: Change,
+  who: { address: string } | { key: number },
+  suspendedAt: number | null,
+) =>
   sql
     .updateTable('members')
     .set({ suspendedAt })
-    .where(
-      'address',
-      'in',
-      sql.selectFrom('reports').select('targetAddress').where('targetHash', '=', report.targetHash),
-    )
+    .where((eb) => eb.and(who))
     .returning(['key', 'address', 'language'])
     .executeTakeFirst();
 
@@ -54,12 +53,17 @@ const effects: Record<
 
   async suspend(change, ctx, found) {
     const { report, reason } = found;
+    // By address: the member may have deleted their account and signed up again since the report.
+    const member = await setSuspendedAt(
+      change,
+      { address: report.targetAddress ?? '' },
+      change.now,
+    );
     await change.sql
       .insertInto('suspensions')
-      .values({ addressHash: report.targetHash, reason })
+      .values({ addressHash: report.targetHash, memberKey: member?.key ?? null, reason })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
-    const member = await setSuspendedAt(change, found, change.now);
     if (!member) return;
     await change.sql.deleteFrom('sessions').where('memberKey', '=', member.key).execute();
     change.emit({ type: 'access', members: [member.key] });
@@ -69,11 +73,13 @@ const effects: Record<
   },
 
   async reinstate(change, ctx, found) {
-    await change.sql
+    const lifted = await change.sql
       .deleteFrom('suspensions')
       .where('addressHash', '=', found.report.targetHash)
-      .execute();
-    const member = await setSuspendedAt(change, found, null);
+      .returning('memberKey')
+      .executeTakeFirst();
+    const member =
+      lifted?.memberKey && (await setSuspendedAt(change, { key: lifted.memberKey }, null));
     if (!member) return;
     const letter = texts[member.language].reinstated(found.reason);
     await writeTo(change, ctx, { to: member.address, ...letter }, member.key);

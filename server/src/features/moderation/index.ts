@@ -1,3 +1,10 @@
 import type { Feature } from '#server/feature.ts';
+import { reportsMadeBy } from './queries.ts';
+import { forgetDeleted } from './reports.ts';
+import { handlers } from './routes.ts';
 
-export const moderation: Feature = { handlers: {} };
+export const moderation: Feature = {
+  handlers,
+  exportData: async (ctx, viewer) => ({ 'reports.json': await reportsMadeBy(ctx, viewer) }),
+  erase: (change, memberKey, ctx) => forgetDeleted(change, ctx, { memberKey }),
+};

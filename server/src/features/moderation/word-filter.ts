@@ -21,7 +21,7 @@ const WORDS = [
   '|blowjob', '|handjob', '|gangbang', '|porn[o]|', '|nudes|', '|onlyfans', '|nigger[s]|', '|nigga[s]|',
   '|faggot[s]|', '|tranny|', '|kikes|', '|retarded|', '|heil hitler',
   '|pute[s]|', '|putain[s]|', '|salope[s]|', '|salaud[s]|', '|connard[s]|', '|connasse[s]|', '|encule',
-  '|merde|', '|niquer|', '|nique ta|', '|ta gueule|', '|branleur', '|branlette', '|partouze', '|plan cul|',
+  '|merde|', '|te niquer|', '|nique ta mere|', '|ta gueule|', '|branleur', '|branlette', '|partouze', '|plan cul|',
   '|suce moi|', '|ma bite|', '|sale pede|', '|tarlouze', '|tafiole', '|gouine[s]|', '|bougnoul', '|youpin',
   '|sale negre|', '|sale juif|', '|sale arabe|',
 ];
@@ -38,10 +38,13 @@ const matcher = new RegExpMatcher({
   ],
 });
 
+/** Accents, invisible characters, and a closing "!" that would be read as an i. */
+const NOT_LETTERS = /[\p{M}\p{Cf}]|!(?!\p{L})/gu;
+
 /** Refuses public text that holds a slur or an obscenity, and names the field. */
 export function assertClean(fields: Record<string, string | undefined>) {
   for (const [field, text] of Object.entries(fields)) {
-    const plain = text?.normalize('NFD').replace(/[\p{M}\p{Cf}]/gu, '');
+    const plain = text?.normalize('NFD').replace(NOT_LETTERS, '');
     if (plain && matcher.hasMatch(plain)) throw fieldRefusal(field, 'offensive');
   }
 }
