@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import type { BrowserContext, BrowserContextOptions, LaunchOptions } from '@playwright/test';
 import type { Point } from '#core/geo.ts';
+import { newRecording } from '#core/presence/recording/state.ts';
 import { findChromium } from '#dev/testing/programs.ts';
 
 export const webRoot = resolve(process.env.WEB_ROOT ?? 'dist/web');
@@ -26,7 +27,7 @@ export interface SignedIn {
   token: string;
 }
 
-/** What a browser holds once a member has signed in. */
+/** What a browser holds once a member has signed in and declined to mark a home. */
 const signedIn = (origin: string, { id, token }: SignedIn): Device['storageState'] => ({
   cookies: [
     {
@@ -41,7 +42,16 @@ const signedIn = (origin: string, { id, token }: SignedIn): Device['storageState
     },
   ],
   origins: [
-    { origin, localStorage: [{ name: 'session', value: JSON.stringify({ memberId: id }) }] },
+    {
+      origin,
+      localStorage: Object.entries({
+        session: { memberId: id },
+        recording: {
+          ...newRecording(id, { visibility: 'discreet', openUntil: null }),
+          homeAsked: true,
+        },
+      }).map(([name, value]) => ({ name, value: JSON.stringify(value) })),
+    },
   ],
 });
 

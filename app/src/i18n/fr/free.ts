@@ -2,5 +2,41 @@ import type { free as english } from '../en/free';
 import type { Translation } from '../translation';
 
 export const free: Translation<typeof english> = {
-  errors: {},
+  title: 'Libre maintenant',
+  until: 'Libre jusqu’à {{time}}',
+  howLong: 'Pour combien de temps\u00a0?',
+  whatFor: 'De quoi avez-vous envie\u00a0?',
+  makesOpen:
+    'Vous serez en mode Ouvert pendant {{duration}}\u00a0: sur la carte à 200\u00a0m près, et les membres libres à proximité verront votre activité. Cela s’arrête tout seul.',
+  activityUntil: '{{activity}}, jusqu’à {{time}}',
+  youAreOpen: 'Vous êtes en mode Ouvert d’ici là.',
+  stop: 'Arrêter',
+  nearby_one: '{{count}} personne libre à proximité',
+  nearby_other: '{{count}} personnes libres à proximité',
+  reveals:
+    '«\u00a0Se retrouver\u00a0» propose un lieu public entre vous et montre votre prénom, votre photo et vos centres d’intérêt. Accepter montre votre prénom et votre photo. Un refus reste secret.',
+  nobody: 'Personne d’autre n’est libre pour l’instant',
+  nobodyText: 'Toute personne qui se libère à moins de 2\u00a0km apparaît ici, et vous voit aussi.',
+  unlocated: 'En attente de votre position',
+  unlocatedText: 'Vous verrez qui est libre dès que les autres pourront vous voir.',
+  meet: 'Se retrouver',
+  meetWith: 'Se retrouver\u00a0: {{name}}',
+  meeting: {
+    sent: 'Invitation envoyée',
+    received: 'Propose de vous y retrouver',
+    accepted: 'C’est convenu',
+  },
+  place: {
+    choose: 'Choisir le lieu',
+    title: 'Entre vous deux',
+    pin: 'Placer un repère',
+    name: 'Nom du lieu',
+    public: 'Choisissez un lieu public.',
+    unnamed: 'Point de rendez-vous',
+    send: 'Se retrouver ici',
+  },
+  errors: {
+    not_free: 'L’un de vous n’est plus libre à proximité.',
+    no_place_between: 'Aucun lieu public n’est connu entre vous. Placez un repère.',
+  },
 };

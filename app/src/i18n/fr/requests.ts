@@ -2,5 +2,27 @@ import type { requests as english } from '../en/requests';
 import type { Translation } from '../translation';
 
 export const requests: Translation<typeof english> = {
-  errors: {},
+  title: 'Demandes',
+  waiting_one: 'Demandes, {{count}} en attente',
+  waiting_other: 'Demandes, {{count}} en attente',
+  kinds: {
+    unlock: 'Aimerait dévoiler vos profils et discuter',
+    join: 'Demande à rejoindre votre Moment',
+    invitation: 'Vous invite à un Moment',
+    meetNow: 'Est libre et aimerait vous retrouver',
+  },
+  accept: 'Accepter',
+  acceptFrom: 'Accepter\u00a0: {{name}}',
+  decline: 'Refuser',
+  declineFrom: 'Refuser\u00a0: {{name}}',
+  accepted: {
+    unlock: 'Vous voilà en contact.',
+    join: '{{name}} a une place.',
+    invitation: 'Vous avez une place.',
+  },
+  empty: {
+    title: 'Aucune demande en attente',
+    text: 'Les demandes de contact, les demandes pour vos Moments et les invitations arrivent ici.',
+    action: 'Voir vos croisements',
+  },
 };

@@ -1,0 +1,1 @@
+export { FreeScreen as default } from '@/features/free/FreeScreen';

@@ -1,0 +1,1 @@
+export { HostAgainScreen as default } from '@/features/moments/form/screens';

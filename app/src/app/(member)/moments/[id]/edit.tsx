@@ -1,0 +1,1 @@
+export { EditMomentScreen as default } from '@/features/moments/form/screens';

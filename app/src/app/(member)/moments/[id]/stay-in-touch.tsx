@@ -1,0 +1,1 @@
+export { StayInTouchScreen as default } from '@/features/moments/StayInTouchScreen';

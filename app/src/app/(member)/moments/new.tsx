@@ -1,0 +1,1 @@
+export { NewMomentScreen as default } from '@/features/moments/form/screens';

@@ -1,0 +1,63 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { HistoryEntry } from '#core/history/contract.ts';
+import { useNow } from '@/data/now';
+import { usePages } from '@/data/pages';
+import { MomentRow } from '@/features/moments/MomentRow';
+import { underHeadings } from '@/features/moments/under-headings';
+import { PersonRow } from '@/features/people/PersonRow';
+import { capitalize, dayName } from '@/i18n/times';
+import { Empty } from '@/ui/Empty';
+import { Choice } from '@/ui/fields/Chips';
+import { List } from '@/ui/List';
+import { Screen } from '@/ui/Screen';
+
+const FILTERS = [undefined, 'moment', 'meetup', 'connection', 'crossing'] as const;
+
+function Entry({ entry: { kind, person, moment } }: { entry: HistoryEntry }) {
+  const { t } = useTranslation();
+  const subtitle = t(`history.kinds.${kind}`);
+  if (moment) return <MomentRow moment={moment} subtitle={subtitle} />;
+  return person && <PersonRow person={person} subtitle={subtitle} trailing={false} />;
+}
+
+export function HistoryScreen() {
+  const { t } = useTranslation();
+  const now = useNow();
+  const [kind, setKind] = useState<HistoryEntry['kind']>();
+  const pages = usePages('GET /history', { query: { kind } }, { keepPrevious: true, staleTime: 0 });
+  const dayOf = ({ day }: HistoryEntry) => capitalize(dayName(day, now));
+  return (
+    <Screen title={t('history.title')} back="/crossings" layout="fixed">
+      <List
+        pages={pages}
+        keyOf={(entry) => `${entry.day} ${entry.kind} ${(entry.moment ?? entry.person)?.id}`}
+        header={
+          <Choice
+            scroll
+            hideLabel
+            label={t('history.show')}
+            options={FILTERS.map((value) => ({
+              value,
+              label: t(`history.filters.${value ?? 'all'}`),
+            }))}
+            value={kind}
+            onChange={setKind}
+          />
+        }
+        renderItem={underHeadings(pages.items, dayOf, (entry) => (
+          <Entry entry={entry} />
+        ))}
+        empty={
+          <Empty
+            icon={BookOpen}
+            title={t('history.empty.title')}
+            text={t('history.empty.text')}
+            action={{ label: t('moments.browse'), href: '/moments' }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { nameOf } from '#core/people/names.ts';
+import type { IncomingRequest } from '#core/requests/contract.ts';
+import { act } from '@/data/act';
+import { useFirstTime } from '@/features/moments/use-first-time';
+import { Button } from '@/ui/Button';
+import { toast } from '@/ui/toast';
+
+export function AnswerButtons({
+  request: { id, kind, person, moment },
+}: {
+  request: IncomingRequest;
+}) {
+  const { t } = useTranslation();
+  const firstTime = useFirstTime('guest');
+  const name = nameOf(person);
+  const input = { params: { id } };
+
+  async function accept() {
+    if (kind === 'invitation' && !(await firstTime.agreed())) return;
+    const { threadId } = await act('POST /requests/:id/accept', input);
+    const chat = {
+      label: t('moments.actions.chat'),
+      onPress: () => router.push(`/chats/${threadId}`),
+    };
+    if (threadId && moment?.meetNow) chat.onPress();
+    else toast(t(`requests.accepted.${kind}`, { name }), { action: threadId ? chat : undefined });
+  }
+
+  return (
+    <>
+      <Button
+        small
+        kind="quiet"
+        label={t('requests.decline')}
+        spokenLabel={t('requests.declineFrom', { name })}
+        onPress={() => act('POST /requests/:id/decline', input)}
+      />
+      <Button
+        small
+        label={t('requests.accept')}
+        spokenLabel={t('requests.acceptFrom', { name })}
+        onPress={accept}
+      />
+      {firstTime.sheet}
+    </>
+  );
+}
