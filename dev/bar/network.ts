@@ -1,0 +1,28 @@
+import { signal, tabValue } from './tab-value.ts';
+
+/** False while the bar has cut this tab off. */
+export const online = tabValue('online', true);
+
+/** Fires when the server has taken this tab's pings. */
+export const pinged = signal();
+
+export const tabFetch: typeof fetch = async (input, init) => {
+  if (!online.get()) throw new TypeError('Failed to fetch');
+  const response = await fetch(input, init);
+  if (response.ok && response.url.endsWith('/api/pings')) await pinged.fire();
+  return response;
+};
+
+export class TabSocket extends WebSocket {
+  constructor(url: string | URL, protocols?: string | string[]) {
+    super(url, protocols);
+    const closeWhenCut = () => {
+      if (!online.get() && this.readyState === WebSocket.OPEN) this.close();
+    };
+    this.addEventListener('open', (event) => {
+      if (!online.get()) event.stopImmediatePropagation();
+      closeWhenCut();
+    });
+    this.addEventListener('close', online.subscribe(closeWhenCut));
+  }
+}
