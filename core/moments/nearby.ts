@@ -8,3 +8,6 @@ export const NEARBY = {
 
 /** The public page of a public Moment. */
 export const sharePath = (momentId: string) => `/m/${momentId}`;
+
+/** A participant's ping this near the place, during the Moment, is a meetup. */
+export const MEETUP_RADIUS_M = 100;

@@ -19,6 +19,7 @@ export const moments: Migration = {
       .$call(numbers('lat', 'lng'))
       .addColumn('droppedPin', 'integer', required)
       .addColumn('timeZone', 'text', required)
+      .addColumn('day', 'integer', required)
       .addColumn('startsAt', 'bigint', required)
       .addColumn('endsAt', 'bigint', required)
       .addColumn('spots', 'integer', required)
@@ -53,7 +54,7 @@ export const moments: Migration = {
       .addColumn('until', 'bigint', required)
       .$call(numbers('x', 'y', 'z'))
       .addColumn('activity', 'text', required)
-      .addColumn('day', 'text', required)
+      .addColumn('day', 'integer', required)
       .addColumn('language', 'text'),
     index('listings', 'momentKey'),
 

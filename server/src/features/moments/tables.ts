@@ -28,6 +28,8 @@ export interface MomentsTables {
     /** Not a gazetteer place, so snapped for anyone who is not accepted. */
     droppedPin: 0 | 1;
     timeZone: string;
+    /** Of the start, on the place's calendar, counted from 1970. */
+    day: number;
     startsAt: number;
     endsAt: number;
     spots: number;
@@ -38,7 +40,7 @@ export interface MomentsTables {
     /** Counts edits, so that a calendar knows which copy is the latest. */
     revision: number;
     /** What the lifecycle job does next, and when. Null once nothing is left. */
-    step: 'announce' | 'remind' | 'start' | 'end' | 'prompt' | 'settle' | null;
+    step: 'announce' | 'remind' | 'start' | 'end' | 'prompt' | 'lastPings' | 'forget' | null;
     stepAt: number | null;
   };
   participations: {
@@ -63,7 +65,7 @@ export interface MomentsTables {
     momentKey: number;
     until: number;
     activity: Activity;
-    day: string;
+    day: number;
     language: SpokenLanguage | null;
   };
   /** One-sided wishes. A mutual pair becomes a Connection and is deleted. */

@@ -1,0 +1,56 @@
+import { refusal } from '#core/contract/errors.ts';
+import type { Moment } from '#core/moments/contract.ts';
+import { loadGlimpses } from '#server/access/glimpses.ts';
+import { distinct, type Keys } from '#server/access/keys.ts';
+import { loadPeople } from '#server/access/people.ts';
+import type { Context } from '#server/context.ts';
+import { selectById, selectByKeys, selectOthers, selectOwn, type FoundMoment } from './queries.ts';
+import { forBrowser, forParticipant, seatedIn, type Part } from './shape.ts';
+
+async function loadParts(ctx: Context, viewerKey: number, rows: FoundMoment[]) {
+  const owns = await selectOwn(ctx.db.read, { viewerKey, keys: rows.map(({ key }) => key) });
+  const keysWhere = (state: string) =>
+    owns.filter((own) => own.state === state).map(({ momentKey }) => momentKey);
+  const [seated, invited] = [keysWhere('accepted'), keysWhere('invited')];
+
+  const others = seated.length === 0 ? [] : await selectOthers(ctx.db.read, { keys: seated });
+  const people = await loadPeople(ctx, viewerKey, [
+    ...others.map(({ memberKey }) => memberKey),
+    ...rows.filter(({ key }) => invited.includes(key)).map(({ hostKey }) => hostKey),
+  ]);
+  const byMoment = Map.groupBy(others, ({ momentKey }) => momentKey);
+  return new Map<number, Part>(
+    owns.map((own) => [own.momentKey, { own, others: byMoment.get(own.momentKey) ?? [], people }]),
+  );
+}
+
+/** Turns visible rows into what the viewer may see of them, by key and in the same order. */
+export async function shapeMoments(ctx: Context, viewerKey: number, rows: FoundMoment[]) {
+  if (rows.length === 0) return new Map<number, Moment>();
+  const now = ctx.clock.now();
+  const glimpses = await loadGlimpses(ctx, viewerKey, rows.flatMap(seatedIn));
+  const parts = await loadParts(ctx, viewerKey, rows);
+  return new Map(
+    rows.map((row) => {
+      const [moment, part] = [forBrowser(row, glimpses, now), parts.get(row.key)];
+      return [row.key, part ? { ...moment, ...forParticipant(row, part, now) } : moment];
+    }),
+  );
+}
+
+/** Hidden ones are absent. */
+export async function loadMoments(ctx: Context, viewerKey: number, among: Keys) {
+  const rows = await selectByKeys(ctx.db.read, {
+    viewerKey,
+    keys: distinct(among),
+    now: ctx.clock.now(),
+  });
+  return shapeMoments(ctx, viewerKey, rows);
+}
+
+export async function loadMoment(ctx: Context, viewerKey: number, id: string) {
+  const rows = await selectById(ctx.db.read, { viewerKey, id, now: ctx.clock.now() });
+  const [moment] = (await shapeMoments(ctx, viewerKey, rows)).values();
+  if (!moment) throw refusal('not_found');
+  return moment;
+}

@@ -1,0 +1,75 @@
+import { sql as raw } from 'kysely';
+import type { Sql } from '#server/db/database.ts';
+import { prepared, type Slots } from '#server/db/prepared.ts';
+import { momentVisibleTo } from './visible.ts';
+
+export interface Viewing {
+  viewerKey: number;
+  now: number;
+}
+
+/** All that a browser sees of a Moment comes from these columns. */
+export const MOMENT_COLUMNS = [
+  ...([
+    'moments.key',
+    'moments.id',
+    'hostKey',
+    'heirKey',
+    'meetNow',
+    'moments.activity',
+    'title',
+  ] as const),
+  ...(['placeName', 'lat', 'lng', 'droppedPin', 'timeZone', 'moments.startsAt', 'endsAt'] as const),
+  ...(['spots', 'acceptance', 'audience', 'moments.language', 'cancelledAt'] as const),
+  raw<string | null>`(
+    select string_agg(cast(seat."memberKey" as text), ',' order by seat.turn)
+    from participations seat where seat."momentKey" = moments.key and seat.state = 'accepted'
+  )`.as('seated'),
+];
+
+const visibleMoments = (sql: Sql, $: Slots<Viewing>) =>
+  sql
+    .selectFrom('moments')
+    .select(MOMENT_COLUMNS)
+    .where(momentVisibleTo($('viewerKey'), $('now')));
+
+export const selectByKeys = prepared((sql, $: Slots<Viewing & { keys: number[] }>) =>
+  visibleMoments(sql, $).where($.includes('keys', 'moments.key')),
+);
+
+export const selectById = prepared((sql, $: Slots<Viewing & { id: string }>) =>
+  visibleMoments(sql, $).where('moments.id', '=', $('id')),
+);
+
+export type FoundMoment = Awaited<ReturnType<typeof selectById>>[number];
+
+/** The viewer's own part in these Moments. */
+export const selectOwn = prepared((sql, $: Slots<{ viewerKey: number; keys: number[] }>) =>
+  sql
+    .selectFrom('participations as own')
+    .innerJoin('threads', 'threads.momentKey', 'own.momentKey')
+    .selectAll('own')
+    .select([
+      'threads.id as threadId',
+      raw<number>`(
+        select count(*) from participations ahead
+        where ahead."momentKey" = own."momentKey" and ahead.state = 'waitlisted' and ahead.turn <= own.turn
+      )`.as('position'),
+    ])
+    .where('own.memberKey', '=', $('viewerKey'))
+    .where($.includes('keys', 'own.momentKey')),
+);
+
+export type Own = Awaited<ReturnType<typeof selectOwn>>[number];
+
+/** Everyone's part in the Moments where the viewer has a spot. */
+export const selectOthers = prepared((sql, $: Slots<{ keys: number[] }>) =>
+  sql
+    .selectFrom('participations')
+    .select(['momentKey', 'memberKey', 'id', 'state', 'said'])
+    .where($.includes('keys', 'momentKey'))
+    .where('state', 'not in', ['left', 'removed'])
+    .orderBy('turn'),
+);
+
+export type Other = Awaited<ReturnType<typeof selectOthers>>[number];

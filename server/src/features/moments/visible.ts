@@ -1,0 +1,42 @@
+import { sql as raw, type Expression, type SqlBool } from 'kysely';
+import { refusal } from '#core/contract/errors.ts';
+import type { Point } from '#core/geo.ts';
+import { TIMING } from '#core/moments/timing.ts';
+import { snap } from '#core/presence/grid.ts';
+import { reachable } from '#server/access/reachable.ts';
+import type { Sql } from '#server/db/database.ts';
+import type { MomentRow } from './tables.ts';
+
+/**
+ * The one condition for whether a row of `moments` exists for a viewer, who may be a key or a
+ * column. Those accepted always see it. Anyone else must be able to reach its host, and either have
+ * had a part in it, or find it public and not long over.
+ */
+export function momentVisibleTo(
+  viewer: number | string | Expression<number>,
+  now: number | Expression<number>,
+) {
+  const myState = raw`(
+    select own.state from participations own
+    where own."momentKey" = moments.key
+      and own."memberKey" = ${typeof viewer === 'string' ? raw.ref(viewer) : viewer}
+  )`;
+  const onShow = raw`moments.audience = 'public' and moments."endsAt" + ${raw.lit(TIMING.chatAfterEndMs)} > ${now}`;
+  return raw<SqlBool>`(
+    (((${onShow}) or ${myState} is not null) and ${reachable(viewer, 'moments.hostKey')})
+    or coalesce(${myState}, '') = 'accepted'
+  )`;
+}
+
+/** Hidden and missing look the same. */
+export const requireMoment = (sql: Sql, viewerKey: number, id: string, now: number) =>
+  sql
+    .selectFrom('moments')
+    .selectAll()
+    .where('id', '=', id)
+    .where(momentVisibleTo(viewerKey, now))
+    .executeTakeFirstOrThrow(() => refusal('not_found'));
+
+/** Where a Moment is for anyone not accepted. Every filter and alert uses this point alone. */
+export const publicPoint = ({ lat, lng, droppedPin }: Point & Pick<MomentRow, 'droppedPin'>) =>
+  droppedPin ? snap({ lat, lng }) : { lat, lng };
