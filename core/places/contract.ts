@@ -21,6 +21,8 @@ const city = z.object({
   name: z.string(),
   /** ISO 3166-1, such as `FR`. */
   country: z.string(),
+  /** In the member's language. */
+  countryName: z.string(),
   /** A state or canton, where it has a code that people know, such as `TX`. */
   region: z.string().optional(),
   lat,

@@ -3,7 +3,7 @@ import { LIMITS } from '#core/limits.ts';
 import type { placesRoutes } from '#core/places/contract.ts';
 import { foldWords } from '#core/places/words.ts';
 import type { Handlers } from '#server/http/handler.ts';
-import { searchCities } from './cities/search.ts';
+import { countryName, searchCities } from './cities/search.ts';
 import { placesNear, searchPlaces } from './gazetteer.ts';
 import type { KnownPlace } from './known-places.ts';
 import { describeBasemap } from './tiles.ts';
@@ -28,10 +28,14 @@ export const handlers: Handlers<typeof placesRoutes> = {
     if (query.q || !near) return pageOf([]);
     return pageOf(await placesNear(ctx, near, { ...wanted, withinM: AROUND_M }));
   },
-  'GET /cities': async (_ctx, { query }) => ({
-    items: await searchCities(query.q, pointIn(query)),
-    next: null,
-  }),
+  async 'GET /cities'(_ctx, { query, viewer: { language } }) {
+    const cities = await searchCities(query.q, pointIn(query));
+    const items = cities.map((city) => ({
+      ...city,
+      countryName: countryName(city.country, language),
+    }));
+    return { items, next: null };
+  },
   'GET /time-zone': (_ctx, { query }) => ({ timeZone: timeZoneAt(query) }),
   'GET /basemap': describeBasemap,
 };

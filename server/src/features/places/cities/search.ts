@@ -1,9 +1,11 @@
 import { fork } from 'node:child_process';
 import { distance, METRES_PER_DEGREE, type Point } from '#core/geo.ts';
-import { LANGUAGES } from '#core/languages.ts';
-import type { City } from '#core/places/contract.ts';
+import { LANGUAGES, type Language } from '#core/languages.ts';
+import type { City as NamedCity } from '#core/places/contract.ts';
 import { foldWords, matchesWords } from '#core/places/words.ts';
 import type { PackedCities } from './pack.ts';
+
+type City = Omit<NamedCity, 'countryName'>;
 
 const RESULTS = 10;
 /** Cities are read largest first, so those past this many would seldom have been shown. */
@@ -45,11 +47,16 @@ function* citiesWithWord(cities: PackedCities, prefix: string) {
   }
 }
 
-const countryNames = LANGUAGES.map(
-  (language) => new Intl.DisplayNames(language, { type: 'region' }),
-);
+const countryNames: Partial<Record<Language, Intl.DisplayNames>> = {};
+
+export const countryName = (country: string, language: Language) =>
+  (countryNames[language] ??= new Intl.DisplayNames(language, { type: 'region' })).of(country) ??
+  country;
+
 const whereabouts = ({ country, region }: City) =>
-  foldWords([country, region, ...countryNames.map((names) => names.of(country))].join(' '));
+  foldWords(
+    [country, region, ...LANGUAGES.map((language) => countryName(country, language))].join(' '),
+  );
 
 function citiesNamed(cities: PackedCities, typed: string[], where: string[], near?: Point) {
   const longest = typed.reduce((a, b) => (b.length >= a.length ? b : a));

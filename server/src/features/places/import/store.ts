@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Insertable } from 'kysely';
+import { chunks } from '#core/chunks.ts';
 import type { Database, Sql } from '#server/db/database.ts';
 import type { KnownPlace } from '../known-places.ts';
 import type { PlacesTables } from '../tables.ts';
@@ -13,10 +14,6 @@ export interface Changes {
   added: number;
   updated: number;
   removed: number;
-}
-
-function* chunks<Item>(items: Item[], size = 500) {
-  for (let at = 0; at < items.length; at += size) yield items.slice(at, at + size);
 }
 
 async function upsertPlaces(sql: Sql, places: Insertable<PlacesTables['places']>[]) {

@@ -1,10 +1,11 @@
+import { stripVTControlCharacters } from 'node:util';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { LIMITS } from '#core/limits.ts';
 import { fitsLength } from '#core/text.ts';
 
 /** Text on one line, with no control characters or stray spaces. */
 export const tidy = (text: string) =>
-  text
+  stripVTControlCharacters(text)
     .toWellFormed()
     .normalize()
     .replaceAll('\u200b', '')

@@ -26,6 +26,12 @@ function parseRows(text: string, delimiter: string, preview = 0) {
 
 const width = (cells: string[]) => cells.findLastIndex((cell) => cell.trim()) + 1;
 
+/** A row that was never meant as a place: a blank, a rule, a comment, or the sheet's total. */
+const isFurniture = (cells: string[]) =>
+  !/[\p{L}\p{N}]/u.test(cells.join('')) ||
+  (width(cells) === 1 && cells[0]!.startsWith('#')) ||
+  /^(grand )?total( général)?$/i.test(cells[0]!.trim());
+
 export function csvEntries(text: string): Entry[] {
   const delimiter = DELIMITERS.find((candidate) =>
     parseRows(text, candidate, HEADER_WITHIN_LINES).some(({ cells }) => isHeader(cells)),
@@ -38,10 +44,9 @@ export function csvEntries(text: string): Entry[] {
   const rows = parseRows(text, delimiter);
   const header = rows.find(({ cells }) => isHeader(cells))!;
   const fields = findFields(header.cells);
-  const isComment = (cells: string[]) => width(cells) === 1 && cells[0]!.startsWith('#');
 
   return rows
-    .filter(({ line, cells }) => line > header.line && width(cells) > 0 && !isComment(cells))
+    .filter(({ line, cells }) => line > header.line && !isFurniture(cells))
     .filter(({ cells }) => cells.join() !== header.cells.join())
     .map(({ line, cells, misquoted }) => ({
       line,

@@ -25,6 +25,7 @@ export function readDegrees(text: string, axis: keyof typeof AXES): number {
     .replace('º', '°')
     .replace(/[′’]/g, "'")
     .replace(/[″”]/, '"')
+    .normalize('NFKC')
     .replaceAll(',', '.');
   const [, before = '', degrees, minutes = '0', seconds = '0', after = ''] =
     DEGREES.exec(plain) ?? [];

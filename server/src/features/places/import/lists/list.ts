@@ -7,14 +7,15 @@ import type { ListedPlace } from './entry.ts';
 import { jsonEntries } from './json.ts';
 
 const PROBLEMS_SHOWN = 10;
+/** Comes along with a list copied from a chat or a wiki. */
+const CODE_FENCE = /^```\w*$/gm;
 
 /** Reads a CSV, JSON or GeoJSON list whole, or names its bad rows. A repeated row counts once. */
 export function readList(bytes: Uint8Array): ListedPlace[] {
-  const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252').replace(
-    /\r\n?/g,
-    '\n',
-  );
-  if (text.includes('\0') || /^\s*</.test(text)) {
+  const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252')
+    .replace(/\r\n?/g, '\n')
+    .replace(CODE_FENCE, '');
+  if (text.slice(0, 16).includes('\0') || /^\s*</.test(text)) {
     throw new OperatorError(
       'This is not CSV, JSON, GeoJSON or .osm.pbf. Save a workbook as CSV, and convert OpenStreetMap XML with `osmium cat`.',
     );

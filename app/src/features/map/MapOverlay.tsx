@@ -1,0 +1,79 @@
+import List from 'lucide-react-native/icons/list';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FreeNowButton } from '@/features/free/FreeNowButton';
+import { ZoomButtons } from '@/features/places/ZoomButtons';
+import { RecordingNotice } from '@/features/presence/RecordingNotice';
+import { VisibilityPill } from '@/features/presence/VisibilityPill';
+import { IconButton } from '@/ui/IconButton';
+import { size, space } from '@/ui/tokens';
+import type { useCamera } from './use-camera';
+
+/** Who can see the member now, and anything that needs their attention. */
+export function MapNotices({ children }: { children: ReactNode }) {
+  return (
+    <View style={styles.top}>
+      <VisibilityPill />
+      <RecordingNotice except={['invisible']} />
+      {children}
+    </View>
+  );
+}
+
+interface ControlsProps {
+  view: ReturnType<typeof useCamera>;
+  /** Left out where the list is beside the map already. */
+  onList?: () => void;
+}
+
+export function MapControls({ view, onList }: ControlsProps) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.bottom}>
+      <View style={styles.side}>
+        {onList && (
+          <IconButton kind="floating" icon={List} label={t('map.list.open')} onPress={onList} />
+        )}
+      </View>
+      <View style={styles.middle}>
+        <FreeNowButton />
+      </View>
+      <View style={styles.side}>
+        <ZoomButtons camera={view.camera} onMove={view.move} />
+        <IconButton
+          kind="floating"
+          icon={LocateFixed}
+          label={t('map.recentre')}
+          onPress={view.recentre}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: {
+    zIndex: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 440,
+    gap: space.sm,
+    padding: space.md,
+    pointerEvents: 'box-none',
+  },
+  // The strip below is for the map's credit.
+  bottom: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    bottom: space.xxl,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
+  side: { width: size.target, gap: space.sm, paddingBottom: space.xs, pointerEvents: 'box-none' },
+  middle: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+});

@@ -1,0 +1,141 @@
+import { useIsFocused } from 'expo-router';
+import Sun from 'lucide-react-native/icons/sun';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import type { Point } from '#core/geo.ts';
+import { SECOND } from '#core/time.ts';
+import { useNow } from '@/data/now';
+import { useOnline } from '@/data/online';
+import { useRead, type Read } from '@/data/read';
+import { ringsAround } from '@/features/places/distances';
+import { PARIS, TownMap } from '@/features/places/TownMap';
+import { usePosition } from '@/features/presence/use-position';
+import { failureText } from '@/i18n/errors';
+import { ZOOMS } from '@/platform/map/types';
+import { Banner } from '@/ui/Banner';
+import { Loaded } from '@/ui/Loaded';
+import { Screen } from '@/ui/Screen';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { makeStyles, useWide } from '@/ui/theme';
+import { space } from '@/ui/tokens';
+import { arrange } from './arrange';
+import { MapControls, MapNotices } from './MapOverlay';
+import { dotMarker, ownMarker, pinMarker } from './markers';
+import { NearbyList, type Nearby } from './NearbyList';
+import { useCamera } from './use-camera';
+
+/** No hint says that a dot has moved. */
+const REFRESH_MS = 15 * SECOND;
+/** A tap on a larger group zooms in on it instead of listing it. */
+const MOST_LISTED = 10;
+const NOTHING: Nearby = { people: [], moments: [] };
+
+function Status({ read: { data, error, refetch } }: { read: Read<Nearby> }) {
+  const { t } = useTranslation();
+  const wide = useWide();
+  if (!useOnline()) return null;
+  if (error) {
+    const action = { label: t('common.retry'), onPress: refetch };
+    return (
+      <Banner tone="danger" title={t('map.notLoaded')} text={failureText(error)} action={action} />
+    );
+  }
+  if (wide || !data || data.people.length + data.moments.length > 0) return null;
+  const action = { label: t('map.quiet.host'), href: '/moments/new' };
+  return <Banner tone="marigold" icon={Sun} text={t('map.quiet.text')} action={action} />;
+}
+
+export function MapScreen() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const wide = useWide();
+  const now = useNow();
+  const focused = useIsFocused();
+  const { point, source } = usePosition();
+  const home = point ?? PARIS;
+  const own = source === 'device' ? point : null;
+  const view = useCamera(home);
+  const { camera, around } = view;
+  const read = useRead(
+    'GET /map',
+    { query: around },
+    { enabled: focused, keepPrevious: true, staleTime: 0, refetchInterval: REFRESH_MS },
+  );
+
+  const [sheet, setSheet] = useState<{ title: string; group?: Nearby }>();
+  if (sheet && !focused) setSheet(undefined);
+
+  const zoom = Math.floor(camera.zoom + 0.01);
+  const { dots, pins } = useMemo(
+    () => arrange(read.data ?? NOTHING, own, { centre: around, zoom }),
+    [read.data, own, around, zoom],
+  );
+  const opener = (kind: keyof Nearby, group: { point: Point; items: unknown[] }) => () => {
+    const count = group.items.length;
+    if (count > MOST_LISTED && zoom + 2 <= ZOOMS.max)
+      view.move({ centre: group.point, zoom: zoom + 2 });
+    else
+      setSheet({ title: t(`map.${kind}`, { count }), group: { ...NOTHING, [kind]: group.items } });
+  };
+  const markers = [
+    ...dots.map((group) => dotMarker(group, opener('people', group))),
+    ...pins.map((group) => pinMarker(group, now, opener('moments', group))),
+    ...(own ? [ownMarker(own)] : []),
+  ];
+  const list = <Loaded read={read}>{(nearby) => <NearbyList nearby={nearby} from={own} />}</Loaded>;
+
+  return (
+    <Screen layout="bare" title={t('common.tabs.map')}>
+      <View style={styles.panes}>
+        {wide && (
+          <ScrollView style={styles.aside}>
+            <Text variant="display" level={2} style={styles.heading}>
+              {t('map.list.title')}
+            </Text>
+            {list}
+          </ScrollView>
+        )}
+        <View style={styles.map}>
+          <MapNotices>
+            <Status read={read} />
+          </MapNotices>
+          <TownMap
+            label={t('map.label')}
+            camera={camera}
+            onMove={view.move}
+            markers={markers}
+            rings={ringsAround(home)}
+            namesAround={around}
+          />
+          <MapControls
+            view={view}
+            onList={wide ? undefined : () => setSheet({ title: t('map.list.title') })}
+          />
+        </View>
+      </View>
+      {sheet && (
+        <Sheet title={sheet.title} onClose={() => setSheet(undefined)}>
+          <View style={styles.edgeToEdge}>
+            {sheet.group ? <NearbyList untitled nearby={sheet.group} from={own} /> : list}
+          </View>
+        </Sheet>
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  aside: {
+    flexGrow: 0,
+    width: '42%',
+    maxWidth: 380,
+    borderRightWidth: 1,
+    borderRightColor: colors.line,
+  },
+  heading: { padding: space.lg, paddingTop: space.xl },
+  map: { flex: 1, backgroundColor: colors.land },
+  edgeToEdge: { marginHorizontal: -space.lg },
+}));

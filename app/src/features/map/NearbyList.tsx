@@ -1,0 +1,110 @@
+import Sun from 'lucide-react-native/icons/sun';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { RouteOutput } from '#core/contract/types.ts';
+import { distance, type Point } from '#core/geo.ts';
+import type { Dot } from '#core/presence/contract.ts';
+import { CELL_M } from '#core/presence/grid.ts';
+import { useRead } from '@/data/read';
+import { MomentRow } from '@/features/moments/MomentRow';
+import { PersonRow } from '@/features/people/PersonRow';
+import { distanceText } from '@/features/places/distances';
+import { Button } from '@/ui/Button';
+import { Empty } from '@/ui/Empty';
+import { Row } from '@/ui/Row';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/tokens';
+
+export type Nearby = RouteOutput<'GET /map'>;
+
+const ROWS = { first: 4, more: 10 };
+
+function DotRow({ dot, from }: { dot: Dot; from: Point | null }) {
+  const { t } = useTranslation();
+  const { data: person } = useRead('GET /people/:id', { params: { id: dot.id } });
+  const away = (metres: number) =>
+    metres < CELL_M
+      ? t('map.list.close')
+      : t('map.list.about', { distance: distanceText(metres, CELL_M) });
+  const subtitle = from ? away(distance(from, dot)) : undefined;
+  return person ? (
+    <PersonRow person={person} subtitle={subtitle} />
+  ) : (
+    <Row icon={UserRound} title={t('map.someone')} subtitle={subtitle} href={`/people/${dot.id}`} />
+  );
+}
+
+function Rows({ title, more, rows }: { title?: string; more: string; rows: ReactElement[] }) {
+  const { t } = useTranslation();
+  const [shown, setShown] = useState(title ? ROWS.first : ROWS.more);
+  if (rows.length === 0) return null;
+  return (
+    <View>
+      {!!title && (
+        <Text variant="label" color="muted" level={3} style={styles.title}>
+          {title} · {rows.length}
+        </Text>
+      )}
+      {rows.slice(0, shown)}
+      {rows.length > shown && (
+        <Button
+          small
+          kind="quiet"
+          label={t('map.list.more')}
+          spokenLabel={more}
+          onPress={() => setShown(shown + ROWS.more)}
+        />
+      )}
+    </View>
+  );
+}
+
+interface Props {
+  nearby: Nearby;
+  /** The member's own position, if it is known. */
+  from: Point | null;
+  /** For a list of one kind, which its sheet's title names. */
+  untitled?: boolean;
+}
+
+/** What the map shows, as rows. */
+export function NearbyList({ nearby: { people, moments }, from, untitled }: Props) {
+  const { t } = useTranslation();
+  if (people.length + moments.length === 0) {
+    const action = { label: t('map.quiet.host'), href: '/moments/new' };
+    return (
+      <Empty
+        icon={Sun}
+        tone="marigold"
+        title={t('map.quiet.title')}
+        text={t('map.quiet.text')}
+        action={action}
+      />
+    );
+  }
+  return (
+    <View style={styles.list}>
+      <Rows
+        title={untitled ? undefined : t('map.list.moments')}
+        more={t('map.list.moreMoments')}
+        rows={moments.map((moment) => (
+          <MomentRow key={moment.id} moment={moment} />
+        ))}
+      />
+      <Rows
+        title={untitled ? undefined : t('map.list.people')}
+        more={t('map.list.morePeople')}
+        rows={people.map((dot) => (
+          <DotRow key={dot.id} dot={dot} from={from} />
+        ))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.lg },
+  title: { paddingHorizontal: space.lg, paddingBottom: space.xs },
+});

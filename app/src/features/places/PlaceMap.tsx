@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import type { Point } from '#core/geo.ts';
+import { cellBox, cellOf, snap } from '#core/presence/grid.ts';
+import { Card } from '@/ui/Card';
+import { Pin } from './Pin';
+import { TownMap } from './TownMap';
+
+interface Props {
+  point: Point;
+  label: string;
+  /** Shades the point's grid cell in place of a pin. */
+  approximate?: boolean;
+}
+
+export function cellOutline(cell: number): Point[] {
+  const { south, north, west, east } = cellBox(cell);
+  // prettier-ignore
+  return [{ lat: south, lng: west }, { lat: north, lng: west }, { lat: north, lng: east }, { lat: south, lng: east }];
+}
+
+/** A small still map of one place. */
+export function PlaceMap({ point: { lat, lng }, label, approximate }: Props) {
+  const { t } = useTranslation();
+  const point = { lat, lng };
+  return (
+    <Card flush style={{ height: 160 }}>
+      <TownMap
+        label={t('places.mapOf', { place: label })}
+        camera={{ centre: point, zoom: 14.5 }}
+        namesAround={snap(point)}
+        areas={approximate ? [cellOutline(cellOf(point))] : []}
+        markers={approximate ? [] : [{ id: 'place', point, label, standing: true, view: <Pin /> }]}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Point } from '#core/geo.ts';
+import { useBrowsePoint, usePosition } from '@/features/presence/use-position';
+import type { Camera } from '@/platform/map/types';
+import { Card } from '@/ui/Card';
+import { Field, type ValueProps } from '@/ui/fields/Field';
+import { space } from '@/ui/tokens';
+import { ringsAround } from './distances';
+import { PIN, Pin } from './Pin';
+import { TownMap } from './TownMap';
+import { ZoomButtons } from './ZoomButtons';
+
+interface Props extends ValueProps<Point> {
+  areas?: Point[][];
+  height?: number;
+}
+
+/** A map that moves under a fixed pin. The point may be a home, so the server is not asked about it. */
+export function PointPicker({ value, onChange, areas, height = 260, ...field }: Props) {
+  const { t } = useTranslation();
+  const { point: own, source } = usePosition();
+  const [zoom, setZoom] = useState(14.5);
+  const camera = { centre: value, zoom };
+
+  function move(moved: Camera) {
+    setZoom(moved.zoom);
+    onChange(moved.centre);
+  }
+
+  return (
+    <Field hint={t('places.pin.how')} {...field}>
+      <Card flush style={{ height }}>
+        <TownMap
+          label={field.label}
+          camera={camera}
+          onMove={move}
+          onPress={onChange}
+          areas={areas}
+          rings={own && source === 'device' ? ringsAround(own) : undefined}
+          namesAround={useBrowsePoint()}
+        />
+        <View style={styles.pin}>
+          <Pin color={areas ? 'teal' : 'marigold'} />
+        </View>
+        <ZoomButtons camera={camera} onMove={move} style={styles.zoom} />
+      </Card>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  pin: {
+    position: 'absolute',
+    left: '50%',
+    bottom: '50%',
+    marginLeft: -PIN.width / 2,
+    pointerEvents: 'none',
+  },
+  zoom: { position: 'absolute', top: space.sm, right: space.sm },
+});

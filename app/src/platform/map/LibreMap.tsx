@@ -1,0 +1,113 @@
+import { Map as Libre, Marker, setWorkerUrl } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { createPortal } from 'react-dom';
+import { MAP_WORKER_PATH } from '#core/places/map-worker.ts';
+import { useTheme } from '@/ui/theme';
+import { Credit } from './Credit';
+import './libre.css';
+import { mapStyle } from './libre-style';
+import { MarkerBody } from './MarkerBody';
+import { looksTheSame } from './projection';
+import { ZOOMS, type Camera, type MapMarker, type MapProps } from './types';
+
+setWorkerUrl(MAP_WORKER_PATH);
+
+function cameraOf(map: Libre): Camera {
+  const { lat, lng } = map.getCenter().wrap();
+  return { centre: { lat, lng }, zoom: map.getZoom() };
+}
+
+function LibreMarker({ map, marker }: { map: Libre; marker: MapMarker }) {
+  const [pin] = useState(() => {
+    const element = document.createElement('div');
+    return new Marker({ element, anchor: marker.standing ? 'bottom' : 'center' }).setLngLat(
+      marker.point,
+    );
+  });
+  useEffect(() => {
+    pin.addTo(map);
+    return () => void pin.remove();
+  }, [map, pin]);
+  useEffect(() => void pin.setLngLat(marker.point), [pin, marker.point]);
+  return createPortal(<MarkerBody marker={marker} />, pin.getElement());
+}
+
+export function LibreMap({
+  label,
+  camera,
+  onMove,
+  onPress,
+  basemap,
+  markers,
+  rings,
+  areas,
+  places,
+}: MapProps) {
+  const { colors } = useTheme();
+  const container = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<Libre>();
+  const [unreachable, setUnreachable] = useState(false);
+  const streets = unreachable || basemap?.kind === 'none' ? undefined : basemap;
+  const style = useMemo(
+    () => mapStyle(colors, { basemap: streets, markers, rings, areas, places }),
+    [colors, streets, markers, rings, areas, places],
+  );
+
+  const settle = useEffectEvent((moved: Camera) => looksTheSame(camera, moved) || onMove?.(moved));
+  const press = useEffectEvent((lat: number, lng: number) => onPress?.({ lat, lng }));
+  const create = useEffectEvent(
+    () =>
+      new Libre({
+        container: container.current!,
+        style,
+        center: camera.centre,
+        zoom: camera.zoom,
+        minZoom: ZOOMS.min,
+        maxZoom: ZOOMS.max,
+        maxPitch: 0,
+        dragRotate: false,
+        interactive: !!onMove,
+        attributionControl: false,
+      }),
+  );
+
+  useEffect(() => {
+    const created = create();
+    created.touchZoomRotate.disableRotation();
+    created.keyboard.disableRotation();
+    created.on('style.load', () => setMap(created));
+    created.on('moveend', () => settle(cameraOf(created)));
+    created.on('click', ({ lngLat }) => press(lngLat.lat, lngLat.wrap().lng));
+    // One missing tile is no news. A source with no TileJSON will never draw a street.
+    created.on('error', (event) => {
+      if (!('sourceId' in event)) reportError(event.error);
+      else if (!('tile' in event)) setUnreachable(true);
+    });
+    const retry = () => setUnreachable(false);
+    addEventListener('online', retry);
+    return () => {
+      removeEventListener('online', retry);
+      created.remove();
+    };
+  }, []);
+
+  useEffect(() => void map?.setStyle(style), [map, style]);
+  useEffect(() => map?.getCanvas().setAttribute('aria-label', label), [map, label]);
+  const {
+    zoom,
+    centre: { lat, lng },
+  } = camera;
+  useEffect(() => {
+    const center = { lat, lng };
+    if (map && !looksTheSame(cameraOf(map), { centre: center, zoom }))
+      map.easeTo({ center, zoom, duration: 300, easeId: 'camera' });
+  }, [map, lat, lng, zoom]);
+
+  return (
+    <>
+      <div ref={container} />
+      {map && markers?.map((marker) => <LibreMarker key={marker.id} map={map} marker={marker} />)}
+      {streets && <Credit hosted={streets.kind === 'hosted'} />}
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import { lazy, Suspense } from 'react';
+import { PlainMap } from './PlainMap';
+import type { MapProps } from './types';
+
+const hasWebGl = () => !!document.createElement('canvas').getContext('webgl2');
+
+/** MapLibre is half the app's weight, so it is fetched with the first map. Offline, that can fail. */
+const Engine = lazy(async () => {
+  const libre = hasWebGl() ? await import('./LibreMap').catch(() => undefined) : undefined;
+  return { default: libre?.LibreMap ?? PlainMap };
+});
+
+export function MapView(props: MapProps) {
+  const { lat, lng } = props.camera.centre;
+  return (
+    <div data-centre={`${lat},${lng}`} style={{ position: 'absolute', inset: 0 }}>
+      <Suspense>
+        <Engine {...props} />
+      </Suspense>
+    </div>
+  );
+}
