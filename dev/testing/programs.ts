@@ -8,7 +8,6 @@ import { task } from '../../bin/task.js';
 export const isRoot = process.getuid?.() === 0;
 
 const hasDebian = () => isRoot && findOnPath('apt-get') !== undefined;
-const hasCondaForge = () => findOnPath('micromamba') !== undefined;
 
 async function fromDebian(...packages: string[]) {
   const env = { ...process.env, DEBIAN_FRONTEND: 'noninteractive' };
@@ -17,21 +16,27 @@ async function fromDebian(...packages: string[]) {
   await task(`Getting ${packages.join(', ')} from Debian`, install, { env });
 }
 
-/** The folder of PostgreSQL's server programs, installed if need be; undefined if they cannot be. */
-export async function findPostgres(): Promise<string | undefined> {
-  const installed = () => globSync('/usr/lib/postgresql/*/bin/initdb')[0] ?? findOnPath('initdb');
-  if (!installed() && hasDebian()) await fromDebian('postgresql');
-  const initdb = installed();
-  if (initdb) return dirname(initdb);
-  return hasCondaForge() ? fromCondaForge('postgresql') : undefined;
+/** A program's path, after installing it if need be. Undefined where neither source is at hand. */
+async function obtain(program: string, from: { debian?: string; condaForge: string }) {
+  // Debian keeps PostgreSQL's programs off the PATH.
+  const installed = () =>
+    findOnPath(program) ?? globSync(`/usr/lib/postgresql/*/bin/${program}`)[0];
+  if (!installed() && from.debian && hasDebian()) await fromDebian(from.debian);
+  if (installed() || !findOnPath('micromamba')) return installed();
+  return join(await fromCondaForge(from.condaForge), program);
 }
 
-/** SeaweedFS, an S3-compatible store, installed if need be; undefined if it cannot be. */
-export async function findSeaweed(): Promise<string | undefined> {
-  const installed = findOnPath('weed');
-  if (installed || !hasCondaForge()) return installed;
-  return join(await fromCondaForge('seaweedfs'), 'weed');
+/** The folder of PostgreSQL's server programs. */
+export async function findPostgres() {
+  const initdb = await obtain('initdb', { debian: 'postgresql', condaForge: 'postgresql' });
+  return initdb && dirname(initdb);
 }
+
+/** SeaweedFS, an S3-compatible store. */
+export const findSeaweed = () => obtain('weed', { condaForge: 'seaweedfs' });
+
+export const findOsmium = () =>
+  obtain('osmium', { debian: 'osmium-tool', condaForge: 'osmium-tool' });
 
 /** Runs a command with mounts of its own, which end with it. Linux only. */
 export const WITH_OWN_MOUNTS = ['unshare', '--map-root-user', '--mount'];
