@@ -22,8 +22,8 @@ let stopStoring: Unsubscribe | undefined;
 
 /** Leaves nothing of a member for the next user of the device. */
 async function wipe() {
-  await Promise.all([wipeStoredCache(), wipeKept()]);
   stopStoring?.();
+  await Promise.all([wipeStoredCache(), wipeKept()]);
   if (Platform.OS !== 'web') await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }
 

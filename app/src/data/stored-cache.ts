@@ -5,6 +5,7 @@ import {
   removeOldestQuery,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
+import type { KeyValueStore } from '#core/clients.ts';
 import { cache, KEPT_FOR_MS } from './cache';
 import { isGone } from './failures';
 import { services } from './services';
@@ -43,7 +44,13 @@ function serialize(stored: PersistedClient) {
 
 /** Fills the cache from the member's stored copy, and keeps that copy current until stopped. */
 export async function openStoredCache(memberId: string) {
-  const { storage } = services;
+  let open = true;
+  const storage: KeyValueStore = {
+    getItem: (key) => services.storage.getItem(key),
+    // Writes are delayed, and one may come due after the wipe.
+    setItem: async (key, value) => (open ? services.storage.setItem(key, value) : undefined),
+    removeItem: (key) => services.storage.removeItem(key),
+  };
   const [stop, restored] = persistQueryClient({
     queryClient: cache,
     persister: createAsyncStoragePersister({
@@ -62,7 +69,10 @@ export async function openStoredCache(memberId: string) {
   });
   // An unreadable copy is discarded, and the server has everything.
   await restored.catch(() => {});
-  return stop;
+  return () => {
+    open = false;
+    stop();
+  };
 }
 
 export async function wipeStoredCache() {
