@@ -5,7 +5,7 @@ const LARGE = { width: 1440, height: 1440, fit: 'inside', withoutEnlargement: tr
 const SMALL_PX = 240;
 /** All that a blurred photo knows of the clear one is a square of this many pixels a side. */
 const BLUR_SOURCE_PX = 8;
-const FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
+const FORMATS = ['jpg', 'png', 'apng', 'webp', 'gif', 'avif'];
 
 export type Renditions = Record<'large' | 'small' | 'blurred', Buffer>;
 
@@ -16,14 +16,17 @@ const unreadable = (): never => {
 /** Re-encodes an upload: upright, in sRGB, and with none of its metadata. */
 export async function renderPhoto(upload: Buffer): Promise<Renditions> {
   // Loaded at first use, to keep an idle server small.
-  const { default: sharp } = await import('sharp');
+  const [{ default: sharp }, { fileTypeFromBuffer }] = await Promise.all([
+    import('sharp'),
+    import('file-type'),
+  ]);
   sharp.cache(false);
-  sharp.block({ operation: ['VipsForeignLoadSvg', 'VipsForeignLoadTiff'] });
 
-  if (upload.length === 0) unreadable();
+  // By its first bytes, so that no other format's parser (SVG, TIFF) ever reads an upload.
+  const format = (await fileTypeFromBuffer(upload).catch(unreadable))?.ext ?? '';
+  if (format === 'heic') throw refusal('photo_heic');
+  if (!FORMATS.includes(format)) unreadable();
   const found = await sharp(upload, { limitInputPixels: false }).metadata().catch(unreadable);
-  if (found.compression === 'hevc') throw refusal('photo_heic');
-  if (!FORMATS.includes(found.format)) unreadable();
   if (found.width * found.height > LIMITS.photo.pixels) throw refusal('photo_too_many_pixels');
 
   const large = await sharp(upload, { autoOrient: true, failOn: 'error' })
