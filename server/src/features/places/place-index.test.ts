@@ -11,13 +11,16 @@ const point = fc
   .map(([north, east]) => offset(ON_THE_DATE_LINE, north, east));
 
 test('the index finds the same nearest matches as reading every place, for rare and common words', async () => {
-  const places = fc
-    .sample(fc.tuple(fc.array(word, { maxLength: 3 }), point), { seed: 2, numRuns: 3000 })
-    .map(([words, at]) => ({ name: words.join(' '), category: 'cafe', ...at }));
+  const named = fc.tuple(fc.array(word, { maxLength: 4 }), point);
+  const places = (await fc.sample(named, { seed: 2, numRuns: 3000 })).map(([words, at]) => ({
+    name: words.join(' '),
+    category: 'cafe',
+    ...at,
+  }));
   const words = places.map(({ name }) => searchableWords(name));
   const index = await buildPlaceIndex([places]);
 
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(word, { minLength: 1, maxLength: 2 }), point, (typed, near) => {
       const expected = places
         .filter((_, at) => matchesWords(typed, words[at]))

@@ -91,7 +91,7 @@ test('a crossing takes the category of the nearest place within 40 m, anywhere o
   const categoryAt = await loadCategoryLookup(world.ctx.db.read);
 
   const metres = fc.integer({ min: -900, max: 900 }).map((tenths) => tenths / 10 + 0.01);
-  fc.assert(
+  await fc.assert(
     fc.property(fc.constantFrom(...corners), metres, metres, (corner, north, east) => {
       const point = offset(corner, north, east);
       const [nearest] = places.toSorted((a, b) => distance(a, point) - distance(b, point));

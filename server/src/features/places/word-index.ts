@@ -1,80 +1,50 @@
-/** The words that begin with a prefix, as positions in the sorted vocabulary. */
-type Span = [from: number, to: number];
+/** A set of names, a bit for each. Two common words then meet in microseconds. */
+type Bits = Int32Array;
 
-export interface Matches {
-  /** Every matching name is among these, some more than once. */
-  candidates: Int32Array;
-  includes: (name: number) => boolean;
+function* namesIn(bits: Bits) {
+  for (let at = 0; at < bits.length; at++) {
+    for (let rest = bits[at]!; rest !== 0; rest &= rest - 1) {
+      yield at * 32 + 31 - Math.clz32(rest & -rest);
+    }
+  }
 }
 
-/** Finds names, by their order of addition, from the beginnings of their words. */
-export class WordIndex {
-  #ids = new Map<string, number>();
-  #vocabulary: string[] = [];
-  /** Name `n` has the words from `#wordsStart[n]` up to `#wordsStart[n + 1]`. */
-  #words: number[] = [];
-  #wordsStart = [0];
-  /** The same the other way round: the names of each word. */
-  #names = new Int32Array();
-  #namesStart = new Int32Array();
+/** How many words of a sorted list come before this one. */
+function rank(sorted: string[], word: string) {
+  let low = 0;
+  let high = sorted.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (sorted[middle]! < word) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
 
-  add(words: string[]) {
-    for (const word of words) {
-      if (!this.#ids.has(word)) this.#ids.set(word, this.#ids.size);
-      this.#words.push(this.#ids.get(word)!);
+/** Gives a search for the names, numbered from 0, in which each of some prefixes begins a word. */
+export function indexByWords(namesOfWord: Map<string, number[]>, count: number) {
+  const vocabulary = [...namesOfWord.keys()].sort();
+  // In the vocabulary's order, so that the names of all words with one prefix are side by side.
+  const names = Int32Array.from(vocabulary.flatMap((word) => namesOfWord.get(word)!));
+  const starts = [0];
+  for (const word of vocabulary) starts.push(starts.at(-1)! + namesOfWord.get(word)!.length);
+  namesOfWord.clear();
+
+  function namesWith(prefix: string, among?: Bits): Bits {
+    const bits = new Int32Array(Math.ceil(count / 32));
+    const end = starts[rank(vocabulary, `${prefix}\uffff`)]!;
+    for (let at = starts[rank(vocabulary, prefix)]!; at < end; at++) {
+      const name = names[at]!;
+      bits[name >>> 5]! |= (1 << name) & (among ? among[name >>> 5]! : -1);
     }
-    this.#wordsStart.push(this.#words.length);
+    return bits;
   }
 
-  finish() {
-    this.#vocabulary = [...this.#ids.keys()].sort();
-    const sortedId = new Int32Array(this.#ids.size);
-    this.#vocabulary.forEach((word, rank) => (sortedId[this.#ids.get(word)!] = rank));
-    this.#ids.clear();
-    this.#words = this.#words.map((id) => sortedId[id]!);
-
-    const start = new Int32Array(this.#vocabulary.length + 1);
-    for (const word of this.#words) start[word + 1]!++;
-    for (let word = 1; word < start.length; word++) start[word]! += start[word - 1]!;
-    this.#namesStart = start.slice();
-    this.#names = new Int32Array(this.#words.length);
-    for (let name = 0, at = 0; at < this.#words.length; at++) {
-      while (at >= this.#wordsStart[name + 1]!) name++;
-      this.#names[start[this.#words[at]!]!++] = name;
-    }
-  }
-
-  /** The names in which each of one or more prefixes begins a word. */
-  match(prefixes: string[]): Matches {
-    const spans = prefixes.map((prefix): Span => [
-      this.#rank(prefix),
-      this.#rank(`${prefix}\uffff`),
-    ]);
+  return ([first = '', ...others]: string[]) => {
+    const bits = others.reduce((among, prefix) => namesWith(prefix, among), namesWith(first));
     return {
-      candidates: spans
-        .map(([from, to]) => this.#names.subarray(this.#namesStart[from], this.#namesStart[to]))
-        .reduce((fewest, names) => (names.length < fewest.length ? names : fewest)),
-      includes: (name) => spans.every((span) => this.#hasWordIn(name, span)),
+      has: (name: number) => (bits[name >>> 5]! & (1 << name)) !== 0,
+      values: () => namesIn(bits),
     };
-  }
-
-  #hasWordIn(name: number, span: Span) {
-    for (let at = this.#wordsStart[name]!; at < this.#wordsStart[name + 1]!; at++) {
-      const word = this.#words[at]!;
-      if (word >= span[0] && word < span[1]) return true;
-    }
-    return false;
-  }
-
-  /** How many words of the vocabulary sort before this one. */
-  #rank(word: string) {
-    let low = 0;
-    let high = this.#vocabulary.length;
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      if (this.#vocabulary[middle]! < word) low = middle + 1;
-      else high = middle;
-    }
-    return low;
-  }
+  };
 }
