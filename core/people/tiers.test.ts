@@ -36,8 +36,8 @@ const anyTie = fc.record({
   approached: fc.boolean(),
 });
 
-test('only a Connection sees every photo and the exact age', () => {
-  fc.assert(
+test('only a Connection sees every photo and the exact age', async () => {
+  await fc.assert(
     fc.property(anyTie, (tie) => {
       expect([seen(tie)?.photos === 'all', seen(tie)?.exactAge === true]).toEqual([
         tie.connected,
@@ -48,8 +48,8 @@ test('only a Connection sees every photo and the exact age', () => {
   );
 });
 
-test('one more crossing never hides a field', () => {
-  fc.assert(
+test('one more crossing never hides a field', async () => {
+  await fc.assert(
     fc.property(anyTie, (tie) => {
       const later = seen({ ...tie, crossings: tie.crossings + 1 });
       expect(later.about).toEqual(expect.arrayContaining(seen(tie)?.about ?? []));
