@@ -84,3 +84,12 @@ export function collectErrors(context: BrowserContext, errors: string[]) {
     if (line.type() === 'error' && !EXPECTED.test(line.text())) errors.push(line.text());
   });
 }
+
+/** Runs in the page. */
+export function hideWebGl() {
+  const canvas = HTMLCanvasElement.prototype;
+  canvas.getContext = new Proxy(canvas.getContext, {
+    apply: (getContext, element, given: [string]): unknown =>
+      given[0].startsWith('webgl') ? null : Reflect.apply(getContext, element, given),
+  });
+}

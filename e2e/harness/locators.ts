@@ -16,3 +16,9 @@ export const shown = (scope: Scope, text: Name) =>
   scope.getByText(text, { exact: true }).filter({ visible: true });
 
 export const sheet = (page: Page) => page.getByRole('dialog').last();
+
+/** A tab's name goes on with its badge. */
+export const tab = (page: Page, name: string) => page.getByRole('tab', { name });
+
+/** A row or a pin, whose name goes on with its details. */
+export const row = (scope: Scope, name: string) => scope.getByRole('link', { name });

@@ -6,10 +6,19 @@ import {
   type World,
   type WorldOptions,
 } from '#dev/testing/world.ts';
-import { collectErrors, contextOptions, webRoot, type Device, type SignedIn } from './browser.ts';
+import {
+  collectErrors,
+  contextOptions,
+  hideWebGl,
+  webRoot,
+  type Device,
+  type SignedIn,
+} from './browser.ts';
 
 interface Fixtures {
   worldOptions: WorldOptions;
+  /** Hides WebGL, so that the app draws its plain map: the same markers at a fraction of the cost. */
+  plainMap: boolean;
   /** A real server for this test alone. Its clock stands at 10:00 in Paris on Monday 1 March 2027. */
   world: World;
   /** Signs up a member who lives in Paris. */
@@ -22,6 +31,7 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures>({
   worldOptions: [{}, { option: true }],
+  plainMap: [false, { option: true }],
 
   async world({ worldOptions }, use) {
     const env = { MAP_TILES_URL: 'none', ...worldOptions.env };
@@ -35,13 +45,14 @@ export const test = base.extend<Fixtures>({
       world.member({ firstName, homeCity: { name: 'Paris', ...PARIS }, ...options }),
     ),
 
-  async browse({ browser }, use) {
+  async browse({ browser, plainMap }, use) {
     const contexts: BrowserContext[] = [];
     const errors: string[] = [];
     await use(async (...given) => {
       const context = await browser.newContext(contextOptions(...given));
       contexts.push(context);
       collectErrors(context, errors);
+      if (plainMap) await context.addInitScript(hideWebGl);
       return context;
     });
     await Promise.all(contexts.map((context) => context.close()));

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ACTIVITY_ICONS } from '@/features/moments/activities';
 import { clockTime } from '@/i18n/times';
 import { Button } from '@/ui/Button';
-import { shadow } from '@/ui/tokens';
+import { shadow, space } from '@/ui/tokens';
 import { useFree } from './use-free';
 
 export function FreeNowButton() {
@@ -15,7 +15,7 @@ export function FreeNowButton() {
       icon={mine ? ACTIVITY_ICONS[mine.activity] : Zap}
       label={mine ? t('free.until', { time: clockTime(mine.until) }) : t('free.title')}
       href="/free"
-      style={{ boxShadow: shadow.floating }}
+      style={{ boxShadow: shadow.floating, paddingHorizontal: space.lg }}
     />
   );
 }

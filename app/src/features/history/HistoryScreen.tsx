@@ -4,13 +4,16 @@ import { useTranslation } from 'react-i18next';
 import type { HistoryEntry } from '#core/history/contract.ts';
 import { useNow } from '@/data/now';
 import { usePages } from '@/data/pages';
-import { MomentRow } from '@/features/moments/MomentRow';
+import { ACTIVITY_ICONS } from '@/features/moments/activities';
 import { underHeadings } from '@/features/moments/under-headings';
+import { titleOf } from '@/features/moments/words';
 import { PersonRow } from '@/features/people/PersonRow';
 import { capitalize, dayName } from '@/i18n/times';
 import { Empty } from '@/ui/Empty';
 import { Choice } from '@/ui/fields/Chips';
+import { IconTile } from '@/ui/Icon';
 import { List } from '@/ui/List';
+import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 
 const FILTERS = [undefined, 'moment', 'meetup', 'connection', 'crossing'] as const;
@@ -18,7 +21,17 @@ const FILTERS = [undefined, 'moment', 'meetup', 'connection', 'crossing'] as con
 function Entry({ entry: { kind, person, moment } }: { entry: HistoryEntry }) {
   const { t } = useTranslation();
   const subtitle = t(`history.kinds.${kind}`);
-  if (moment) return <MomentRow moment={moment} subtitle={subtitle} />;
+  if (moment) {
+    return (
+      <Row
+        leading={<IconTile icon={ACTIVITY_ICONS[moment.activity]} tone="marigold" size={56} />}
+        title={titleOf(moment)}
+        subtitle={[subtitle, moment.placeName].filter(Boolean).join(' · ')}
+        href={`/moments/${moment.id}`}
+        trailing={false}
+      />
+    );
+  }
   return person && <PersonRow person={person} subtitle={subtitle} trailing={false} />;
 }
 
@@ -27,11 +40,15 @@ export function HistoryScreen() {
   const now = useNow();
   const [kind, setKind] = useState<HistoryEntry['kind']>();
   const pages = usePages('GET /history', { query: { kind } }, { keepPrevious: true, staleTime: 0 });
+  // A Moment at which the member met up is listed as that meetup too, and once is enough.
+  const items = pages.items.filter(
+    (entry) => kind ?? !(entry.kind === 'moment' && entry.moment?.attended),
+  );
   const dayOf = ({ day }: HistoryEntry) => capitalize(dayName(day, now));
   return (
     <Screen title={t('history.title')} back="/crossings" layout="fixed">
       <List
-        pages={pages}
+        pages={{ ...pages, items }}
         keyOf={(entry) => `${entry.day} ${entry.kind} ${(entry.moment ?? entry.person)?.id}`}
         header={
           <Choice
@@ -46,7 +63,7 @@ export function HistoryScreen() {
             onChange={setKind}
           />
         }
-        renderItem={underHeadings(pages.items, dayOf, (entry) => (
+        renderItem={underHeadings(items, dayOf, (entry) => (
           <Entry entry={entry} />
         ))}
         empty={

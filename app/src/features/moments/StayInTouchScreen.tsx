@@ -1,4 +1,4 @@
-import Handshake from 'lucide-react-native/icons/handshake';
+import ContactRound from 'lucide-react-native/icons/contact-round';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -99,7 +99,7 @@ export function StayInTouchScreen() {
         ) : (
           <Screen title={title} back={`/moments/${moment.id}`}>
             <Empty
-              icon={Handshake}
+              icon={ContactRound}
               title={t('moments.stayInTouch.closed')}
               text={t('moments.errors.stay_in_touch_closed')}
               action={{ label: t('moments.browse'), href: '/moments' }}

@@ -1,7 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import type { Moment } from '#core/moments/contract.ts';
 import { useNow } from '@/data/now';
+import { i18n } from '@/i18n/i18n';
 import { capitalize, clockTime, when } from '@/i18n/times';
+
+/** A removed Moment, and one whose host is deleted, has lost its text. */
+export const titleOf = ({ title, activity }: Moment): string =>
+  title || i18n.t(`moments.activities.${activity}`);
 
 /** How a Moment reads wherever it is named. */
 export function useMomentWords(moment: Moment) {
@@ -9,8 +14,7 @@ export function useMomentWords(moment: Moment) {
   const now = useNow();
   const { state, startsAt, endsAt, timeZone } = moment;
   return {
-    // A removed Moment, and one whose host is deleted, has lost its text.
-    title: moment.title || t(`moments.activities.${moment.activity}`),
+    title: titleOf(moment),
     start:
       state === 'started'
         ? t('moments.nowUntil', { time: clockTime(endsAt, timeZone) })

@@ -4,7 +4,7 @@ export const free = {
   howLong: 'How long do you have?',
   whatFor: 'What are you up for?',
   makesOpen:
-    'You’ll be Open for {{duration}}: on the map to within 200 m, and free members nearby see your activity. It ends by itself.',
+    'You’ll be Open for {{duration}}: on the map to within 200\u00a0m, and free members nearby see your activity. It ends by itself.',
   activityUntil: '{{activity}}, until {{time}}',
   youAreOpen: 'You’re Open until then.',
   stop: 'Stop',
@@ -13,7 +13,7 @@ export const free = {
   reveals:
     '“Meet now” suggests a public place between you, and shows them your first name, photo and interests. Accepting one shows your first name and photo. Declining is silent.',
   nobody: 'Nobody else is free just now',
-  nobodyText: 'Anyone who becomes free within 2 km appears here, and sees you too.',
+  nobodyText: 'Anyone who becomes free within 2\u00a0km appears here, and sees you too.',
   unlocated: 'Waiting for your position',
   unlocatedText: 'You see who is free once they can see you too.',
   meet: 'Meet now',

@@ -1,4 +1,4 @@
-import Handshake from 'lucide-react-native/icons/handshake';
+import ContactRound from 'lucide-react-native/icons/contact-round';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
@@ -88,7 +88,7 @@ export function MainAction({ moment }: { moment: Moment }) {
     ),
     stay_in_touch: (
       <Button
-        icon={Handshake}
+        icon={ContactRound}
         label={t('moments.stayInTouch.title')}
         href={`/moments/${moment.id}/stay-in-touch`}
       />

@@ -1,6 +1,6 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import DoorOpen from 'lucide-react-native/icons/door-open';
-import Handshake from 'lucide-react-native/icons/handshake';
+import ContactRound from 'lucide-react-native/icons/contact-round';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Repeat from 'lucide-react-native/icons/repeat';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -43,7 +43,7 @@ export function MoreActions({ moment }: { moment: Moment }) {
       ) : (
         !!moment.stayInTouchUntil && (
           <Row
-            icon={Handshake}
+            icon={ContactRound}
             title={t('moments.stayInTouch.title')}
             href={`/moments/${id}/stay-in-touch`}
           />

@@ -16,6 +16,7 @@ import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { useSubmit } from '@/ui/use-submit';
 import { useActivityOptions } from '../activities';
+import { useFirstTime } from '../use-first-time';
 import { draftOf, momentSchema, type MomentValues } from './values';
 import { WhenFields } from './WhenFields';
 import { WhoFields } from './WhoFields';
@@ -43,6 +44,7 @@ export function MomentForm(props: Props) {
   const { draftKey, initial, proposedStart, edited } = props;
   const { t } = useTranslation();
   const online = useOnline();
+  const firstTime = useFirstTime('host');
   const [restored, setRestored] = useState(() => readKept<MomentValues>(draftKey));
   const form = useForm<MomentValues>({ resolver, defaultValues: restored ?? initial });
   const { control } = form;
@@ -55,6 +57,7 @@ export function MomentForm(props: Props) {
   const { submit, busy } = useSubmit(
     form,
     async (values) => {
+      if (!edited && !(await firstTime.agreed())) return;
       const moment = await props.save(draftOf(values, proposed));
       draft.discard();
       props.onSaved(moment);
@@ -109,6 +112,7 @@ export function MomentForm(props: Props) {
         started={edited?.state === 'started'}
       />
       <WhoFields control={control} edited={edited} />
+      {firstTime.sheet}
     </Screen>
   );
 }

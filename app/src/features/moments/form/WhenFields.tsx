@@ -1,10 +1,11 @@
+import { useEffect } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TIMING } from '#core/moments/timing.ts';
 import { toWallTime } from '#core/moments/wall-time.ts';
 import { useNow } from '@/data/now';
-import { duration } from '@/i18n/times';
+import { duration, fullDate } from '@/i18n/times';
 import { Choice } from '@/ui/fields/Chips';
 import { DateTimeInput } from '@/ui/fields/DateTimeInput';
 import { StepperField, useField } from '@/ui/form';
@@ -28,6 +29,10 @@ export function WhenFields({ control, proposedStart, started }: Props) {
   const start = chosen ?? toWallTime(proposedStart, timeZone);
   const city = foreignZone(now, timeZone);
 
+  useEffect(() => {
+    if (started && chosen) onChange(null);
+  }, [started, chosen, onChange]);
+
   const length = (
     <StepperField
       control={control}
@@ -46,6 +51,7 @@ export function WhenFields({ control, proposedStart, started }: Props) {
       <Choice
         scroll
         label={t('moments.form.date')}
+        hint={fullDate(start.day)}
         options={dayOptions(now, timeZone)}
         value={start.day}
         onChange={(day) => onChange({ ...start, day })}

@@ -1,4 +1,4 @@
-import Handshake from 'lucide-react-native/icons/handshake';
+import ContactRound from 'lucide-react-native/icons/contact-round';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '@/data/read';
 import { Card } from '@/ui/Card';
@@ -13,9 +13,9 @@ export function Prompts() {
     moment.prompt === 'still_coming' ? (
       <StillComing key={moment.id} moment={moment} />
     ) : (
-      <Card key={moment.id} flush tone="teal">
+      <Card key={moment.id} flush>
         <Row
-          icon={Handshake}
+          icon={ContactRound}
           title={t('moments.stayInTouch.prompt')}
           subtitle={moment.title}
           href={`/moments/${moment.id}/stay-in-touch`}
