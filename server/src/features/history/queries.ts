@@ -8,12 +8,13 @@ import { SOURCES, type Position } from './sources.ts';
 
 type Cursor = Position & { source: number };
 
-const FIRST_PAGE: Cursor = { day: 2 ** 31 - 1, source: 0, otherKey: 0 };
+const LARGEST_INTEGER = 2 ** 31 - 1;
+const FIRST_PAGE: Cursor = { day: LARGEST_INTEGER, source: 0, otherKey: 0 };
 
 /** On the cursor's day, the sources before its own are done and those after it have not begun. */
 function resume({ day, source, otherKey }: Cursor, at: number): Position {
   if (at === source) return { day, otherKey };
-  return { day, otherKey: at < source ? 0 : Number.MAX_SAFE_INTEGER };
+  return { day, otherKey: at < source ? 0 : LARGEST_INTEGER };
 }
 
 export async function listHistory(

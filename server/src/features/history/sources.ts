@@ -46,8 +46,8 @@ async function homeOffsetMs({ db, clock }: Context, viewerKey: number) {
     .select('homeCity')
     .where('key', '=', viewerKey)
     .executeTakeFirstOrThrow();
-  if (!homeCity) return 0;
-  return tzOffset(timeZoneAt(JSON.parse(homeCity) as HomeCity), new Date(clock.now())) * MINUTE;
+  const home = JSON.parse(homeCity ?? 'null') as HomeCity | null;
+  return home ? tzOffset(timeZoneAt(home), new Date(clock.now())) * MINUTE : 0;
 }
 
 const connections: Read = async (ctx, viewerKey, after) => {

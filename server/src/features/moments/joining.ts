@@ -39,7 +39,8 @@ export const joinWaitlist = (roster: Roster, memberKey: number) => enter(roster,
 export async function leave(roster: Roster, memberKey: number) {
   if (roster.moment.hostKey === memberKey) throw refusal('host_cannot_leave');
   const mine = roster.of(memberKey);
-  if (!mine || !isInvolved(mine.state)) return;
+  if (!mine || !isInvolved(participationState(mine.state, roster.moment, roster.change.now)))
+    return;
   if (mine.state !== 'invited') await roster.move(memberKey, 'left');
   else if (!roster.moment.meetNow) await roster.move(memberKey, 'declined');
   // To its sender, a declined "Meet now" goes on looking unanswered.
