@@ -4,7 +4,8 @@ import { fitsLength } from '../text.ts';
 export const id = z.guid().toLowerCase();
 export const byId = z.object({ id });
 
-export const instant = z.iso.datetime({ offset: true });
+/** Years 1000 to 2999: an offset can push year 9999 past what the format can write. */
+export const instant = z.iso.datetime({ offset: true }).regex(/^[12]/, 'out_of_range');
 export const day = z.iso.date();
 
 export const lat = z.number().min(-90).max(90);

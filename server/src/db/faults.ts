@@ -5,6 +5,9 @@ export const errorCode = (error: unknown) =>
 export const isDiskFull = (error: unknown) =>
   ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', 'SQLITE_IOERR_SHMSIZE', '53100'].includes(errorCode(error));
 
+/** PostgreSQL refuses a number too large for its column, such as one from another list's cursor. */
+export const isOutOfRange = (error: unknown) => errorCode(error) === '22003';
+
 const OUTAGE_CODES = /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|SQLITE_(BUSY|IOERR)|08|53|57P)/;
 /** The pg driver gives these no code. */
 const OUTAGE_MESSAGES = /Connection terminated|connection error|timeout exceeded/;
