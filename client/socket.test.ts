@@ -17,8 +17,9 @@ function kept() {
 
 function failAndWait(sockets) {
   const failedAt = Date.now();
-  sockets.at(-1).onclose();
-  jest.runOnlyPendingTimers();
+  const failed = sockets.at(-1);
+  failed.onclose();
+  while (sockets.at(-1) === failed && Date.now() < failedAt + MINUTE) jest.advanceTimersByTime(50);
   return sockets.at(-1).at - failedAt;
 }
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { splitLinks } from './links.ts';
 
 const urlsIn = (message) => splitLinks(message).flatMap(({ url }) => url ?? []);
@@ -24,9 +24,9 @@ test.each([
   expect(urlsIn(message)).toEqual([]);
 });
 
-test('splitting loses no text, and links only to the web', () => {
+test('splitting loses no text, and links only to the web', async () => {
   const piece = fc.oneof(fc.constantFrom('https://', 'www.', 'a.b', '/', ')', ' '), fc.string());
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(piece), (pieces) => {
       const message = pieces.join('');
       expect(splitLinks(message).reduce((all, { text }) => all + text, '')).toBe(message);

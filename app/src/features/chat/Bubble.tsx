@@ -88,6 +88,6 @@ const useStyles = makeStyles(({ colors }) => ({
   failed: { backgroundColor: colors.dangerSoft },
   ownTail: { borderBottomRightRadius: TAIL_RADIUS },
   otherTail: { borderBottomLeftRadius: TAIL_RADIUS },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   link: { textDecorationLine: 'underline' },
 }));

@@ -1,6 +1,7 @@
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useTranslation } from 'react-i18next';
 import { usePages } from '@/data/pages';
+import { PushPrompt } from '@/features/notifications/PushPrompt';
 import { Empty } from '@/ui/Empty';
 import { List } from '@/ui/List';
 import { Screen } from '@/ui/Screen';
@@ -13,6 +14,7 @@ export function ChatsScreen() {
     <Screen title={t('common.tabs.chats')} layout="fixed">
       <List
         pages={threads}
+        header={<PushPrompt />}
         keyOf={({ id }) => id}
         renderItem={(thread) => <ThreadRow thread={thread} />}
         empty={

@@ -2,10 +2,12 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import { View, type NativeScrollEvent } from 'react-native';
 import type { ThreadDetail } from '#core/chat/contract.ts';
+import { ListCell } from '@/platform/ListCell';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
+import { makeStyles } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import type { Entry } from './entries';
 import { MessageRow } from './MessageRow';
@@ -30,6 +32,7 @@ const isFarFromEnd = ({ contentSize, contentOffset, layoutMeasurement }: NativeS
 
 export function MessageList({ thread, entries, myId, loadEarlier, onOptions }: Props) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const list = useRef<FlashListRef<Entry>>(null);
   const [farFromEnd, setFarFromEnd] = useState(false);
   const latestSent = entries.findLast((entry) => entry.senderId === myId && !entry.localState);
@@ -41,12 +44,13 @@ export function MessageList({ thread, entries, myId, loadEarlier, onOptions }: P
   }, [justWritten]);
 
   return (
-    <>
+    <View style={styles.frame}>
       <FlashList
         ref={list}
         role="region"
         aria-label={t('chat.messages')}
         data={entries}
+        CellRendererComponent={ListCell}
         keyExtractor={({ id }) => id}
         getItemType={({ senderId }) => (senderId === myId ? 'own' : 'other')}
         renderItem={({ item, index }) => (
@@ -83,11 +87,12 @@ export function MessageList({ thread, entries, myId, loadEarlier, onOptions }: P
           />
         </View>
       )}
-    </>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
+  frame: { flex: 1, borderTopWidth: 1, borderTopColor: colors.line },
   content: { paddingBottom: space.sm },
   toEnd: { position: 'absolute', right: space.lg, bottom: space.md },
-});
+}));
