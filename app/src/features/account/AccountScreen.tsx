@@ -46,7 +46,7 @@ export function AccountScreen() {
         />
       </Section>
       <Section title={t('account.delete.title')} hint={t('account.delete.what')}>
-        <Button kind="danger" label={t('account.delete.action')} onPress={deleteAccount} />
+        <Button kind="quietDanger" label={t('account.delete.action')} onPress={deleteAccount} />
       </Section>
     </Screen>
   );

@@ -19,8 +19,7 @@ interface Props extends Decision {
   onClose: () => void;
 }
 
-export const isSanction = (action: ModeratorAction) =>
-  action !== 'dismiss' && action !== 'reinstate';
+const isSanction = (action: ModeratorAction) => action !== 'dismiss' && action !== 'reinstate';
 
 export function DecisionSheet({ reportId: id, action, photoId, onClose }: Props) {
   const { t } = useTranslation();

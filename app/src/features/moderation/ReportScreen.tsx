@@ -15,8 +15,16 @@ import { Section } from '@/ui/Section';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { radius } from '@/ui/tokens';
-import { DecisionSheet, isSanction, type Decision } from './DecisionSheet';
+import { DecisionSheet, type Decision } from './DecisionSheet';
 import { ReportRow } from './ReportRow';
+
+const KINDS = {
+  dismiss: 'secondary',
+  suspend: 'danger',
+  remove_photo: 'quietDanger',
+  remove_moment: 'quietDanger',
+  reinstate: 'secondary',
+} as const;
 
 function EvidenceCard({ name, bio, message, moment }: Evidence) {
   const { t } = useTranslation();
@@ -42,7 +50,7 @@ function Case({ report }: { report: ReportDetail }) {
   const offer = (offered: Decision) => (
     <Button
       key={offered.action}
-      kind={isSanction(offered.action) ? 'danger' : 'secondary'}
+      kind={KINDS[offered.action]}
       small={offered.action === 'remove_photo'}
       label={t(`moderation.actions.${offered.action}.label`)}
       onPress={() => setDecision(offered)}
