@@ -40,7 +40,7 @@ export default {
   testTimeout: 60_000,
   projects: [
     onNode('rules', 'core/**/*.test.ts'),
-    onNode('server', '{server,client,dev,bench,scripts}/**/*.test.ts', [SYSTEM, '/dev/local/']),
+    onNode('server', '{server,client,dev,bench,bin,scripts}/**/*.test.ts', [SYSTEM, '/dev/local/']),
     onNode('system', '**/*.system.test.ts'),
     // Plain logic is the same on both phones, so its `.ts` tests run on one.
     onPhone('ios', '{ts,tsx}'),

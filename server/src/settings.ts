@@ -33,7 +33,7 @@ const schema = z.object({
     .transform((url) => new URL(url).origin)
     .optional(),
   /** Only these peers are believed when they send X-Forwarded-For. */
-  TRUST_PROXY: listOf(proxy).default([]),
+  TRUST_PROXY: listOf(text.toLowerCase().pipe(proxy)).default([]),
   DATA_DIR: text.default('data'),
   DATABASE_URL: z
     .url({

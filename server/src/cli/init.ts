@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { createInterface, type Interface } from 'node:readline/promises';
 import { OperatorError } from '#server/operator-error.ts';
-import { loadSecret, newSecret } from '#server/secret.ts';
+import { loadSecret, newSecret, secretFile } from '#server/secret.ts';
 import { readSettings, type SettingName } from '#server/settings.ts';
 import { ENV_FILE } from './env-file.ts';
 
@@ -36,12 +36,21 @@ function line(name: SettingName, value: string) {
   return /^[\w:/@.%-]*$/.test(value) ? `${name}=${value}` : `${name}=${quote}${value}${quote}`;
 }
 
+/** A town that has run before keeps the secret that it made for itself. */
+function townSecret() {
+  const settings = readSettings(process.env);
+  return settings.SECRET || existsSync(secretFile(settings.DATA_DIR))
+    ? loadSecret(settings)
+    : newSecret();
+}
+
 export async function init(given: Answers) {
   if (existsSync(ENV_FILE)) {
     throw new OperatorError(`${ENV_FILE} exists already and was left as it is. Edit it instead.`);
   }
   using terminal = process.stdin.isTTY ? createInterface(process.stdin, process.stdout) : null;
-  if (terminal) console.log(`Press Enter to skip a question. You can fill it in in ${ENV_FILE}.\n`);
+  if (terminal)
+    console.log(`Press Enter to skip a question. You can answer it later in ${ENV_FILE}.\n`);
 
   const sections: string[] = [];
   const skipped: string[] = [];
@@ -58,8 +67,7 @@ export async function init(given: Answers) {
   }
   sections.push(
     '# The reverse proxy that adds HTTPS. Only it may say which address a request came from.\nTRUST_PROXY=loopback',
-    // A town that has run before keeps the secret that it made for itself.
-    `# Signs sign-ins. Changing it signs everyone out.\n${line('SECRET', loadSecret(readSettings(process.env)))}`,
+    `# Signs sign-ins. Changing it signs everyone out.\n${line('SECRET', townSecret())}`,
     `# The bearer token that opens /metrics.\nMETRICS_TOKEN=${newSecret()}`,
   );
   await writeFile(ENV_FILE, `${sections.join('\n\n')}\n`, { mode: 0o600, flag: 'wx' });
