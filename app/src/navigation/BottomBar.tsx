@@ -25,7 +25,6 @@ export function BottomBar() {
           <Touch key={label} {...touch} style={styles.tab}>
             <View style={[styles.pill, selected && styles.selected]}>
               <Icon icon={icon} color={selected ? 'teal' : 'muted'} size={22} />
-              <Badge count={count} style={styles.badge} />
             </View>
             <Text
               variant="caption"
@@ -36,6 +35,7 @@ export function BottomBar() {
             >
               {label}
             </Text>
+            <Badge count={count} style={styles.badge} />
           </Touch>
         ))}
       </View>
@@ -47,9 +47,9 @@ const useStyles = makeStyles(({ colors }) => ({
   bar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.line },
   tabs: { width: '100%', maxWidth: size.column, alignSelf: 'center', flexDirection: 'row' },
   tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm, outlineOffset: -2 },
-  pill: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: radius.card },
+  pill: { paddingHorizontal: 14, paddingVertical: space.xs, borderRadius: radius.card },
   selected: { backgroundColor: colors.tealSoft },
-  badge: { position: 'absolute', top: -space.xs, left: space.xxl },
+  badge: { position: 'absolute', top: space.xs, left: '50%', marginLeft: space.xs },
   // As on both platforms' own tab bars, five labels keep their size so that they fit.
-  label: { fontSize: 12, lineHeight: 16 },
+  label: { fontSize: 11, lineHeight: 16 },
 }));

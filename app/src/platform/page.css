@@ -9,6 +9,11 @@
   outline-offset: 1px;
 }
 
+input:focus-visible,
+textarea:focus-visible {
+  outline-offset: -1px;
+}
+
 [tabindex='-1']:focus-visible {
   outline: none;
 }

@@ -9,7 +9,13 @@ export function Badge({ count, style }: { count: number; style?: ViewProps['styl
   if (count === 0) return null;
   return (
     <View aria-hidden testID="badge" style={[styles.badge, style]}>
-      <Text variant="caption" color="onMarigold" numberOfLines={1}>
+      <Text
+        variant="caption"
+        color="onMarigold"
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={styles.count}
+      >
         {count > 99 ? '99+' : count}
       </Text>
     </View>
@@ -25,4 +31,6 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: 'center',
     backgroundColor: colors.marigold,
   },
+  // Any larger, it would hide the icon that it sits on.
+  count: { fontSize: 12, lineHeight: 16 },
 }));

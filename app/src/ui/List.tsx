@@ -1,7 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Pages } from '@/data/pages';
+import { ListCell } from '@/platform/ListCell';
+import { RefreshControl } from '@/platform/RefreshControl';
 import { useTheme } from './theme';
 import { space } from './tokens';
 import { Unloaded } from './Unloaded';
@@ -32,6 +34,7 @@ export function List<Item>({ pages, keyOf, renderItem, empty, header, footer }: 
       data={pages.items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => renderItem(item, index)}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
       ListFooterComponent={<View style={styles.end}>{end()}</View>}
       onEndReached={() => void pages.loadMore()}

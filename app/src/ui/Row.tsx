@@ -9,8 +9,11 @@ import { Touch, type Press } from './Touch';
 
 export interface RowProps extends Press {
   title: string;
+  /** A day or a time, at the end of the title's line. */
+  aside?: string;
   subtitle?: string;
-  /** Cuts a long subtitle, such as a chat's last message. */
+  /** These cut long text, such as a chat's last message. */
+  titleLines?: number;
   subtitleLines?: number;
   icon?: Glyph;
   tone?: Tone;
@@ -27,15 +30,27 @@ export interface RowProps extends Press {
 
 export function Row(props: RowProps) {
   const { title, subtitle, subtitleLines, icon, tone, leading, trailing, actions, ...more } = props;
-  const { children, spokenLabel, ...press } = more;
+  const { children, spokenLabel, titleLines, aside, ...press } = more;
   const styles = useStyles();
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.lines}>
-        <Text variant="strong" color={tone === 'danger' ? 'danger' : 'ink'}>
-          {title}
-        </Text>
+        <View style={styles.firstLine}>
+          <Text
+            variant="strong"
+            color={tone === 'danger' ? 'danger' : 'ink'}
+            numberOfLines={titleLines}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {!!aside && (
+            <Text variant="small" color="muted">
+              {aside}
+            </Text>
+          )}
+        </View>
         {!!subtitle && (
           <Text variant="small" color="muted" numberOfLines={subtitleLines}>
             {subtitle}
@@ -79,13 +94,20 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   active: { backgroundColor: colors.sunken },
   lines: { flex: 1, gap: 2 },
+  firstLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
   withActions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  besideActions: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+  besideActions: { flexGrow: 1, flexShrink: 1, flexBasis: 210 },
   actions: {
     maxWidth: '100%',
     flexDirection: 'row',

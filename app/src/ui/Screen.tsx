@@ -1,6 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { use, useCallback, type ReactNode } from 'react';
+import { use, useCallback, useRef, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,7 +9,7 @@ import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
 } from '@/platform/keyboard';
-import { setPageTitle } from '@/platform/page';
+import { focusScreen, setPageTitle } from '@/platform/page';
 import { OfflineNotice } from './OfflineNotice';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { Text } from './Text';
@@ -40,6 +40,8 @@ export function Screen({ layout = 'scroll', narrow, footer, children, ...header 
   const bottom = aboveTabs ? 0 : insets.bottom;
   const pageTitle = t('common.pageTitle', { title: header.title });
   useFocusEffect(useCallback(() => setPageTitle(pageTitle), [pageTitle]));
+  const main = useRef<ComponentRef<typeof View>>(null);
+  useFocusEffect(useCallback(() => focusScreen(main.current), []));
 
   const column = [styles.column, narrow && styles.narrow];
   const bar = !!footer && <View style={[column, styles.footer]}>{footer}</View>;
@@ -50,7 +52,7 @@ export function Screen({ layout = 'scroll', narrow, footer, children, ...header 
     paddingBottom: bottom,
   };
   return (
-    <View role="main" style={[styles.screen, safe]}>
+    <View ref={main} role="main" style={[styles.screen, safe]}>
       <OfflineNotice />
       {layout === 'bare' ? (
         <Text level={1} spokenOnly>

@@ -91,7 +91,12 @@ const useStyles = makeStyles(({ colors }) => ({
     borderTopRightRadius: radius.sheet,
     boxShadow: shadow.floating,
   },
-  widePanel: { maxWidth: size.narrowColumn, borderRadius: radius.sheet },
+  widePanel: {
+    maxWidth: size.narrowColumn,
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.line,
+  },
   tall: { height: 720 },
   header: {
     flexDirection: 'row',

@@ -18,7 +18,7 @@ export function Stack({ gap = 'md', row, wrap, grow, align, justify, style, ...r
       {...rest}
       style={[
         {
-          gap: gap === 'none' ? 0 : space[gap],
+          gap: gap === 'none' ? undefined : space[gap],
           flexDirection: row ? 'row' : 'column',
           flexWrap: wrap ? 'wrap' : undefined,
           flex: grow ? 1 : undefined,

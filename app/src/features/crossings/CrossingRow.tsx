@@ -6,7 +6,7 @@ import type { Interest } from '#core/profile/interests.ts';
 import { compareInterests } from '@/features/people/InterestTags';
 import { nextReveal } from '@/features/people/words';
 import { PersonRow } from '@/features/people/PersonRow';
-import { dayName } from '@/i18n/times';
+import { capitalize, dayName } from '@/i18n/times';
 import { Text } from '@/ui/Text';
 
 interface Props {
@@ -21,16 +21,13 @@ export const CrossingRow = memo(function CrossingRow({ crossing, viewerInterests
   const { shared, others } = compareInterests(person.interests, viewerInterests);
   const named = (interests: Interest[]) => interests.map((name) => t(`profile.interests.${name}`));
   const progress = person.connected ? t('people.connected') : nextReveal(person);
-  const facts = [
-    t('crossings.count', { count }),
-    t(`crossings.places.${placeCategory}`),
-    dayName(lastDay, now),
-  ];
   return (
     <PersonRow
       person={person}
-      title={`${nameOf(person)}, ${person.age ?? person.ageBand}`}
-      subtitle={facts.join(' · ')}
+      title={`${nameOf(person)} · ${person.age ?? person.ageBand}`}
+      aside={capitalize(dayName(lastDay, now))}
+      subtitle={`${t('crossings.count', { count })} · ${t(`crossings.places.${placeCategory}`)}`}
+      trailing={false}
     >
       {!!person.interests?.length && (
         <Text variant="small" color="muted" numberOfLines={1}>
@@ -40,7 +37,7 @@ export const CrossingRow = memo(function CrossingRow({ crossing, viewerInterests
         </Text>
       )}
       {!!person.bio && (
-        <Text variant="small" numberOfLines={1}>
+        <Text variant="small" color="muted" numberOfLines={1}>
           {person.bio}
         </Text>
       )}
