@@ -22,10 +22,3 @@ export const CAST: Character[] = [
   ['Nadia', 'cornrows2'], ['Bram', 'short4', 'nl'], ['Jade', 'mediumStraight'], ['Kenji', 'short2', 'ja'],
   ['Ilinca', 'medium1', 'ro'], ['Désiré', 'dreads2'], ['Margot', 'bun'], ['Tomasz', 'short1', 'pl'],
 ];
-
-/** Members whom the visitor plays in other tabs. */
-// prettier-ignore
-export const NEWCOMERS: Character[] = [
-  ['Alex', 'medium3'], ['Billie', 'buns'], ['Charlie', 'short5'], ['Dominique', 'twists2'],
-  ['Eden', 'longCurly'], ['Frankie', 'hatBeanie'], ['Gaby', 'bangs2'], ['Harper', 'afro'],
-];

@@ -3,7 +3,7 @@ import { ApiError } from '#core/api-error.ts';
 import type { Transport } from '#core/clients.ts';
 import { inTurn } from '#core/in-turn.ts';
 import type { Character } from './cast.ts';
-import { faceOf } from './face.ts';
+import { drawFace } from './face.ts';
 import type { Memory } from './memory.ts';
 import { residentProfile } from './personas.ts';
 
@@ -72,7 +72,7 @@ export function createResident(
       if (index % 3 === 1)
         await call('PUT /me/visibility', { body: { mode: 'open', until: null } });
       await call('POST /me/photos', {
-        file: { bytes: await faceOf(character), type: 'image/png' },
+        file: { bytes: await drawFace(character), type: 'image/png' },
       });
     }
     account.language = language;

@@ -2,7 +2,7 @@ import List from 'lucide-react-native/icons/list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { FreeNowButton } from '@/features/free/FreeNowButton';
 import { ZoomButtons } from '@/features/places/ZoomButtons';
 import { RecordingNotice } from '@/features/presence/RecordingNotice';
@@ -14,11 +14,15 @@ import type { useCamera } from './use-camera';
 /** Who can see the member now, and anything that needs their attention. */
 export function MapNotices({ children }: { children: ReactNode }) {
   return (
-    <View style={styles.top}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={styles.top}
+      contentContainerStyle={styles.notices}
+    >
       <VisibilityPill />
       <RecordingNotice except={['invisible']} />
       {children}
-    </View>
+    </ScrollView>
   );
 }
 
@@ -59,12 +63,13 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: 440,
-    gap: space.sm,
-    padding: space.md,
-    pointerEvents: 'box-none',
+    flexGrow: 0,
+    maxHeight: '55%',
   },
+  notices: { gap: space.sm, padding: space.md, paddingBottom: 0 },
   // The strip below is for the map's credit.
   bottom: {
+    zIndex: 1,
     position: 'absolute',
     left: space.md,
     right: space.md,

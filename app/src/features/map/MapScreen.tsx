@@ -1,19 +1,15 @@
 import { useIsFocused } from 'expo-router';
-import Sun from 'lucide-react-native/icons/sun';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import type { Point } from '#core/geo.ts';
 import { SECOND } from '#core/time.ts';
 import { useNow } from '@/data/now';
-import { useOnline } from '@/data/online';
-import { useRead, type Read } from '@/data/read';
+import { useRead } from '@/data/read';
 import { ringsAround } from '@/features/places/distances';
 import { PARIS, TownMap } from '@/features/places/TownMap';
 import { usePosition } from '@/features/presence/use-position';
-import { failureText } from '@/i18n/errors';
 import { ZOOMS } from '@/platform/map/types';
-import { Banner } from '@/ui/Banner';
 import { Loaded } from '@/ui/Loaded';
 import { Screen } from '@/ui/Screen';
 import { Sheet } from '@/ui/Sheet';
@@ -22,6 +18,7 @@ import { makeStyles, useWide } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { arrange } from './arrange';
 import { MapControls, MapNotices } from './MapOverlay';
+import { MapStatus } from './MapStatus';
 import { dotMarker, ownMarker, pinMarker } from './markers';
 import { NearbyList, type Nearby } from './NearbyList';
 import { useCamera } from './use-camera';
@@ -31,21 +28,6 @@ const REFRESH_MS = 15 * SECOND;
 /** A tap on a larger group zooms in on it instead of listing it. */
 const MOST_LISTED = 10;
 const NOTHING: Nearby = { people: [], moments: [] };
-
-function Status({ read: { data, error, refetch } }: { read: Read<Nearby> }) {
-  const { t } = useTranslation();
-  const wide = useWide();
-  if (!useOnline()) return null;
-  if (error) {
-    const action = { label: t('common.retry'), onPress: refetch };
-    return (
-      <Banner tone="danger" title={t('map.notLoaded')} text={failureText(error)} action={action} />
-    );
-  }
-  if (wide || !data || data.people.length + data.moments.length > 0) return null;
-  const action = { label: t('map.quiet.host'), href: '/moments/new' };
-  return <Banner tone="marigold" icon={Sun} text={t('map.quiet.text')} action={action} />;
-}
 
 export function MapScreen() {
   const { t } = useTranslation();
@@ -99,8 +81,12 @@ export function MapScreen() {
         )}
         <View style={styles.map}>
           <MapNotices>
-            <Status read={read} />
+            <MapStatus read={read} />
           </MapNotices>
+          <MapControls
+            view={view}
+            onList={wide ? undefined : () => setSheet({ title: t('map.list.title') })}
+          />
           <TownMap
             label={t('map.label')}
             camera={camera}
@@ -108,10 +94,6 @@ export function MapScreen() {
             markers={markers}
             rings={ringsAround(home)}
             namesAround={around}
-          />
-          <MapControls
-            view={view}
-            onList={wide ? undefined : () => setSheet({ title: t('map.list.title') })}
           />
         </View>
       </View>

@@ -17,7 +17,7 @@ export function PickerField({ chosen, placeholder, onOpen, ...field }: Props) {
   return (
     <Field {...field}>
       <Touch
-        aria-label={chosen ? `${field.label}, ${chosen}` : field.label}
+        aria-label={`${field.label}, ${chosen ?? placeholder}`}
         onPress={onOpen}
         style={[styles.box, !!field.error && styles.invalid]}
       >

@@ -5,7 +5,7 @@ import { useTheme } from '@/ui/theme';
 
 export const PIN = { width: 44, height: 52 };
 
-const OUTLINE = 'M22 50c-1.3 0-3.4-6.6-7.2-9.3a20 20 0 1 1 14.4 0C25.4 43.4 23.3 50 22 50Z';
+const OUTLINE = 'M22 50.5 12.2 39.4a20 20 0 1 1 19.6 0Z';
 
 export function Pin({
   color = 'marigold',
@@ -19,7 +19,13 @@ export function Pin({
     <View aria-hidden style={styles.pin}>
       <Svg width={PIN.width} height={PIN.height}>
         <Ellipse cx={22} cy={49.5} rx={7} ry={2.5} fill={colors.scrim} opacity={0.4} />
-        <Path d={OUTLINE} fill={colors[color]} stroke={colors.card} strokeWidth={2.5} />
+        <Path
+          d={OUTLINE}
+          fill={colors[color]}
+          stroke={colors.card}
+          strokeWidth={2}
+          strokeLinejoin="round"
+        />
         {!children && <Circle cx={22} cy={22} r={6} fill={colors.card} />}
       </Svg>
       <View style={styles.head}>{children}</View>

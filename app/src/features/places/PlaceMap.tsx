@@ -10,6 +10,7 @@ interface Props {
   label: string;
   /** Shades the point's grid cell in place of a pin. */
   approximate?: boolean;
+  color?: 'marigold' | 'teal';
 }
 
 export function cellOutline(cell: number): Point[] {
@@ -19,7 +20,7 @@ export function cellOutline(cell: number): Point[] {
 }
 
 /** A small still map of one place. */
-export function PlaceMap({ point: { lat, lng }, label, approximate }: Props) {
+export function PlaceMap({ point: { lat, lng }, label, approximate, color = 'marigold' }: Props) {
   const { t } = useTranslation();
   const point = { lat, lng };
   return (
@@ -28,8 +29,12 @@ export function PlaceMap({ point: { lat, lng }, label, approximate }: Props) {
         label={t('places.mapOf', { place: label })}
         camera={{ centre: point, zoom: 14.5 }}
         namesAround={snap(point)}
-        areas={approximate ? [cellOutline(cellOf(point))] : []}
-        markers={approximate ? [] : [{ id: 'place', point, label, standing: true, view: <Pin /> }]}
+        areas={approximate ? [{ outline: cellOutline(cellOf(point)), color }] : []}
+        markers={
+          approximate
+            ? []
+            : [{ id: 'place', point, label, standing: true, view: <Pin color={color} /> }]
+        }
       />
     </Card>
   );

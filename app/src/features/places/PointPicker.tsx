@@ -37,7 +37,7 @@ export function PointPicker({ value, onChange, areas, height = 260, ...field }: 
           camera={camera}
           onMove={move}
           onPress={onChange}
-          areas={areas}
+          areas={areas?.map((outline) => ({ outline, color: 'teal' }))}
           rings={own && source === 'device' ? ringsAround(own) : undefined}
           namesAround={useBrowsePoint()}
         />

@@ -13,9 +13,9 @@ interface Props extends Omit<MapProps, 'basemap' | 'places'> {
 
 /** The map, with the server's streets and place names. */
 export function TownMap({ namesAround, ...map }: Props) {
-  const basemap = useRead('GET /basemap');
-  const places = useRead('GET /places', namesAround && { query: namesAround }, {
-    keepPrevious: true,
-  });
-  return <MapView {...map} basemap={basemap.data} places={places.data?.items} />;
+  const { data: basemap } = useRead('GET /basemap');
+  // The server's own tiles name its places already.
+  const query = basemap?.kind === 'own' ? null : namesAround;
+  const places = useRead('GET /places', query && { query }, { keepPrevious: !!query });
+  return <MapView {...map} basemap={basemap} places={places.data?.items} />;
 }

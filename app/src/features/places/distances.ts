@@ -6,8 +6,8 @@ import type { Ring } from '@/platform/map/types';
 const WALK_M_PER_MINUTE = 80;
 
 /** "350 m", "1.2 km" or "390 km". */
-export function distanceText(metres: number, stepM = 50): string {
-  const rounded = Math.max(stepM, Math.round(metres / stepM) * stepM);
+export function distanceText(metres: number, stepM = 10): string {
+  const rounded = Math.round(metres / stepM) * stepM;
   if (rounded < 1000) return `${rounded}\u00a0m`;
   const maximumFractionDigits = rounded < 10_000 ? 1 : 0;
   return `${(rounded / 1000).toLocaleString(i18n.language, { maximumFractionDigits })}\u00a0km`;

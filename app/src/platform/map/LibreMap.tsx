@@ -1,35 +1,19 @@
-import { Map as Libre, Marker, setWorkerUrl } from 'maplibre-gl';
+import { Map as Libre, setWorkerUrl } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { createPortal } from 'react-dom';
 import { MAP_WORKER_PATH } from '#core/places/map-worker.ts';
 import { useTheme } from '@/ui/theme';
 import { Credit } from './Credit';
 import './libre.css';
 import { mapStyle } from './libre-style';
-import { MarkerBody } from './MarkerBody';
+import { ignoreClickAfterDrag, LibreMarker } from './LibreMarker';
 import { looksTheSame } from './projection';
-import { ZOOMS, type Camera, type MapMarker, type MapProps } from './types';
+import { ZOOMS, type Camera, type MapProps } from './types';
 
 setWorkerUrl(MAP_WORKER_PATH);
 
 function cameraOf(map: Libre): Camera {
   const { lat, lng } = map.getCenter().wrap();
   return { centre: { lat, lng }, zoom: map.getZoom() };
-}
-
-function LibreMarker({ map, marker }: { map: Libre; marker: MapMarker }) {
-  const [pin] = useState(() => {
-    const element = document.createElement('div');
-    return new Marker({ element, anchor: marker.standing ? 'bottom' : 'center' }).setLngLat(
-      marker.point,
-    );
-  });
-  useEffect(() => {
-    pin.addTo(map);
-    return () => void pin.remove();
-  }, [map, pin]);
-  useEffect(() => void pin.setLngLat(marker.point), [pin, marker.point]);
-  return createPortal(<MarkerBody marker={marker} />, pin.getElement());
 }
 
 export function LibreMap({
@@ -75,6 +59,7 @@ export function LibreMap({
     const created = create();
     created.touchZoomRotate.disableRotation();
     created.keyboard.disableRotation();
+    ignoreClickAfterDrag(created);
     created.on('style.load', () => setMap(created));
     created.on('moveend', () => settle(cameraOf(created)));
     created.on('click', ({ lngLat }) => press(lngLat.lat, lngLat.wrap().lng));

@@ -99,12 +99,12 @@ export function PhoneMap({ label, camera, onMove, onPress, markers, rings, areas
               strokeColor={`${colors.teal}55`}
             />
           ))}
-          {areas?.map((area, index) => (
+          {areas?.map(({ outline, color }, index) => (
             <Polygon
               key={index}
-              coordinates={area.map(toLatLng)}
-              fillColor={`${colors.teal}33`}
-              strokeColor="transparent"
+              coordinates={outline.map(toLatLng)}
+              fillColor={`${colors[color]}33`}
+              strokeColor={colors[color]}
             />
           ))}
           {markers?.map((marker) => (

@@ -70,12 +70,20 @@ export function PlainMap({
             </Fragment>
           );
         })}
-        {areas?.map((area) => {
-          const points = area
+        {areas?.map(({ outline, color }) => {
+          const points = outline
             .map(spotOf)
             .map(({ x, y }) => `${x},${y}`)
             .join(' ');
-          return <Polygon key={points} points={points} fill={colors.teal} fillOpacity={0.2} />;
+          return (
+            <Polygon
+              key={points}
+              points={points}
+              fill={colors[color]}
+              fillOpacity={0.2}
+              stroke={colors[color]}
+            />
+          );
         })}
         {names.map(({ x, y, name }) => (
           <Fragment key={`${x},${y}`}>

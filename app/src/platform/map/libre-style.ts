@@ -2,7 +2,7 @@ import type { Feature, Geometry } from 'geojson';
 import type { LayerSpecification, SourceSpecification, StyleSpecification } from 'maplibre-gl';
 import { offset, wrapLongitude, type Point } from '#core/geo.ts';
 import type { Theme } from '@/ui/theme';
-import { FONT, lettering, streetLayers, streetNameLayers } from './street-layers';
+import { FONT, lettering, placeLayers, streetLayers, streetNameLayers } from './street-layers';
 import type { MapProps, Ring } from './types';
 
 type Colors = Theme['colors'];
@@ -51,7 +51,8 @@ const bareGround = (colors: Colors): LayerSpecification[] => [
     id: 'ring-tints',
     source: 'rings',
     type: 'fill',
-    paint: { 'fill-color': colors.street, 'fill-opacity': 0.22 },
+    filter: ['<', ['get', 'radiusM'], 1000],
+    paint: { 'fill-color': colors.street, 'fill-opacity': 0.3 },
   },
   {
     id: 'park-patches',
@@ -70,7 +71,13 @@ const shading = (colors: Colors): LayerSpecification[] => [
     id: 'areas',
     source: 'areas',
     type: 'fill',
-    paint: { 'fill-color': colors.teal, 'fill-opacity': 0.2, 'fill-antialias': false },
+    paint: { 'fill-color': ['get', 'color'], 'fill-opacity': 0.2 },
+  },
+  {
+    id: 'area-edges',
+    source: 'areas',
+    type: 'line',
+    paint: { 'line-color': ['get', 'color'], 'line-width': 1.5 },
   },
   {
     id: 'rings',
@@ -83,38 +90,18 @@ const shading = (colors: Colors): LayerSpecification[] => [
 
 /** Of two labels that would collide, the later layer's stays. */
 const names = (colors: Colors): LayerSpecification[] => [
-  {
-    id: 'place-dots',
-    source: 'places',
-    type: 'circle',
-    minzoom: 12,
-    paint: { 'circle-color': colors.outline, 'circle-radius': 2.5 },
-  },
-  {
-    id: 'place-names',
-    source: 'places',
-    type: 'symbol',
-    layout: {
-      'text-field': ['get', 'name'],
-      'text-font': FONT.strong,
-      'text-size': 12,
-      'text-max-width': 9,
-      'text-variable-anchor': ['top', 'left', 'right', 'bottom'],
-      'text-radial-offset': 0.55,
-      'text-justify': 'auto',
-    },
-    paint: lettering(colors, colors.muted),
-  },
+  ...placeLayers(colors, { id: 'places', source: 'places', minzoom: 12 }),
   {
     id: 'ring-names',
-    source: 'ringNames',
+    source: 'rings',
     type: 'symbol',
     minzoom: 11,
     layout: {
       'text-field': ['get', 'label'],
       'text-font': FONT.strong,
       'text-size': 11,
-      'text-variable-anchor': ['center', 'left', 'right'],
+      'symbol-placement': 'line',
+      'symbol-spacing': 400,
     },
     paint: lettering(colors, colors.teal),
   },
@@ -143,12 +130,8 @@ export function mapStyle(
     version: 8,
     sources: {
       ...(streets && { streets }),
-      rings: source(rings, (ring) => [outline(circle(ring))]),
-      ringNames: source(rings, ({ centre, radiusM, label }) => [
-        dot(offset(centre, -radiusM, 0)),
-        { label },
-      ]),
-      areas: source(areas, (area) => [outline(area)]),
+      rings: source(rings, (ring) => [outline(circle(ring)), ring]),
+      areas: source(areas, (area) => [outline(area.outline), { color: colors[area.color] }]),
       places: source(places, (place) => [dot(place), place]),
       markers: source(markers, ({ point, standing = false }) => [dot(point), { standing }]),
     },

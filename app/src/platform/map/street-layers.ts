@@ -1,4 +1,8 @@
-import type { ExpressionSpecification, LayerSpecification } from 'maplibre-gl';
+import type {
+  CircleLayerSpecification,
+  ExpressionSpecification,
+  LayerSpecification,
+} from 'maplibre-gl';
 import type { Theme } from '@/ui/theme';
 
 type Colors = Theme['colors'];
@@ -65,6 +69,38 @@ export const streetLayers = (colors: Colors): LayerSpecification[] => [
   line('main-streets', MAIN, colors.street, widths(1, 4.5, 29)),
 ];
 
+type Selection = Pick<
+  CircleLayerSpecification,
+  'id' | 'source' | 'source-layer' | 'minzoom' | 'filter'
+>;
+
+export const placeLayers = (
+  colors: Colors,
+  { id, ...selection }: Selection,
+): LayerSpecification[] => [
+  {
+    ...selection,
+    id: `${id}-dots`,
+    type: 'circle',
+    paint: { 'circle-color': colors.outline, 'circle-radius': 2.5 },
+  },
+  {
+    ...selection,
+    id: `${id}-names`,
+    type: 'symbol',
+    layout: {
+      'text-field': ['get', 'name'],
+      'text-font': FONT.strong,
+      'text-size': 12,
+      'text-max-width': 9,
+      'text-variable-anchor': ['top', 'left', 'right', 'bottom'],
+      'text-radial-offset': 0.55,
+      'text-justify': 'auto',
+    },
+    paint: lettering(colors, colors.muted),
+  },
+];
+
 export const streetNameLayers = (colors: Colors): LayerSpecification[] => [
   {
     ...from('street-names', 'transportation_name'),
@@ -93,4 +129,15 @@ export const streetNameLayers = (colors: Colors): LayerSpecification[] => [
     },
     paint: lettering(colors, colors.muted),
   },
+  ...placeLayers(colors, {
+    ...from('venues', 'poi'),
+    minzoom: 16,
+    filter: isClass('bar', 'beer', 'restaurant', 'gym'),
+  }),
+  ...placeLayers(colors, {
+    ...from('cafes', 'poi'),
+    minzoom: 15,
+    filter: isClass('cafe', 'museum'),
+  }),
+  ...placeLayers(colors, { ...from('parks', 'poi'), minzoom: 14, filter: isClass('park') }),
 ];

@@ -37,8 +37,7 @@ export interface MapProps {
   onPress?: (point: Point) => void;
   markers?: MapMarker[];
   rings?: Ring[];
-  /** Outlines to shade. */
-  areas?: Point[][];
+  areas?: { outline: Point[]; color: 'teal' | 'marigold' }[];
   /** Named where the map has no names of its own. */
   places?: Place[];
   /** The web map's streets. A phone's map brings its own. */

@@ -1,8 +1,8 @@
+import { fork } from 'node:child_process';
 import { distance, METRES_PER_DEGREE, type Point } from '#core/geo.ts';
 import { LANGUAGES, type Language } from '#core/languages.ts';
 import type { City as NamedCity } from '#core/places/contract.ts';
 import { foldWords, matchesWords } from '#core/places/words.ts';
-import { sentOnceBy } from './one-off-process.ts';
 import type { PackedCities } from './pack.ts';
 
 type City = Omit<NamedCity, 'countryName'>;
@@ -12,7 +12,20 @@ const RESULTS = 10;
 const MOST_READ = 2000;
 const AROUND_M = 50_000;
 
-const loadCities = sentOnceBy<PackedCities>(`${import.meta.dirname}/pack.ts`);
+let loading: Promise<PackedCities> | undefined;
+
+function loadCities() {
+  loading ??= new Promise<PackedCities>((resolve, reject) => {
+    fork(`${import.meta.dirname}/pack.ts`, { serialization: 'advanced' })
+      .once('message', (packed) => resolve(packed as PackedCities))
+      .once('error', reject)
+      .once('close', () => reject(new Error('The city list could not be read.')));
+  }).catch((error: unknown) => {
+    loading = undefined;
+    throw error;
+  });
+  return loading;
+}
 
 const toTenMetres = (degrees: number) => Math.round(degrees * 1e4) / 1e4;
 

@@ -1,5 +1,7 @@
 import type { Feature, Geometry } from 'geojson';
 import type { Box } from '#core/presence/grid.ts';
+import type { KnownPlace } from '../../known-places.ts';
+import { TILE_ZOOMS } from '../../tiles.ts';
 import {
   boundsOf,
   encloses,
@@ -54,6 +56,13 @@ export class Drawing {
     const drawn = tags.place && tags.name ? drawnAs(tags) : undefined;
     if (drawn?.layer === 'place')
       this.#draw({ ...drawn, name: tags.name }, { type: 'Point', coordinates });
+  }
+
+  addPlace({ name, category, lng, lat }: KnownPlace) {
+    this.#draw(
+      { layer: 'poi', class: category, minZoom: TILE_ZOOMS.max, name },
+      { type: 'Point', coordinates: [lng, lat] },
+    );
   }
 
   addLines(tags: Tags, read: () => Line[], type: 'way' | 'relation') {

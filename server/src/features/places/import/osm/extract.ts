@@ -74,6 +74,7 @@ export async function readExtract(
     }
   }
 
+  for (const place of places.values()) drawing.addPlace(place);
   const box = overlap([...boxes, boundsOf(store.positions())]);
   // The stated box stays the same from one edition of an extract to the next. Its nodes' may not.
   const area = Object.values(boxes.length > 0 ? overlap(boxes) : box) as number[];

@@ -15,7 +15,8 @@ export const addressOf = ({ 'addr:street': street, 'addr:housenumber': number }:
 
 /** Layers and classes are named as in OpenMapTiles, so one style draws our tiles and hosted ones. */
 export interface Drawn {
-  layer: 'water' | 'waterway' | 'landcover' | 'transportation' | 'transportation_name' | 'place';
+  layer:
+    'water' | 'waterway' | 'landcover' | 'transportation' | 'transportation_name' | 'place' | 'poi';
   class: string;
   minZoom: number;
 }
