@@ -74,7 +74,9 @@ export function PrivacyScreen() {
               title={t('account.privacy.map')}
               hint={dot ? t('account.privacy.dot') : t('account.privacy.noDot')}
             >
-              {dot && <PlaceMap point={dot} label={t('account.privacy.map')} approximate />}
+              {dot && (
+                <PlaceMap point={dot} label={t('account.privacy.map')} approximate color="teal" />
+              )}
             </Section>
             <Section title={t('account.privacy.held')}>
               <Held {...held} />
