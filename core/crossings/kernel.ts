@@ -1,87 +1,116 @@
 import type { PackedPings } from '../presence/packed-pings.ts';
-import { isMatch } from './match.ts';
-import { PairList } from './pair-list.ts';
-import { EAST, findStays, FIRST_PING, NORTH, SOUTH, STAY_FIELDS, toUnits, WEST } from './stays.ts';
+import { countingSort } from './counting-sort.ts';
+import { cosineAt, flatSquare, isMatch, surelyNearAt } from './match.ts';
+import { Pairs } from './pairs.ts';
+import { MATCH } from './rules.ts';
+import { BANDS, latitudeOf, Stays, UNITS_PER_DEGREE } from './stays.ts';
 
-/** A band of latitude is 2⁷ units tall: about 200 m. */
-const BAND_SHIFT = 7;
-const FULL_TURN = toUnits(180) - toUnits(-180);
+/**
+ * A band is rolled up into a ring of 4,096 columns, each at most 19 m wide, that goes 512 times into
+ * the Earth's. So the date line is no edge, and far towns that share a column just fail the test.
+ */
+const COLUMN_BITS = 11;
+const COLUMNS = 4096;
+const MOST_REACH = (COLUMNS / 4) << COLUMN_BITS;
+const columnOf = (lng: number) => (lng >> COLUMN_BITS) & (COLUMNS - 1);
 
-/** Lists each stay in every band that its box touches: band by band, and from west to east. */
-function fileByBand(stays: Int32Array, count: number): PairList {
-  const westToEast = new PairList(count);
-  for (let stay = 0; stay < count * STAY_FIELDS; stay += STAY_FIELDS) {
-    westToEast.push(stays[stay + WEST]!, stay);
+const BATCH = 4096;
+const MATCH_MS = MATCH.ms;
+
+interface Search {
+  pings: PackedPings;
+  stays: Stays;
+  pairs: Pairs;
+  /** Stays within reach of each other, two by two, that wait to be judged. */
+  close: Int32Array;
+}
+
+function haveMatch({ pings, stays }: Search, one: number, other: number) {
+  for (let mine = stays.firstPing(one); mine <= stays.lastPing(one); mine++) {
+    for (let theirs = stays.firstPing(other); theirs <= stays.lastPing(other); theirs++) {
+      if (isMatch(pings, mine, theirs)) return true;
+    }
   }
-  westToEast.sortBy(0);
-  const filed = new PairList(2 * count);
-  for (let index = 0; index < count; index++) {
-    const stay = westToEast.second(index);
-    const top = stays[stay + NORTH]! >> BAND_SHIFT;
-    for (let band = stays[stay + SOUTH]! >> BAND_SHIFT; band <= top; band++) filed.push(band, stay);
+  return false;
+}
+
+const isLone = (stays: Stays, stay: number) => stays.firstPing(stay) === stays.lastPing(stay);
+
+/** The stays' last pings settle most cases. The rest go back to the pings, which is slow. */
+function judge(search: Search, count: number, bandLat: number) {
+  const { stays, pairs, close } = search;
+  const cosine = cosineAt(bandLat);
+  const near = surelyNearAt(bandLat) * UNITS_PER_DEGREE ** 2;
+  for (let index = 0; index < count; index += 2) {
+    const one = close[index]!;
+    const other = close[index + 1]!;
+    const a = stays.member(one);
+    const b = stays.member(other);
+    if (a === b || !(stays.isNew(one) || stays.isNew(other))) continue;
+    const square = flatSquare(
+      stays.lat(one) - stays.lat(other),
+      (stays.lng(one) - stays.lng(other)) | 0,
+      cosine,
+    );
+    const inTime = (stays.time(one) - stays.time(other) + MATCH_MS) >>> 0 <= 2 * MATCH_MS;
+    if (!inTime && isLone(stays, one) && isLone(stays, other)) continue;
+    if ((inTime && square < near) || haveMatch(search, one, other)) pairs.add(a, b);
   }
-  filed.sortBy(0);
-  return filed;
+}
+
+function sortByWestEdge(stays: Stays, band: number, stretch: number) {
+  const filed = new Int32Array(stays.countIn(band));
+  const columns = new Int32Array(filed.length);
+  for (let index = 0; index < filed.length; index++) {
+    const stay = (filed[index] = stays.nth(band, index));
+    columns[index] = columnOf(stays.lng(stay) - stays.reach(stay) * stretch);
+  }
+  return countingSort(columns, filed, COLUMNS);
+}
+
+/** Goes round a band, and compares each stay with those whose west edge lies within its own span. */
+function sweep(search: Search, band: number) {
+  const { stays, close } = search;
+  const cosine = cosineAt(latitudeOf(band));
+  const stretch = 1 / cosine;
+  const { starts, sorted } = sortByWestEdge(stays, band, stretch);
+  let count = 0;
+  for (let index = 0; index < sorted.length; index++) {
+    const one = sorted[index]!;
+    const lat = stays.lat(one);
+    const lng = stays.lng(one);
+    const reach = stays.reach(one);
+    let ahead = starts[columnOf(lng + reach * stretch) + 1]! - index - 1;
+    if (ahead < 0) ahead += sorted.length;
+    // Near a pole, everything in the band is within reach.
+    if (reach * stretch > MOST_REACH) ahead = sorted.length - 1;
+
+    for (let next = index + 1; ahead > 0; ahead--, next++) {
+      if (next === sorted.length) next = 0;
+      const other = sorted[next]!;
+      const within = reach + stays.reach(other);
+      const square = flatSquare(stays.lat(other) - lat, (stays.lng(other) - lng) | 0, cosine);
+      // Written either way and kept only if close: a branch here would be a coin toss.
+      close[count] = one;
+      close[count + 1] = other;
+      count += Number(square <= within * within) << 1;
+    }
+    if (count < BATCH) continue;
+    judge(search, count, latitudeOf(band));
+    count = 0;
+  }
+  judge(search, count, latitudeOf(band));
 }
 
 /**
- * Every pair of members with a match, once, as sorted keys. A match between two pings of rounds up
- * to `examined` is known already, and is left out. Fastest when each member's pings are together.
+ * Every pair of members with a match, once, among pings that span less than a month. A match between
+ * two pings of rounds up to `examined` is known already, and is left out.
  */
-export function findPairs(pings: PackedPings, examined = 0): PairList {
-  const { stays, count } = findStays(pings);
-  const filed = fileByBand(stays, count);
-  const pairs = new PairList(2 * pings.length);
-
-  function haveNewMatch(one: number, other: number) {
-    const oneFirst = stays[one + FIRST_PING]!;
-    const otherFirst = stays[other + FIRST_PING]!;
-    const otherLast = stays[other + STAY_FIELDS + FIRST_PING]! - 1;
-    for (let mine = stays[one + STAY_FIELDS + FIRST_PING]! - 1; mine >= oneFirst; mine--) {
-      const isNew = pings.round(mine) > examined;
-      for (let theirs = otherLast; theirs >= otherFirst; theirs--) {
-        if ((isNew || pings.round(theirs) > examined) && isMatch(pings, mine, theirs)) return true;
-      }
-    }
-    return false;
-  }
-
-  function compare(one: number, other: number) {
-    const a = pings.memberKey(stays[one + FIRST_PING]!);
-    const b = pings.memberKey(stays[other + FIRST_PING]!);
-    if (a === b || !haveNewMatch(one, other)) return;
-    // People who travel together match again and again. Memory follows the pairs, not the matches.
-    if (pairs.length === pairs.room) {
-      pairs.sortAndDropRepeats();
-      if (pairs.length > pairs.room / 2) pairs.grow();
-    }
-    pairs.push(Math.min(a, b), Math.max(a, b));
-  }
-
-  function sweep(start: number, end: number) {
-    for (let index = start; index < end; index++) {
-      const one = filed.second(index);
-      const south = stays[one + SOUTH]!;
-      const north = stays[one + NORTH]!;
-      const east = stays[one + EAST]!;
-      for (let ahead = index + 1; ahead < end; ahead++) {
-        const other = filed.second(ahead);
-        if (stays[other + WEST]! > east) break;
-        if (stays[other + SOUTH]! <= north && stays[other + NORTH]! >= south) compare(one, other);
-      }
-      // A band is a ring: past its end, the sweep goes on from its start.
-      for (let ahead = start; ahead < index; ahead++) {
-        const other = filed.second(ahead);
-        if (stays[other + WEST]! + FULL_TURN > east) break;
-        compare(one, other);
-      }
-    }
-  }
-
-  for (let start = 0, end = 0; start < filed.length; start = end) {
-    while (end < filed.length && filed.first(end) === filed.first(start)) end++;
-    sweep(start, end);
-  }
-  pairs.sortAndDropRepeats();
+export function findPairs(pings: PackedPings, examined = 0): Pairs {
+  const stays = new Stays(pings, examined);
+  const pairs = new Pairs(4 * pings.length, stays.lastKey);
+  const search = { pings, stays, pairs, close: new Int32Array(BATCH + 2 * pings.length) };
+  for (let band = 0; band < BANDS; band++) if (stays.countIn(band) > 1) sweep(search, band);
+  pairs.dropRepeats();
   return pairs;
 }

@@ -12,10 +12,18 @@ const COSINES = Float64Array.from({ length: 90 * STEPS_PER_DEGREE + 1 }, (_, ste
 /** The cosine of a latitude, a little low: no point within 1 km of it has a lower one. */
 export const cosineAt = (lat: number) => COSINES[(Math.abs(lat) * STEPS_PER_DEGREE) | 0]!;
 
-/** Up to this latitude, a flat map with that cosine is wrong by less than 0.2%. */
-const FLAT_UNTIL_LAT = 80;
-const SURELY_NEAR = (MATCH_DEGREES * 0.997) ** 2;
-const SURELY_FAR = (MATCH_DEGREES * 1.003) ** 2;
+/**
+ * Bounds on a squared distance in degrees, on a flat map with that cosine. Such a map never makes a
+ * distance longer, and up to 80° of latitude makes it less than 0.3% shorter.
+ */
+export const SURELY_FAR = (MATCH_DEGREES * 1.001) ** 2;
+const SURELY_NEAR = (MATCH_DEGREES * 0.996) ** 2;
+export const surelyNearAt = (lat: number) => (Math.abs(lat) < 80 ? SURELY_NEAR : 0);
+
+export function flatSquare(north: number, east: number, cosine: number) {
+  const across = east * cosine;
+  return north * north + across * across;
+}
 
 const isExactlyNear = (pings: PackedPings, one: number, other: number) =>
   distance(pings.get(one), pings.get(other)) <= MATCH.metres;
@@ -25,10 +33,10 @@ export function isMatch(pings: PackedPings, one: number, other: number): boolean
   if (Math.abs(pings.recordedAt(one) - pings.recordedAt(other)) > MATCH.ms) return false;
   const lat = pings.lat(one);
   const east = Math.abs(pings.lng(one) - pings.lng(other));
-  if (Math.abs(lat) < FLAT_UNTIL_LAT && east < 180) {
-    const squared = (lat - pings.lat(other)) ** 2 + (east * cosineAt(lat)) ** 2;
-    if (squared < SURELY_NEAR) return true;
-    if (squared > SURELY_FAR) return false;
+  if (east < 180) {
+    const square = flatSquare(lat - pings.lat(other), east, cosineAt(lat));
+    if (square > SURELY_FAR) return false;
+    if (square < surelyNearAt(lat)) return true;
   }
   return isExactlyNear(pings, one, other);
 }

@@ -33,8 +33,8 @@ export async function examine(db: Database, run: Run): Promise<Findings> {
     categoryAt ??= await loadCategoryLookup(db.read);
     await recordCrossings(db, { scene, pairs, blocked, categoryAt, onCrossed });
     const friends = Array.from(connected, (index): [number, number] => [
-      pairs.first(index),
-      pairs.second(index),
+      pairs.a[index]!,
+      pairs.b[index]!,
     ]);
     meetups.push(await detectMeetups(db.read, friends, scene.period));
   }

@@ -1,4 +1,4 @@
-import type { PairList } from '#core/crossings/pair-list.ts';
+import type { Pairs } from '#core/crossings/pairs.ts';
 import type { Sql } from '#server/db/database.ts';
 import { prepared, type Slots } from '#server/db/prepared.ts';
 
@@ -20,11 +20,11 @@ const selectTies = prepared((sql, $: Slots<{ keys: number[] }>) => {
 
 const MEMBERS_PER_READ = 5000;
 
-function* firstMembers(pairs: PairList) {
+function* firstMembers(pairs: Pairs) {
   let keys: number[] = [];
   for (let index = 0; index < pairs.length; index++) {
-    if (index > 0 && pairs.first(index) === pairs.first(index - 1)) continue;
-    if (keys.push(pairs.first(index)) < MEMBERS_PER_READ) continue;
+    if (index > 0 && pairs.a[index] === pairs.a[index - 1]) continue;
+    if (keys.push(pairs.a[index]!) < MEMBERS_PER_READ) continue;
     yield keys;
     keys = [];
   }
@@ -32,7 +32,7 @@ function* firstMembers(pairs: PairList) {
 }
 
 /** Which of these pairs, by index, are parted by a block, and which are Connections. */
-export async function findTies(sql: Sql, pairs: PairList) {
+export async function findTies(sql: Sql, pairs: Pairs) {
   const ties = { blocked: new Set<number>(), connected: new Set<number>() };
   for (const keys of firstMembers(pairs)) {
     for (const { a, b, blocked } of await selectTies(sql, { keys })) {
