@@ -53,6 +53,7 @@ export async function loadPhoto(ctx: Context, viewer: Viewer, id: string, size: 
     .executeTakeFirst();
   if (!photo) throw refusal('not_found');
   if (photo.memberKey !== viewer.key) {
+    if (!viewer.onboarded) throw refusal('not_found');
     const owner = (await loadPeople(ctx, viewer.key, [photo.memberKey])).get(photo.memberKey);
     const urls = [photoUrl(id), photoUrl(photo.id)];
     if (!owner?.photos.some(({ url }) => urls.includes(url))) throw refusal('not_found');
