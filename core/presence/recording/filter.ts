@@ -31,7 +31,6 @@ function enqueue({ trail, zones }: Recording, { lat, lng, at, accuracy }: Fix) {
     lat: rounded(lat),
     lng: rounded(lng),
     recordedAt: toInstant(at).replace('.000', ''),
-    accuracy: Math.round(accuracy),
     ...(isNearHome(zones, { lat, lng }) && { nearHome: true }),
   });
 }

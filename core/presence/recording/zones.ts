@@ -1,5 +1,5 @@
 import type { Point } from '../../geo.ts';
-import { cellBox, cellsWithin } from '../grid.ts';
+import { cellsWithin } from '../grid.ts';
 
 const ZONE_REACH_M = 50;
 const NEAR_HOME_M = 500;
@@ -21,15 +21,6 @@ export function isPrivate(zones: Zone[], point: Point, accuracyM = 0): boolean {
   const possible = cellsWithin(point, accuracyM);
   return zones.some(({ cells }) => cells.some((cell) => possible.includes(cell)));
 }
-
-/** The corners of each of a zone's cells. */
-export const outlines = ({ cells }: Zone): Point[][] =>
-  cells.map(cellBox).map(({ south, north, west, east }) => [
-    { lat: south, lng: west },
-    { lat: south, lng: east },
-    { lat: north, lng: east },
-    { lat: north, lng: west },
-  ]);
 
 export function isNearHome(zones: Zone[], point: Point): boolean {
   const homes = zones.filter(({ kind }) => kind === 'home');

@@ -28,7 +28,7 @@ export function PhotoTile({ url, number, total, onPress }: PhotoTileProps) {
   return (
     <View style={styles.cell}>
       <Touch
-        aria-label={t('photos.numbered', { number, total })}
+        aria-label={t(number === 1 ? 'photos.mainOf' : 'photos.numbered', { number, total })}
         onPress={onPress}
         style={styles.tile}
       >

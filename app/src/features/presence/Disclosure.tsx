@@ -6,10 +6,11 @@ import { allowBackground } from './access';
 import { Explanation } from './Explanation';
 
 /** Google Play requires this before background location is asked for, by a dialog or in Settings. */
-export function Disclosure({ onDone }: { onDone: () => void }) {
+export function Disclosure({ onDone, wholeScreen }: { onDone: () => void; wholeScreen?: boolean }) {
   const { t } = useTranslation();
   return (
     <Explanation
+      wholeScreen={wholeScreen}
       title={t('presence.disclosure.title')}
       text={t('presence.disclosure.text')}
       points={[

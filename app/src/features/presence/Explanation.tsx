@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Button, type ButtonProps } from '@/ui/Button';
 import { IconTile, type Glyph } from '@/ui/Icon';
+import { Intro } from '@/ui/Intro';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
@@ -11,19 +12,26 @@ interface Props {
   children?: ReactNode;
   accept: ButtonProps;
   decline: ButtonProps;
+  /** It holds the screen's main heading, as opposed to lying in a sheet. */
+  wholeScreen?: boolean;
 }
 
 /** Something that the app asks for: why, and a yes and a no. */
-export function Explanation({ title, text, points = [], children, accept, decline }: Props) {
+export function Explanation(props: Props) {
+  const { title, text, points = [], children, accept, decline, wholeScreen } = props;
   return (
     <Stack gap="xl" justify="space-between" style={{ flexGrow: 1 }}>
       <Stack gap="lg">
-        <Stack gap="sm">
-          <Text variant="title" level={2}>
-            {title}
-          </Text>
-          <Text color="muted">{text}</Text>
-        </Stack>
+        {wholeScreen ? (
+          <Intro title={title} text={text} />
+        ) : (
+          <Stack gap="sm">
+            <Text variant="heading" level={3}>
+              {title}
+            </Text>
+            <Text color="muted">{text}</Text>
+          </Stack>
+        )}
         {points.map(([icon, point]) => (
           <Stack key={point} row>
             <IconTile icon={icon} />

@@ -10,10 +10,17 @@ import { Explanation } from './Explanation';
 import { canLocate, useDeviceState, useFixes } from './use-fixes';
 import { ZoneStep } from './ZoneStep';
 
+interface Props {
+  onDone: () => void;
+  wholeScreen?: boolean;
+}
+
 /** "While using", then home, then the disclosure and "always". A browser stops after home. */
-export function LocationSteps({ onDone }: { onDone: () => void }) {
+export function LocationSteps({ onDone, wholeScreen = true }: Props) {
   const { t } = useTranslation();
-  const [step, setStep] = useState<'whileOpen' | 'home' | 'background'>('whileOpen');
+  const [step, setStep] = useState<'whileOpen' | 'home' | 'background'>(() =>
+    canLocate(useDevice.getState().access) ? 'home' : 'whileOpen',
+  );
   const hasBackground = useDevice(({ access }) => access?.background !== 'unsupported');
   useDeviceState();
   useFixes();
@@ -22,13 +29,14 @@ export function LocationSteps({ onDone }: { onDone: () => void }) {
   const afterHome = () => (hasBackground ? setStep('background') : onDone());
   const skipHome = () => recorder.choose({ homeAsked: true }).then(afterHome);
 
-  if (step === 'background') return <Disclosure onDone={onDone} />;
+  if (step === 'background') return <Disclosure wholeScreen={wholeScreen} onDone={onDone} />;
   if (step === 'home') {
     const decline = { label: t('presence.skipHome'), onPress: skipHome };
-    return <ZoneStep kind="home" onAdded={afterHome} decline={decline} />;
+    return <ZoneStep wholeScreen={wholeScreen} kind="home" onAdded={afterHome} decline={decline} />;
   }
   return (
     <Explanation
+      wholeScreen={wholeScreen}
       title={t('presence.whileOpen.title')}
       text={t('presence.whileOpen.text')}
       points={[

@@ -41,7 +41,7 @@ export function RecordingNotice({ except = [] }: { except?: Hindrance[] }) {
         <Notice reason={reason} onSetUp={() => setSettingUp(true)} />
       )}
       <Sheet open={settingUp} title={t('presence.title')} onClose={close}>
-        <LocationSteps onDone={close} />
+        <LocationSteps wholeScreen={false} onDone={close} />
       </Sheet>
     </>
   );
@@ -57,8 +57,11 @@ function Notice({ reason, onSetUp }: { reason: Hindrance; onSetUp: () => void })
 
   if (reason === 'privateZone' || reason === 'onlyWhileOpen') {
     return (
-      <Touch href="/settings/location" style={styles.chip}>
-        <Icon icon={icon} color="teal" size={16} />
+      <Touch
+        href="/settings/location"
+        style={[styles.chip, reason === 'privateZone' && styles.inZone]}
+      >
+        <Icon icon={icon} color={reason === 'privateZone' ? 'teal' : 'muted'} size={16} />
         <Text variant="caption" style={styles.words}>
           {text}
         </Text>
@@ -89,7 +92,8 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
     borderRadius: radius.sheet,
-    backgroundColor: colors.tealSoft,
+    backgroundColor: colors.sunken,
   },
+  inZone: { backgroundColor: colors.tealSoft },
   words: { flexShrink: 1 },
 }));

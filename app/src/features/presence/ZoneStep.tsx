@@ -1,7 +1,8 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Point } from '#core/geo.ts';
-import { outlines, zoneAround } from '#core/presence/recording/zones.ts';
+import { zoneAround } from '#core/presence/recording/zones.ts';
+import { cellOutline } from '@/features/places/PlaceMap';
 import { PointPicker } from '@/features/places/PointPicker';
 import { Banner } from '@/ui/Banner';
 import type { ButtonProps } from '@/ui/Button';
@@ -13,15 +14,19 @@ interface Props {
   kind: 'home' | 'chosen';
   onAdded: () => void;
   decline: ButtonProps;
+  wholeScreen?: boolean;
 }
 
 /** Chooses a private zone on a map that shades the cells it will cover. */
-export function ZoneStep({ kind, onAdded, decline }: Props) {
+export function ZoneStep({ kind, onAdded, ...rest }: Props) {
   const { t } = useTranslation();
   const [moved, setMoved] = useState<Point>();
   const here = usePosition().point;
   const point = moved ?? here;
-  const areas = useMemo(() => (point ? outlines(zoneAround(point, kind)) : []), [point, kind]);
+  const areas = useMemo(
+    () => (point ? zoneAround(point, kind).cells.map(cellOutline) : []),
+    [point, kind],
+  );
   return (
     <Explanation
       title={t(`presence.newZone.${kind}.title`)}
@@ -31,7 +36,7 @@ export function ZoneStep({ kind, onAdded, decline }: Props) {
         disabled: !point,
         onPress: () => point && recorder.addZone(point, kind).then(onAdded),
       }}
-      decline={decline}
+      {...rest}
     >
       {point ? (
         <PointPicker

@@ -6,7 +6,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { distance } from '#core/geo.ts';
-import { isPrivate, outlines, type Zone } from '#core/presence/recording/zones.ts';
+import { isPrivate, type Zone } from '#core/presence/recording/zones.ts';
+import { cellOutline } from '@/features/places/PlaceMap';
 import { Card } from '@/ui/Card';
 import { confirm } from '@/ui/confirm';
 import { IconButton } from '@/ui/IconButton';
@@ -65,9 +66,7 @@ function ZoneRow({ zone }: { zone: Zone }) {
     if (!fix) return undefined;
     if (isPrivate([zone], fix)) return t('presence.zones.here');
     const metres = Math.min(
-      ...outlines(zone)
-        .flat()
-        .map((corner) => distance(corner, fix)),
+      ...zone.cells.flatMap(cellOutline).map((corner) => distance(corner, fix)),
     );
     return t('presence.zones.away', { km: Math.ceil(metres / 100) / 10 });
   }

@@ -5,6 +5,7 @@ export const photos = {
   take: 'Take a photo',
   sample: 'Use a sample picture',
   main: 'Main',
+  mainOf: 'Main photo, 1 of {{total}}',
   numbered: 'Photo {{number}} of {{total}}',
   sending: 'Sending your photo',
   percent: '{{percent}}%',

@@ -8,6 +8,7 @@ export const photos: Translation<typeof english> = {
   take: 'Prendre une photo',
   sample: 'Utiliser une image d’exemple',
   main: 'Principale',
+  mainOf: 'Photo principale, 1 sur {{total}}',
   numbered: 'Photo {{number}} sur {{total}}',
   sending: 'Envoi de votre photo',
   percent: '{{percent}}\u00a0%',
