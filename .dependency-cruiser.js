@@ -17,7 +17,7 @@ export default {
   forbidden: [
     mayImport('core', []),
     mayImport('client', ['core']),
-    mayImport('server', ['core'], ['^server/src/cli/demo\\.ts$']),
+    mayImport('server', ['core', 'bin'], ['^server/src/cli/demo\\.ts$']),
     mayImport('app', ['core'], ['^app/services[^/]*\\.ts$']),
     mayImport('e2e', ['core', 'client', 'dev']),
     mayImport('bin', []),

@@ -7,6 +7,14 @@ import typescript from 'typescript-eslint';
 const TESTS = ['**/*.{test,spec}.{ts,tsx}', 'dev/testing/phone-*'];
 const SCREENS = ['{app,dev/local}/**/*.{ts,tsx}'];
 
+/** Tests are linted without types, so the checks that return a promise are known by name. */
+const ASYNC_CHECKS = [
+  '[callee.object.name=fc][callee.property.name=assert]',
+  '[callee.object.property.name=/^(rejects|resolves)$/]',
+  '[callee.object.object.property.name=/^(rejects|resolves)$/]',
+  '[callee.name=eventually]',
+];
+
 /** TypeScript and dependency-cruiser check imports, many times faster than these rules. */
 const withoutImportRules = Object.fromEntries(
   expo
@@ -83,6 +91,10 @@ export default defineConfig(
           selector:
             'MemberExpression[object.name=/^(test|it|describe)$/][property.name=/^(only|skip|todo|fixme)$/]',
           message: 'Every test runs.',
+        },
+        {
+          selector: `ExpressionStatement > CallExpression:matches(${ASYNC_CHECKS.join()})`,
+          message: 'Await this, or it cannot fail the test.',
         },
       ],
     },

@@ -8,14 +8,15 @@ export default {
     'scripts/web-app/draw-icons.ts',
     'bench/run.ts',
     'bench/**/*.bench.ts',
-    'app/entry.ts',
     'app/src/app/**/*.{ts,tsx}',
     // Metro picks these in place of the file that is imported.
     'app/**/*.{web,ios,android}.{ts,tsx}',
     'dev/bar/index.ts',
-    'dev/testing/phone-setup.ts',
     'public/*.js',
     '**/*.test.{ts,tsx}',
   ],
+  // scripts/test/steps.ts runs it.
+  ignoreDependencies: ['dependency-cruiser'],
+  ignoreBinaries: ['mount', 'openssl'],
   paths: { '@/*': ['./app/src/*'] },
 };

@@ -5,6 +5,7 @@ import { delimiter, dirname, join } from 'node:path';
 import { findNode } from './node.js';
 import { installPackages } from './packages.js';
 import { CACHE, INSTALLED, ROOT } from './paths.js';
+import { stopWithNpm } from './stop-with-npm.js';
 
 /**
  * Gets Node 24 and the packages if they are missing, then hands over to a TypeScript file.
@@ -42,6 +43,7 @@ async function become(program, args) {
   for (const signal of /** @type {const} */ (['SIGINT', 'SIGTERM', 'SIGHUP'])) {
     process.on(signal, () => child.kill(signal));
   }
+  stopWithNpm();
   await once(child, 'exit');
   process.exit(child.exitCode ?? 1);
 }

@@ -1,6 +1,6 @@
 import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { cpSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { cpSync, mkdirSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { scratchFolder } from '#dev/testing/scratch.ts';
 import { ROOT } from './paths.js';
@@ -30,7 +30,12 @@ const lock = (version, more) =>
 
 const options = () => ({
   cwd: folder.path,
-  env: { PATH: join(folder.path, 'path'), XDG_CACHE_HOME: folder.path },
+  env: {
+    PATH: join(folder.path, 'path'),
+    XDG_CACHE_HOME: folder.path,
+    NODE_OPTIONS: '--import ./node-alone.js',
+    npm_config_offline: 'true',
+  },
   encoding: 'utf8',
 });
 const run = (...args) => spawnSync(process.execPath, args, options());
@@ -45,6 +50,10 @@ beforeEach(async () => {
   );
   standIn('npm', 'mkdir -p node_modules; cp package-lock.json node_modules/.package-lock.json');
   lock('1.0.0');
+
+  // The launcher puts Node's folder first on the PATH, and the real npm lives there.
+  symlinkSync(process.execPath, join(folder.path, 'path/node'));
+  write('node-alone.js', "process.execPath = import.meta.dirname + '/path/node'");
 });
 afterEach(() => folder.remove());
 

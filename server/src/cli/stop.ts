@@ -1,4 +1,5 @@
 import { SECOND } from '#core/time.ts';
+import { stopWithNpm } from '../../../bin/stop-with-npm.js';
 
 /** Shorter than the 30 s that the supplied service files wait before they kill. */
 const GRACE = 25 * SECOND;
@@ -16,4 +17,5 @@ export function stopOnSignal(close: () => Promise<void>) {
   }
   // A terminal and npm each send the same signal.
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void (stopping ??= stop()));
+  stopWithNpm();
 }
