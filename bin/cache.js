@@ -1,6 +1,6 @@
 import { existsSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { CACHE, findOnPath } from './paths.js';
+import { CACHE } from './paths.js';
 import { task } from './task.js';
 
 /**
