@@ -1,7 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect, type KyselyConfig } from 'kysely';
+import { Kysely, SqliteDialect, type KyselyConfig, type SqliteStatement } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Database, Sql } from './database.ts';
 import { groupCommit } from './group-commit.ts';
@@ -22,10 +22,18 @@ function connect(file: string) {
   return connection;
 }
 
+/** better-sqlite3 binds arguments twice as fast as the array that Kysely would give it. */
+const spreading = (statement: Sqlite.Statement): SqliteStatement => ({
+  reader: statement.reader,
+  all: (values) => statement.all(...values),
+  run: (values) => statement.run(...values),
+  iterate: (values) => statement.iterate(...values),
+});
+
 function kyselyOn(connection: Sqlite.Database, log: KyselyConfig['log']): Sql {
-  const statements = new LRUCache<string, Sqlite.Statement>({
+  const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
-    memoMethod: (text) => connection.prepare(text),
+    memoMethod: (text) => spreading(connection.prepare(text)),
   });
   const database = { prepare: (text: string) => statements.memo(text), close: () => undefined };
   return new Kysely({ dialect: new SqliteDialect({ database }), log });
