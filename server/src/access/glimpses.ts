@@ -41,3 +41,19 @@ export async function loadGlimpses({ db }: Pick<Context, 'db'>, viewer: number, 
     }),
   );
 }
+
+/** The id of a host's first photo, for `readPhoto` behind a URL of the Moment's own. */
+export async function glimpsePhotoId(
+  { db }: Pick<Context, 'db'>,
+  viewer: number,
+  host: number | null,
+) {
+  const photo = await db.read
+    .selectFrom('photos')
+    .select('id')
+    .where('memberKey', '=', host ?? 0)
+    .where(reachable(viewer, 'photos.memberKey'))
+    .orderBy('position')
+    .executeTakeFirst();
+  return photo?.id;
+}

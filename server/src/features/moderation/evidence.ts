@@ -3,7 +3,7 @@ import type { Evidence, Report } from '#core/moderation/contract.ts';
 import type { Person } from '#core/people/contract.ts';
 import { nameOf } from '#core/people/names.ts';
 import { toInstant } from '#core/time.ts';
-import { loadGlimpses } from '#server/access/glimpses.ts';
+import { glimpsePhotoId, loadGlimpses } from '#server/access/glimpses.ts';
 import { loadPeople, requirePerson } from '#server/access/people.ts';
 import type { Viewer } from '#server/access/viewer.ts';
 import type { Context } from '#server/context.ts';
@@ -53,7 +53,8 @@ export const reportedMoment: Gather = async (ctx, viewer, id) => {
   const { key, hostKey, title, placeName } = await momentEvidence(ctx, viewer, id);
   const [found] = await loadGlimpses(ctx, viewer.key, [hostKey]);
   if (!found) throw refusal('not_found');
-  const [targetKey, { firstName, photoId }] = found;
+  const [targetKey, { firstName }] = found;
+  const photoId = await glimpsePhotoId(ctx, viewer.key, targetKey);
   const evidence = { name: firstName, moment: { title, placeName } };
   return {
     about: 'moment',
