@@ -1,5 +1,5 @@
 import { existsSync, statSync } from 'node:fs';
-import { join } from 'node:path';
+import { dirname, join, sep } from 'node:path';
 import { openDatabase } from '#server/db/open.ts';
 import { sqliteFiles } from '#server/db/sqlite.ts';
 import { OperatorError } from '#server/operator-error.ts';
@@ -36,8 +36,10 @@ export async function backup(target: string) {
   if (!DATABASE_URL && !existsSync(sqliteFiles(DATA_DIR).main)) throw noTown;
 
   const dated = `proximity-${new Date().toISOString().replace(/:|\.\d+/g, '')}.backup`;
-  const inFolder = statSync(target, { throwIfNoEntry: false })?.isDirectory();
+  const inFolder =
+    target.endsWith(sep) || statSync(target, { throwIfNoEntry: false })?.isDirectory();
   const file = inFolder ? join(target, dated) : target;
+  if (!existsSync(dirname(file))) throw new OperatorError(`There is no folder ${dirname(file)}.`);
   const saved = await withTown(settings, async (town) => {
     if (!(await hasTables(town))) throw noTown;
     return saveBackup(town, file);

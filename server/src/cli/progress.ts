@@ -7,7 +7,7 @@ const CLEAR_LINE = '\r\x1b[K';
 /** Shows progress on one line of a terminal, and as an occasional line in a log. */
 export async function withProgress<T>(work: (progress: Progress) => Promise<T>): Promise<T> {
   const { stderr } = process;
-  let nextAt = 0;
+  let nextAt = Date.now() + SECOND / 2;
   try {
     return await work((text) => {
       if (Date.now() < nextAt) return;

@@ -7,6 +7,7 @@ const PAGE_ROWS = 2000;
 
 /** What a backup must ask of each engine in its own words. */
 interface Dialect {
+  placeholder(position: number): string;
   /** Makes the rest of a transaction see one instant, without holding up writers. */
   freeze(sql: Sql): Promise<unknown>;
   pages(sql: Sql, table: Table): AsyncIterable<Row[]>;
@@ -25,6 +26,7 @@ const counter = (table: string) => raw`pg_get_serial_sequence(quote_ident(${tabl
 
 export const DIALECTS: Record<Engine, Dialect> = {
   sqlite: {
+    placeholder: () => '?',
     // The crossings' file first, so that they name no member who came after the other's snapshot.
     async freeze(sql) {
       await raw`select 1 from crossed.migrations`.execute(sql);
@@ -49,6 +51,7 @@ export const DIALECTS: Record<Engine, Dialect> = {
   },
 
   postgres: {
+    placeholder: (position) => `$${position}`,
     freeze: (sql) => raw`set transaction isolation level repeatable read, read only`.execute(sql),
     async *pages(sql, table) {
       await raw`declare backup no scroll cursor for ${allRows(table)}`.execute(sql);

@@ -1,8 +1,8 @@
 import { hash } from 'node:crypto';
 import { statSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
-import { sql as raw } from 'kysely';
-import type { Database, Sql } from '#server/db/database.ts';
+import { CompiledQuery, sql as raw } from 'kysely';
+import type { Database, Engine, Sql } from '#server/db/database.ts';
 import { migrate } from '#server/db/migrate.ts';
 import { migrations } from '#server/db/migrations/index.ts';
 import { OperatorError } from '#server/operator-error.ts';
@@ -15,12 +15,18 @@ import { eachPhoto, type Town } from './town.ts';
 
 const ROWS_PER_INSERT = 500;
 
-async function insertPage(sql: Sql, table: string, page: Buffer) {
+/** The placeholders are plain text: a query builder would spend longer on them than the database. */
+async function insertPage(sql: Sql, engine: Engine, table: string, page: Buffer) {
   const { columns, rows } = decodePage(page);
   const names = raw.join(columns.map((column) => raw.id(column)));
+  const insert = raw`insert into ${raw.id(table)} (${names}) values`.compile(sql).sql;
+  const { placeholder } = DIALECTS[engine];
   while (rows.length > 0) {
-    const values = raw.join(rows.splice(0, ROWS_PER_INSERT).map((row) => raw`(${raw.join(row)})`));
-    await raw`insert into ${raw.id(table)} (${names}) values ${values}`.execute(sql);
+    const values: unknown[] = [];
+    const tuples = rows
+      .splice(0, ROWS_PER_INSERT)
+      .map((row) => `(${row.map((value) => placeholder(values.push(value))).join()})`);
+    await sql.executeQuery(CompiledQuery.raw(`${insert} ${tuples.join()}`, values));
   }
 }
 
@@ -71,7 +77,7 @@ async function restoreTables(
     await raw`delete from ${raw.id(name)}`.execute(sqlOf(table));
     for (let page = 0; page < pages; page++) {
       town.progress(`Restoring ${name}, page ${page + 1} of ${pages}`);
-      await insertPage(sqlOf(table), name, archive.read(pageName(name, page)));
+      await insertPage(sqlOf(table), db.engine, name, archive.read(pageName(name, page)));
     }
     if (lastKey) await DIALECTS[db.engine].setLastKey(sqlOf(table), name, lastKey);
   }
