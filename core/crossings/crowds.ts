@@ -1,18 +1,13 @@
-import { cellOf } from '../presence/grid.ts';
 import type { PackedPings } from '../presence/packed-pings.ts';
+import { bucketOf, BUCKETS, cellAt } from './cell-buckets.ts';
 import { CROWD_LIMIT, MATCH } from './rules.ts';
-
-const BUCKET_BITS = 18;
-
-const cellAt = (pings: PackedPings, index: number) =>
-  cellOf({ lat: pings.lat(index), lng: pings.lng(index) });
 
 /** The pings of cells that may be crowded. Cells share counters, so it errs only by listing too many. */
 function inBusyCells(pings: PackedPings): number[] {
   const buckets = new Int32Array(pings.length);
-  const visits = new Int32Array(2 ** BUCKET_BITS);
+  const visits = new Int32Array(BUCKETS);
   for (let index = 0; index < pings.length; index++) {
-    const bucket = Math.imul(cellAt(pings, index), 0x9e3779b1) >>> (32 - BUCKET_BITS);
+    const bucket = bucketOf(cellAt(pings, index));
     buckets[index] = bucket;
     const stayed =
       index > 0 &&

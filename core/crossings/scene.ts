@@ -1,6 +1,6 @@
 import { PackedPings } from '../presence/packed-pings.ts';
 import { findCrowded } from './crowds.ts';
-import { isMatch } from './match.ts';
+import { flatSquare, isMatch, SURELY_FAR } from './match.ts';
 import { MATCH } from './rules.ts';
 
 /** Both ends are included. */
@@ -14,16 +14,17 @@ export const widen = ({ from, to }: Period, ms: number): Period => ({
   to: to + ms,
 });
 
+const holds = ({ from, to }: Period, at: number) => at >= from && at <= to;
+
 /** A new ping matches pings `MATCH.ms` away, and whether those are crowded depends on as much again. */
 export const SCENE_MARGIN_MS = 2 * MATCH.ms;
 
 /** Where each member's pings would start, were those of a period set out member by member. */
-function startsByMember(parts: PackedPings[], { from, to }: Period, lastKey: number) {
+function startsByMember(parts: PackedPings[], period: Period, lastKey: number) {
   const starts = new Int32Array(lastKey + 2);
   for (const part of parts) {
     for (let index = 0; index < part.length; index++) {
-      const at = part.recordedAt(index);
-      if (at >= from && at <= to) starts[part.memberKey(index) + 1]!++;
+      if (holds(period, part.recordedAt(index))) starts[part.memberKey(index) + 1]!++;
     }
   }
   for (let key = 1; key < starts.length; key++) starts[key]! += starts[key - 1]!;
@@ -35,22 +36,21 @@ function mergeByMember(parts: PackedPings[], period: Period, lastKey: number) {
   const merged = PackedPings.withRoomFor(next.at(-1)!);
   for (const part of parts) {
     for (let index = 0; index < part.length; index++) {
-      const at = part.recordedAt(index);
-      if (at >= period.from && at <= period.to)
-        merged.copy(next[part.memberKey(index)]!++, part, index);
+      if (!holds(period, part.recordedAt(index))) continue;
+      merged.copy(next[part.memberKey(index)]!++, part, index);
     }
   }
   return merged;
 }
 
-function keepUncrowded(pings: PackedPings, { from, to }: Period) {
+/** New pings in the margins are those of another scene, so here they count as examined. */
+function keepMatchable(pings: PackedPings, news: Period) {
   const crowded = findCrowded(pings);
-  let kept = 0;
-  for (let index = 0; index < pings.length; index++) {
-    const at = pings.recordedAt(index);
-    if (at >= from && at <= to && !crowded[index]) pings.copy(kept++, pings, index);
-  }
-  return pings.first(kept);
+  const reach = widen(news, MATCH.ms);
+  return pings.keep((index) => {
+    if (!holds(news, pings.recordedAt(index))) pings.forgetRound(index);
+    return holds(reach, pings.recordedAt(index)) && !crowded[index];
+  });
 }
 
 /** Two pings, by their index in a scene, and the later of their times. */
@@ -64,15 +64,14 @@ export interface Match {
 export class Scene {
   readonly pings: PackedPings;
   readonly period: Period;
+  readonly lastKey: number;
   readonly #starts: Int32Array;
 
   /** `parts` hold, earliest first, all pings up to `SCENE_MARGIN_MS` from the period of the new ones. */
   constructor(parts: PackedPings[], news: Period, lastKey: number) {
     this.period = widen(news, MATCH.ms);
-    this.pings = keepUncrowded(
-      mergeByMember(parts, widen(news, SCENE_MARGIN_MS), lastKey),
-      this.period,
-    );
+    this.lastKey = lastKey;
+    this.pings = keepMatchable(mergeByMember(parts, widen(news, SCENE_MARGIN_MS), lastKey), news);
     this.#starts = startsByMember([this.pings], this.period, lastKey);
   }
 
@@ -83,7 +82,10 @@ export class Scene {
     const starts = this.#starts;
     let earliest: Match | undefined;
     for (let pingA = starts[memberA]!; pingA < starts[memberA + 1]!; pingA++) {
-      for (let pingB = starts[memberB]!; pingB < starts[memberB + 1]!; pingB++) {
+      if (pings.recordedAt(pingA) >= before) break;
+      const lat = pings.lat(pingA);
+      for (let pingB = starts[memberB]!, end = starts[memberB + 1]!; pingB < end; pingB++) {
+        if (flatSquare(pings.lat(pingB) - lat, 0, 0) > SURELY_FAR) continue;
         const at = Math.max(pings.recordedAt(pingA), pings.recordedAt(pingB));
         if (at >= before) break;
         if (at < from || !isMatch(pings, pingA, pingB)) continue;

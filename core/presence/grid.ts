@@ -17,7 +17,10 @@ export const rowOf = (lat: number) =>
 
 const latitudeOf = (row: number) => (row + 0.5) * ROW_DEGREES - 90;
 
-const columnsIn = (row: number) => Math.round(2 * ROWS * Math.cos(latitudeOf(row) * RADIANS));
+/** Filled as rows are asked for: the crossing job asks millions of times. */
+const COLUMNS = new Int32Array(ROWS);
+const columnsIn = (row: number) =>
+  (COLUMNS[row] ||= Math.round(2 * ROWS * Math.cos(latitudeOf(row) * RADIANS)));
 
 const columnOf = (lng: number, row: number) => {
   const columns = columnsIn(row);

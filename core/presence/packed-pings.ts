@@ -83,8 +83,24 @@ export class PackedPings {
     }
   }
 
-  first(length: number) {
-    return new PackedPings(this.bytes.subarray(0, length * PING_BYTES));
+  forgetRound(index: number) {
+    this.#view.setInt32(index * PING_BYTES + FLAGS, Number(this.nearHome(index)), true);
+  }
+
+  /** Moves the wanted pings to the front, in place, and gives them. */
+  keep(isWanted: (index: number) => boolean) {
+    let kept = 0;
+    for (let index = 0; index < this.length; index++) {
+      if (!isWanted(index)) continue;
+      if (kept < index) this.copy(kept, this, index);
+      kept++;
+    }
+    return this.part(0, kept);
+  }
+
+  /** Shares this one's bytes. */
+  part(start: number, end: number) {
+    return new PackedPings(this.bytes.subarray(start * PING_BYTES, end * PING_BYTES));
   }
 
   toArray(): StoredPing[] {

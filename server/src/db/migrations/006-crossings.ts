@@ -15,7 +15,9 @@ export const crossings: Migration = {
       pairs('recentCrossings')
         .addColumn('lastAt', 'bigint', required)
         .addColumn('previousAt', 'bigint', required),
-      index('recentCrossings', 'memberB'),
+      orderedTable('recentPartners', ['memberB', 'memberA'])
+        .addColumn('memberB', 'integer', required)
+        .addColumn('memberA', 'integer', required),
       pairs('crossings'),
       index('crossings', 'memberA', 'lastDay', 'memberB'),
       index('crossings', 'memberB', 'lastDay', 'memberA'),

@@ -79,7 +79,11 @@ test('a late match moves the last crossing earlier, and the next one with it', a
 });
 
 test('a crossing’s time is forgotten within two days, and the count goes on', async () => {
-  const timed = () => world.ctx.db.read.selectFrom('recentCrossings').select('lastAt').execute();
+  const rowsIn = (table) => world.ctx.db.read.selectFrom(table).selectAll().execute();
+  const timed = async () => [
+    ...(await rowsIn('recentCrossings')),
+    ...(await rowsIn('recentPartners')),
+  ];
   for (const count of [1, 2, 3]) {
     await met();
     const [listed, ...others] = await listOf(ana);
@@ -154,13 +158,14 @@ test('Connections who stay together for 20 minutes have one meetup that day, and
 
 test('deleting an account erases its crossings at once, old and new', async () => {
   const rowsIn = (table) =>
-    world.ctx.db.read.selectFrom(table).select('count').where('memberB', '=', ben.key).execute();
-  const rows = async () => [...(await rowsIn('crossings')), ...(await rowsIn('recentCrossings'))];
+    world.ctx.db.read.selectFrom(table).select('memberA').where('memberB', '=', ben.key).execute();
+  const rows = async () =>
+    (await Promise.all(['crossings', 'recentCrossings', 'recentPartners'].map(rowsIn))).flat();
   await met();
   await world.advance(DAY);
   await world.advance(DAY);
   await met();
-  expect(await rows()).toHaveLength(2);
+  expect(await rows()).toHaveLength(3);
   await ben.call('DELETE /me');
   expect(await rows()).toEqual([]);
 });

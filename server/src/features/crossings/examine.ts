@@ -21,7 +21,6 @@ export interface Findings {
 export async function examine(db: Database, run: Run): Promise<Findings> {
   await settleCrossings(db, run);
   const hasCrossed = new Uint8Array(run.lastKey + 1);
-  const onCrossed = (memberKey: number) => void (hasCrossed[memberKey] = 1);
   const meetups: Meetup[][] = [];
   let categoryAt: CategoryLookup | undefined;
 
@@ -31,7 +30,7 @@ export async function examine(db: Database, run: Run): Promise<Findings> {
     if (!scene || !pairs?.length) return;
     const { blocked, connected } = await findTies(db.read, pairs);
     categoryAt ??= await loadCategoryLookup(db.read);
-    await recordCrossings(db, { scene, pairs, blocked, categoryAt, onCrossed });
+    await recordCrossings(db, { scene, pairs, blocked, categoryAt, hasCrossed });
     const friends = Array.from(connected, (index): [number, number] => [
       pairs.a[index]!,
       pairs.b[index]!,

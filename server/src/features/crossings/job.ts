@@ -14,6 +14,8 @@ import { recentTracks } from './scenes.ts';
 import { dueToSettle } from './settle.ts';
 import type { Assignment } from './worker.ts';
 
+type Runner = Pick<Context, 'db' | 'clock' | 'events'> & Pick<Assignment, 'settings'>;
+
 /** Below these numbers of rows a run takes a few milliseconds: far less than starting a thread. */
 const SMALL = { newTracks: 200, tracks: 3000, toSettle: 1000, places: 3000 };
 const HINTS_AT_ONCE = 10_000;
@@ -36,17 +38,17 @@ async function isSmall(sql: Sql, run: Run) {
 }
 
 /** The thread ends with its run, and gives back all of its memory. */
-async function examineInWorker({ settings: { DATA_DIR, DATABASE_URL } }: Context, run: Run) {
+async function examineInWorker({ settings: { DATA_DIR, DATABASE_URL } }: Runner, run: Run) {
   const workerData: Assignment = { settings: { DATA_DIR, DATABASE_URL }, run };
   const worker = new Worker(new URL('worker.ts', import.meta.url), { workerData });
   const [message] = await Promise.all([once(worker, 'message'), once(worker, 'exit')]);
   return message[0] as Findings;
 }
 
-export const findCrossings: Job = {
+export const findCrossings = {
   name: 'crossings',
   everyMs: CROSSING_JOB_MS,
-  async run(ctx) {
+  async run(ctx: Runner) {
     const { db } = ctx;
     const run = await startRun(db, ctx.clock.now());
     const { crossed, meetups } = (await isSmall(db.read, run))
@@ -54,10 +56,10 @@ export const findCrossings: Job = {
       : await examineInWorker(ctx, run);
     const met = await storeMeetups(db, meetups);
     await finishRun(db, run);
-    await finishErasing(ctx);
+    await finishErasing(db);
     for (const to of chunksOf(crossed.concat(met), HINTS_AT_ONCE)) {
       ctx.events.publish({ type: 'hint', to, hint: { kind: 'crossing' } });
       await nextTurn();
     }
   },
-};
+} satisfies Job;

@@ -40,7 +40,7 @@ export async function storeMeetups(db: Database, meetups: Meetup[]) {
   const members = [];
   for (const chunk of chunksOf(meetups, PAIRS_PER_CHUNK)) {
     const bothWays = chunk.flatMap(([a, b, day]) => [a, b, day, b, a, day]);
-    const added = await db.write((sql) => insertMeetups(sql, db.engine, bothWays));
+    const added = await db.write((sql) => insertMeetups(sql, bothWays));
     members.push(...added.map(({ memberKey }) => memberKey));
   }
   return members;

@@ -18,19 +18,20 @@ const START: Position = { day: 2 ** 31 - 1, otherKey: 0 };
 
 type Listing = Position & { viewerKey: number; now: number };
 
+const seenBy = (mine: string, theirs: string, source: string, settled: 0 | 1) =>
+  `select "member${mine}" as "memberKey", "member${theirs}" as "otherKey", "lastDay" as day,
+     "place${mine}" as place, ${settled} as settled from ${source}`;
+
+/** Every row of both tables, once as each of its two members sees it. */
+const crossed = raw.raw<Position & { memberKey: number; place: number }>(`(
+  ${seenBy('A', 'B', '"recentCrossings"', 0)}
+  union all ${seenBy('B', 'A', '"recentPartners" natural join "recentCrossings"', 0)}
+  union all ${seenBy('A', 'B', 'crossings', 1)}
+  union all ${seenBy('B', 'A', 'crossings', 1)}
+)`);
+
 const selectCrossings = prepared((sql, $: Slots<Listing>) => {
   const viewer = $('viewerKey');
-  const sides = ['recentCrossings', 'crossings'].flatMap((table) =>
-    ['AB', 'BA'].map(
-      ([mine, theirs]) => raw`
-        select ${raw.ref(`member${mine}`)} as "memberKey", ${raw.ref(`member${theirs}`)} as "otherKey",
-          "lastDay" as day, ${raw.ref(`place${mine}`)} as place, ${raw.lit(Number(table === 'crossings'))} as settled
-        from ${raw.table(table)}`,
-    ),
-  );
-  const crossed = raw<
-    Position & { memberKey: number; place: number }
-  >`(${raw.join(sides, raw` union all `)})`;
   const other = raw.ref<number>('crossed.otherKey');
   return sql
     .selectFrom(crossed.as('crossed'))

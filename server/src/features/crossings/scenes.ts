@@ -1,5 +1,6 @@
 import { sql as raw } from 'kysely';
-import { Scene, SCENE_MARGIN_MS, widen, type Period } from '#core/crossings/scene.ts';
+import { findNews } from '#core/crossings/news.ts';
+import { Scene, SCENE_MARGIN_MS, widen } from '#core/crossings/scene.ts';
 import { PackedPings } from '#core/presence/packed-pings.ts';
 import { PING_RULES } from '#core/presence/pings.ts';
 import type { Database, Sql } from '#server/db/database.ts';
@@ -30,27 +31,23 @@ async function readSlot({ read, engine }: Database, slot: number, lastKey: numbe
   return parts;
 }
 
-function periodOfNewPings(parts: PackedPings[], examined: number): Period | undefined {
-  let [from, to] = [Infinity, -Infinity];
-  for (const part of parts) {
-    for (let index = 0; index < part.length; index++) {
-      if (part.round(index) <= examined) continue;
-      from = Math.min(from, part.recordedAt(index));
-      to = Math.max(to, part.recordedAt(index));
-    }
-  }
-  return from <= to ? { from, to } : undefined;
-}
-
 /** The slots that hold new pings, earliest first, in groups that each make a scene. */
 export async function planScenes(sql: Sql, run: Run) {
+  const slots = await recentTracks(sql, run)
+    .select(({ fn }) => ['slot', fn.countAll<number>().as('tracks')])
+    .where('round', '>', run.examined)
+    .groupBy('slot')
+    .orderBy('slot')
+    .execute();
   const scenes: number[][] = [];
-  const newTracks = recentTracks(sql, run).where('round', '>', run.examined);
-  for (const { slot } of await newTracks.select('slot').distinct().orderBy('slot').execute()) {
+  slots.forEach(({ slot, tracks }, index) => {
     const last = scenes.at(-1);
-    if (last && slot < last[0]! + SLOTS_PER_SCENE) last.push(slot);
+    // A few late pings make a small scene of their own, and do not lengthen a large one.
+    const joins =
+      last && slot < last[0]! + SLOTS_PER_SCENE && tracks < 20 * slots[index - 1]!.tracks;
+    if (joins) last.push(slot);
     else scenes.push([slot]);
-  }
+  });
   return scenes;
 }
 
@@ -58,12 +55,13 @@ export async function planScenes(sql: Sql, run: Run) {
 export async function loadScene(db: Database, { examined, lastKey }: Run, newSlots: number[]) {
   const read = new Map<number, PackedPings[]>();
   for (const slot of newSlots) read.set(slot, await readSlot(db, slot, lastKey));
-  const news = periodOfNewPings([...read.values()].flat(), examined);
+  const news = findNews([...read.values()].flat(), examined);
   if (!news) return undefined;
 
-  const { from, to } = widen(news, SCENE_MARGIN_MS);
+  const { from, to } = widen(news.period, SCENE_MARGIN_MS);
   const parts = [];
-  for (const slot of slotsBetween(from, to))
-    parts.push(...(read.get(slot) ?? (await readSlot(db, slot, lastKey))));
-  return new Scene(parts, news, lastKey);
+  for (const slot of slotsBetween(from, to)) {
+    parts.push(...(read.get(slot) ?? (await readSlot(db, slot, lastKey))).map(news.narrow));
+  }
+  return new Scene(parts, news.period, lastKey);
 }

@@ -29,13 +29,13 @@ const KEPT = ['memberA', 'memberB', 'count', 'lastDay', 'placeA', 'placeB'] as c
 
 /** Adds recent crossings that can no longer change to the lasting counts, and forgets their times. */
 export async function settleCrossings(db: Database, run: Run) {
-  const due = db.read.selectFrom('recentCrossings').select(KEPT).where(dueToSettle(run));
-  if (!(await due.limit(1).executeTakeFirst())) return;
+  const due = db.read.selectFrom('recentCrossings').where(dueToSettle(run));
+  if (!(await due.select('count').limit(1).executeTakeFirst())) return;
   await db.writeCrossings(async (sql) => {
     await sql
       .insertInto('crossings')
       .columns(KEPT)
-      .expression(due)
+      .expression(due.select(KEPT))
       .onConflict((conflict) =>
         conflict.columns(['memberA', 'memberB']).doUpdateSet((eb) => ({
           count: eb('crossings.count', '+', eb.ref('excluded.count')),
@@ -43,6 +43,16 @@ export async function settleCrossings(db: Database, run: Run) {
           placeA: eb.ref('excluded.placeA'),
           placeB: eb.ref('excluded.placeB'),
         })),
+      )
+      .execute();
+    await sql
+      .deleteFrom('recentPartners')
+      .where(({ eb, refTuple }) =>
+        eb(
+          refTuple('memberB', 'memberA'),
+          'in',
+          due.select(['memberB', 'memberA']).$asTuple('memberB', 'memberA'),
+        ),
       )
       .execute();
     await sql.deleteFrom('recentCrossings').where(dueToSettle(run)).execute();

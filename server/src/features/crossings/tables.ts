@@ -14,6 +14,8 @@ interface CrossedPair {
  */
 export interface CrossingsTables {
   recentCrossings: CrossedPair & { lastAt: number; previousAt: number };
+  /** The recent pairs by their second member. An index would be written out of order, at thrice the cost. */
+  recentPartners: { memberB: number; memberA: number };
   crossings: CrossedPair;
   /** One row each way. */
   meetups: { memberKey: number; day: number; otherKey: number };
