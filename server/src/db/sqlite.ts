@@ -1,7 +1,13 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect, type KyselyConfig, type SqliteStatement } from 'kysely';
+import {
+  Kysely,
+  SqliteDialect,
+  SqliteQueryCompiler,
+  type KyselyConfig,
+  type SqliteStatement,
+} from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Database, Sql } from './database.ts';
 import { groupCommit } from './group-commit.ts';
@@ -30,13 +36,26 @@ const spreading = (statement: Sqlite.Statement): SqliteStatement => ({
   iterate: (values) => statement.iterate(...values),
 });
 
+/** SQLite plans a statement again whenever a bare `?` gets a new value. With `+?` it plans once. */
+class PlanOnceCompiler extends SqliteQueryCompiler {
+  protected override getCurrentParameterPlaceholder() {
+    return '+?';
+  }
+}
+
+class PlanOnceDialect extends SqliteDialect {
+  override createQueryCompiler() {
+    return new PlanOnceCompiler();
+  }
+}
+
 function kyselyOn(connection: Sqlite.Database, log: KyselyConfig['log']): Sql {
   const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
     memoMethod: (text) => spreading(connection.prepare(text)),
   });
   const database = { prepare: (text: string) => statements.memo(text), close: () => undefined };
-  return new Kysely({ dialect: new SqliteDialect({ database }), log });
+  return new Kysely({ dialect: new PlanOnceDialect({ database }), log });
 }
 
 export function openSqlite(folder: string, log: KyselyConfig['log']): Database {

@@ -56,7 +56,3 @@ export async function alwaysUseKeys(sql: Sql) {
   if (!isSqlite(sql))
     await raw.raw(settings.map((name) => `set local ${name} = off;`).join('')).execute(sql);
 }
-
-export function* chunksOf<Item>(items: Item[], size: number) {
-  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
-}

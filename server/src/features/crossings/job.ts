@@ -1,12 +1,12 @@
 import { once } from 'node:events';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
+import { chunks } from '#core/chunks.ts';
 import { CROSSING_JOB_MS } from '#core/crossings/rules.ts';
 import type { Context } from '#server/context.ts';
 import type { Sql } from '#server/db/database.ts';
 import { finishRun, startRun, type Run } from '#server/features/presence/rounds.ts';
 import type { Job } from '#server/jobs/job.ts';
-import { chunksOf } from './bulk.ts';
 import { finishErasing } from './erase.ts';
 import { examine, type Findings } from './examine.ts';
 import { storeMeetups } from './meetups.ts';
@@ -57,7 +57,7 @@ export const findCrossings = {
     const met = await storeMeetups(db, meetups);
     await finishRun(db, run);
     await finishErasing(db);
-    for (const to of chunksOf(crossed.concat(met), HINTS_AT_ONCE)) {
+    for (const to of chunks(crossed.concat(met), HINTS_AT_ONCE)) {
       ctx.events.publish({ type: 'hint', to, hint: { kind: 'crossing' } });
       await nextTurn();
     }

@@ -1,8 +1,9 @@
+import { chunks } from '#core/chunks.ts';
 import { findMeetup, MEETUP_MARGIN_MS } from '#core/crossings/meetups.ts';
 import { widen, type Period } from '#core/crossings/scene.ts';
 import type { Database, Sql } from '#server/db/database.ts';
 import { pingsOf } from '#server/features/presence/tracks.ts';
-import { bulk, chunksOf } from './bulk.ts';
+import { bulk } from './bulk.ts';
 import { localDays } from './local-day.ts';
 
 const PAIRS_PER_CHUNK = 256;
@@ -14,7 +15,7 @@ export async function detectMeetups(sql: Sql, friends: [number, number][], perio
   const { from, to } = widen(period, MEETUP_MARGIN_MS);
   const dayAt = localDays();
   const meetups: Meetup[] = [];
-  for (const chunk of chunksOf(friends, PAIRS_PER_CHUNK)) {
+  for (const chunk of chunks(friends, PAIRS_PER_CHUNK)) {
     const tracks = Map.groupBy(
       await pingsOf(sql, chunk.flat(), from, to),
       (ping) => ping.memberKey,
@@ -38,7 +39,7 @@ const insertMeetups = bulk<{ memberKey: number }>(
 /** Keeps one meetup per pair per day, and gives the members who have a new one. */
 export async function storeMeetups(db: Database, meetups: Meetup[]) {
   const members = [];
-  for (const chunk of chunksOf(meetups, PAIRS_PER_CHUNK)) {
+  for (const chunk of chunks(meetups, PAIRS_PER_CHUNK)) {
     const bothWays = chunk.flatMap(([a, b, day]) => [a, b, day, b, a, day]);
     const added = await db.write((sql) => insertMeetups(sql, bothWays));
     members.push(...added.map(({ memberKey }) => memberKey));
