@@ -2,6 +2,9 @@ import { askDemo, callDemo } from './dev-api.ts';
 import { position } from './position.ts';
 import { signal, tabValue } from './tab-value.ts';
 
+/** A tab may be closed, or frozen by the browser, before it has caught up. */
+const LONGEST_WAIT_MS = 10_000;
+
 const tabs = new BroadcastChannel('demo.time');
 
 /** Fires when what the app holds is out of date, as after a jump of the server's clock. */
@@ -22,10 +25,23 @@ async function catchUp() {
   await skipped.fire();
 }
 
-tabs.addEventListener('message', () => void catchUp());
+/** The other tabs that have yet to ping at the new time. */
+let lagging = 0;
 
+tabs.addEventListener('message', ({ data }: MessageEvent<'skipped' | 'lagging' | 'caught up'>) => {
+  if (data === 'lagging') lagging++;
+  if (data === 'caught up') lagging--;
+  if (data !== 'skipped') return;
+  tabs.postMessage('lagging');
+  void catchUp().finally(() => tabs.postMessage('caught up'));
+});
+
+/** Resolves once every tab has pinged, so that a quick second skip loses no crossing. */
 export async function skip(minutes: number) {
   await callDemo('clock', { advanceMinutes: minutes });
-  tabs.postMessage(minutes);
+  lagging = 0;
+  tabs.postMessage('skipped');
   await catchUp();
+  const deadline = Date.now() + LONGEST_WAIT_MS;
+  while (lagging > 0 && Date.now() < deadline) await new Promise((go) => setTimeout(go, 50));
 }

@@ -33,6 +33,8 @@ export function addDemoRoutes(api: FastifyInstance, { key, clock, outbox, runnin
   const skipInTurn = inTurn();
   const time = () => ({ now: toInstant(clock.now()) });
   let newcomers = 0;
+  // Further along the list, so that the visitor does not look like their first new members.
+  let faces = 4;
 
   function post<Body extends z.ZodType>(
     path: string,
@@ -97,6 +99,6 @@ export function addDemoRoutes(api: FastifyInstance, { key, clock, outbox, runnin
   );
 
   api.get('/face', async (_request, reply) => {
-    return reply.type('image/png').send((await newcomer(newcomers++)).photo);
+    return reply.type('image/png').send((await newcomer(faces++)).photo);
   });
 }

@@ -12,7 +12,7 @@ export async function goToTab(page: Page, name: string) {
 }
 
 export async function choosePlace(page: Page, typed: string, found: string) {
-  await button(page, /^Place(,|$)/).click();
+  await button(page, /^Place,/).click();
   await page.getByLabel('Search places').fill(typed);
   await button(sheet(page), new RegExp(`^${found}`))
     .first()
@@ -66,7 +66,7 @@ export async function giveName(page: Page, firstName: string, birthDate = '1994-
 
 /** Waits for the photo's upload, and passes over the optional step after it. */
 export async function continueFromPhoto(page: Page) {
-  await button(page, /Photo 1 of 1/).waitFor();
+  await button(page, /^Main photo/).waitFor();
   await button(page, 'Continue').click();
   await heading(page, 'What are you into?').waitFor();
   await button(page, 'Continue').click();

@@ -1,48 +1,18 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Point } from '#core/geo.ts';
-import { LIMITS } from '#core/limits.ts';
 import type { Venue } from '#core/moments/contract.ts';
 import { useRead } from '@/data/read';
-import { PointPicker } from '@/features/places/PointPicker';
+import { PinDrop } from '@/features/places/PinDrop';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
-import { Input } from '@/ui/fields/Input';
 import { Loaded } from '@/ui/Loaded';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
 
-type Send = (venue: Venue) => Promise<void>;
-
-function DroppedPin({ halfway, send }: { halfway: Point; send: Send }) {
-  const { t } = useTranslation();
-  const [point, setPoint] = useState(halfway);
-  const [name, setName] = useState('');
-  const unnamed = t('free.place.unnamed');
-  return (
-    <>
-      <PointPicker label={t('free.place.pin')} value={point} onChange={setPoint} />
-      <Input
-        label={t('free.place.name')}
-        hint={t('free.place.public')}
-        placeholder={unnamed}
-        limit={LIMITS.text.placeName}
-        value={name}
-        onChange={setName}
-      />
-      <Button
-        kind="marigold"
-        label={t('free.place.send')}
-        onPress={() => send({ ...point, placeName: name.trim() || unnamed })}
-      />
-    </>
-  );
-}
-
 interface Props {
   personId: string;
-  send: Send;
+  send: (venue: Venue) => Promise<void>;
   onClose: () => void;
 }
 
@@ -56,7 +26,10 @@ export function MeetSheet({ personId, send, onClose }: Props) {
       <Loaded read={places}>
         {({ items, halfway }) =>
           pinning || items.length === 0 ? (
-            <DroppedPin halfway={halfway} send={send} />
+            <PinDrop
+              start={halfway}
+              onPick={({ name, lat, lng }) => send({ placeName: name, lat, lng })}
+            />
           ) : (
             <>
               <Card flush>

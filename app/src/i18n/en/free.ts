@@ -23,10 +23,6 @@ export const free = {
     choose: 'Choose the place',
     title: 'Between the two of you',
     pin: 'Drop a pin',
-    name: 'Place name',
-    public: 'Pick somewhere public.',
-    unnamed: 'Meeting point',
-    send: 'Meet here',
   },
   errors: {
     not_free: 'One of you is no longer free nearby.',

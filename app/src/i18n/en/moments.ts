@@ -67,7 +67,7 @@ export const moments = {
   },
   nearby: {
     title: 'Nearby',
-    empty: 'Nothing within 5 km yet',
+    empty: 'Nothing within 5\u00a0km yet',
     noMatch: 'Nothing like that nearby',
     emptyText: 'Start something, and those around you will see it.',
     nowhere: 'Where are you?',
@@ -99,7 +99,7 @@ export const moments = {
     acceptance: 'Acceptance',
     language: 'Held in (optional)',
     hints: {
-      public: 'Members within 5 km see it, with your first name and photo.',
+      public: 'Members within 5\u00a0km see it, with your first name and photo.',
       invite: 'Only the Connections you invite see it.',
       auto: 'First come, first served.',
       manual: 'You accept or decline each request.',

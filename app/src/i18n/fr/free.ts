@@ -30,10 +30,6 @@ export const free: Translation<typeof english> = {
     choose: 'Choisir le lieu',
     title: 'Entre vous deux',
     pin: 'Placer un repère',
-    name: 'Nom du lieu',
-    public: 'Choisissez un lieu public.',
-    unnamed: 'Point de rendez-vous',
-    send: 'Se retrouver ici',
   },
   errors: {
     not_free: 'L’un de vous n’est plus libre à proximité.',

@@ -8,7 +8,7 @@ import type { Moment } from '#core/moments/contract.ts';
 import { isOver } from '#core/moments/lifecycle.ts';
 import { useNow } from '@/data/now';
 import { PlaceMap } from '@/features/places/PlaceMap';
-import { capitalize, clockTime, dayAndTime, duration } from '@/i18n/times';
+import { capitalize, clockTime, dayName, dayOf, duration } from '@/i18n/times';
 import { Card } from '@/ui/Card';
 import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
@@ -22,6 +22,7 @@ export function Facts({ moment }: { moment: Moment }) {
   const now = useNow();
   const { timeZone, placeName, approximate, state, lat, lng } = moment;
   const [startsAt, endsAt] = [Date.parse(moment.startsAt), Date.parse(moment.endsAt)];
+  const day = capitalize(dayName(dayOf(startsAt, timeZone), now, timeZone));
   const city = foreignZone(startsAt, timeZone);
   const over = isOver(state);
   // A cancelled Moment's file takes the event off the calendar.
@@ -46,7 +47,7 @@ export function Facts({ moment }: { moment: Moment }) {
       <Row
         icon={CalendarDays}
         tone="neutral"
-        title={`${capitalize(dayAndTime(startsAt, now, timeZone))}–${clockTime(endsAt, timeZone)}`}
+        title={`${day}, ${clockTime(startsAt, timeZone)}–${clockTime(endsAt, timeZone)}`}
         subtitle={city ? t('moments.zone', { city }) : duration(endsAt - startsAt)}
         trailing={calendar}
       />

@@ -3,7 +3,6 @@ import Languages from 'lucide-react-native/icons/languages';
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
-import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { mainAction } from '#core/moments/action.ts';
@@ -15,6 +14,7 @@ import { IconButton } from '@/ui/IconButton';
 import { Screen } from '@/ui/Screen';
 import { Stack } from '@/ui/Stack';
 import { Tag } from '@/ui/Tag';
+import { statusOf } from '../status';
 import { StatusTag } from '../StatusTag';
 import { WithMoment } from '../WithMoment';
 import { useMomentWords } from '../words';
@@ -53,10 +53,25 @@ function HeaderActions({ moment }: { moment: Moment }) {
   );
 }
 
+function Tags({ moment }: { moment: Moment }) {
+  const { t } = useTranslation();
+  const { language } = moment;
+  const full = moment.state === 'full';
+  const inviteOnly = moment.audience === 'invite';
+  if (!statusOf(moment) && !full && !inviteOnly && !language) return null;
+  return (
+    <Stack row wrap gap="sm">
+      <StatusTag moment={moment} />
+      {full && <Tag tone="marigold" label={t('moments.full')} />}
+      {inviteOnly && <Tag icon={Lock} label={t('moments.audiences.invite')} />}
+      {language && <Tag icon={Languages} label={t(`profile.languages.${language}`)} />}
+    </Stack>
+  );
+}
+
 function Detail({ moment }: { moment: Moment }) {
   const { t } = useTranslation();
   const { title } = useMomentWords(moment);
-  const { audience, language } = moment;
   return (
     <Screen
       title={title}
@@ -67,15 +82,7 @@ function Detail({ moment }: { moment: Moment }) {
     >
       <Stack>
         <Cover moment={moment} />
-        <Stack row wrap gap="sm">
-          <StatusTag moment={moment} />
-          {moment.state === 'full' && <Tag tone="marigold" label={t('moments.full')} />}
-          <Tag
-            icon={audience === 'public' ? Users : Lock}
-            label={t(`moments.audiences.${audience}`)}
-          />
-          {language && <Tag icon={Languages} label={t(`profile.languages.${language}`)} />}
-        </Stack>
+        <Tags moment={moment} />
         <Notices moment={moment} />
       </Stack>
       <Waiting moment={moment} state="requested" />

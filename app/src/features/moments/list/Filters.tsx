@@ -1,10 +1,11 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Shapes from 'lucide-react-native/icons/shapes';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import type { SpokenLanguage } from '#core/languages.ts';
 import type { Activity } from '#core/moments/activities.ts';
 import { useNow } from '@/data/now';
-import { Stack } from '@/ui/Stack';
+import { space } from '@/ui/tokens';
 import { useActivityOptions } from '../activities';
 import { ChoiceChip } from '../ChoiceChip';
 import { dayOptions } from '../days';
@@ -27,7 +28,14 @@ export function Filters({ value, onChange, timeZone }: Props) {
   const { t } = useTranslation();
   const now = useNow();
   return (
-    <Stack row wrap gap="sm" role="group" aria-label={t('moments.filters.label')}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      role="group"
+      aria-label={t('moments.filters.label')}
+      style={{ marginHorizontal: -space.lg }}
+      contentContainerStyle={{ gap: space.sm, paddingHorizontal: space.lg }}
+    >
       <ChoiceChip
         icon={Shapes}
         label={t('moments.filters.activity')}
@@ -48,6 +56,6 @@ export function Filters({ value, onChange, timeZone }: Props) {
         value={value.language}
         onChange={(language) => onChange({ ...value, language })}
       />
-    </Stack>
+    </ScrollView>
   );
 }

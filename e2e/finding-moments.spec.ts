@@ -1,0 +1,94 @@
+import { DAY, MINUTE } from '#core/time.ts';
+import { plainPhoto } from '#dev/testing/members.ts';
+import { button, heading, link, radio, row, sheet, shown } from './harness/locators.ts';
+import { hostMoment } from './harness/moments.ts';
+import { agreeToReveal, askForCode, continueFromPhoto, giveName } from './harness/steps.ts';
+import { expect, test } from './harness/test.ts';
+
+test.use({ plainMap: true });
+
+test('Nearby filters by activity, day and language, here in French', async ({
+  world,
+  member,
+  open,
+}) => {
+  const hugo = await member('Hugo');
+  await hostMoment(world, hugo, { title: 'Espresso' });
+  await hostMoment(world, hugo, { title: 'Canal', activity: 'walk' });
+  await hostMoment(world, hugo, { title: 'Buttes', activity: 'walk', startsInMs: DAY });
+  await hostMoment(world, hugo, {
+    title: 'Paseo',
+    activity: 'walk',
+    startsInMs: DAY,
+    language: 'es',
+  });
+  const page = await open(await member('Ana'), '/moments', { locale: 'fr-FR' });
+  const rows = row(page, 'places libres');
+  await expect(rows).toHaveCount(4);
+
+  for (const [filter, choice, left] of [
+    ['Activité', 'Balade', 3],
+    ['Jour', 'Demain', 2],
+    ['Langue', /^Espa/i, 1],
+  ]) {
+    await button(page, filter).click();
+    await radio(sheet(page), choice).click();
+    await expect(rows).toHaveCount(left);
+  }
+  await expect(rows).toContainText('Paseo');
+});
+
+test('an empty list suggests a real place, and a member who asked hears of it', async ({
+  world,
+  member,
+  open,
+}) => {
+  const ana = await open(await member('Ana'), '/moments');
+  await link(ana, 'Tell me when something starts near me').click();
+  const saved = ana.waitForResponse(
+    (answer) => answer.request().method() === 'PUT' && answer.url().endsWith('/alerts'),
+  );
+  await ana.getByRole('checkbox', { name: 'Walk' }).click();
+  await saved;
+
+  const hugo = await open(await member('Hugo'), '/moments');
+  await button(hugo, 'Activity').click();
+  await radio(sheet(hugo), 'Walk').click();
+  await button(hugo, /^Host: Walk/).click();
+  await agreeToReveal(hugo);
+  await expect(shown(hugo, 'Hosted by you')).toBeVisible();
+  await world.advance(MINUTE);
+  await expect(ana.getByTestId('notification-banner')).toContainText('Happening near you');
+});
+
+test('a shared link names nobody, and leads through sign-up back to the Moment', async ({
+  world,
+  member,
+  open,
+}) => {
+  const h = await member('Hugo');
+  const { path } = await hostMoment(world, h);
+  const hugo = await open(h, path, { permissions: ['clipboard-read', 'clipboard-write'] });
+  await hugo.evaluate(() => delete Navigator.prototype.share);
+  await button(hugo, 'Share the link').click();
+  await expect(hugo.getByTestId('toast')).toContainText('Copied');
+
+  const page = await open(null, await hugo.evaluate(() => navigator.clipboard.readText()));
+  await expect(heading(page, 'Flat whites')).toBeVisible();
+  expect(await page.content()).not.toMatch(/Hugo|Corner Café/);
+  await link(page, 'See this Moment').click();
+  const code = await askForCode(page, 'nina@example.org');
+  await code.fill(world.outbox.codeSentTo('nina@example.org'));
+  await giveName(page, 'Nina');
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Add a photo').click();
+  await (
+    await chooser
+  ).setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer: Buffer.from(await plainPhoto()) });
+  await continueFromPhoto(page);
+  await button(page, 'Not now').click();
+  await button(page, 'Open the map').click();
+
+  await expect(button(page, 'Request to join')).toBeVisible();
+  await expect(page).toHaveURL(path);
+});
