@@ -5,6 +5,7 @@ import { hostMoment } from '#dev/testing/moments.ts';
 import { PARIS } from '#dev/testing/world.ts';
 import { importPlaces } from '#server/features/places/import/index.ts';
 import { button, heading, sheet, shown } from './harness/locators.ts';
+import { agreeToReveal } from './harness/steps.ts';
 import { expect, test } from './harness/test.ts';
 
 const { PROXIMITY_TEST_DATA } = process.env;
@@ -88,6 +89,7 @@ test.describe('with OpenFreeMap as the default, and out of reach', () => {
     await button(page, 'Use this place').click();
     await page.getByLabel('Title').fill('Picnic');
     await button(page, 'Publish').click();
+    await agreeToReveal(page);
     await expect(heading(page, 'Picnic')).toBeVisible();
 
     const [{ placeName, lat, lng }] = (await ana.call('GET /moments/mine')).items;

@@ -7,6 +7,13 @@ export type Line = Position[];
 export const inBox = (box: Box, lng: number, lat: number) =>
   lng >= box.west && lng <= box.east && lat >= box.south && lat <= box.north;
 
+export const overlap = (boxes: Box[]): Box => ({
+  west: Math.max(...boxes.map(({ west }) => west)),
+  south: Math.max(...boxes.map(({ south }) => south)),
+  east: Math.min(...boxes.map(({ east }) => east)),
+  north: Math.min(...boxes.map(({ north }) => north)),
+});
+
 export const isRing = (line: Line) => line.length > 3 && String(line[0]) === String(line.at(-1));
 
 export function boundsOf(positions: Iterable<Position>): Box {

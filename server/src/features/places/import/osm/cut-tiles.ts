@@ -1,15 +1,18 @@
 import { gzipSync } from 'node:zlib';
-import { GeoJSONVT } from '@maplibre/geojson-vt';
+import { geoJSONToTile } from '@maplibre/geojson-vt';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import { RADIANS } from '#core/geo.ts';
 import type { Box } from '#core/presence/grid.ts';
 import { OperatorError } from '#server/operator-error.ts';
 import { TILE_ZOOMS } from '../../tiles.ts';
+import { boundsOf, overlap, type Position } from '../shapes.ts';
 import type { Tile } from '../store.ts';
 import type { Shape } from './drawing.ts';
 
-/** About 350 km square in Europe. */
-const MOST_TILES = 40_000;
+/** About 100 km square in Europe. */
+const MOST_TILES = 5000;
+/** In degrees. A street just outside a tile is drawn wide enough to show in it. */
+const STROKE = 0.0002;
 /** The square web map ends here. */
 const LAST_LATITUDE = 85.05;
 
@@ -23,32 +26,53 @@ export function tileAt(z: number, lng: number, lat: number) {
   };
 }
 
-function* tilesOver(box: Box, z: number) {
-  const first = tileAt(z, box.west, box.north);
-  const last = tileAt(z, box.east, box.south);
-  if ((last.x - first.x + 1) * (last.y - first.y + 1) > MOST_TILES) {
-    throw new OperatorError('This file covers too wide an area. Pick a town with --around CITY.');
-  }
-  for (let x = first.x; x <= last.x; x++) for (let y = first.y; y <= last.y; y++) yield { x, y };
+function tilesOver(box: Box, z: number) {
+  const { x: left, y: top } = tileAt(z, box.west, box.north);
+  const { x: right, y: bottom } = tileAt(z, box.east, box.south);
+  return { left, top, right, bottom };
 }
 
+function reachOf({ geometry }: Shape): Box {
+  const { type, coordinates } = geometry;
+  const positions =
+    type === 'Point' ? [coordinates] : coordinates.flat(type === 'MultiPolygon' ? 2 : 1);
+  const { west, south, east, north } = boundsOf(positions as Position[]);
+  return { west: west - STROKE, south: south - STROKE, east: east + STROKE, north: north + STROKE };
+}
+
+function encode(z: number, x: number, y: number, features: Shape[]): Tile[] {
+  const cut = geoJSONToTile({ type: 'FeatureCollection', features }, z, x, y, {
+    maxZoom: TILE_ZOOMS.max,
+    clip: true,
+  });
+  if (!cut?.features.length) return [];
+  const layers: Parameters<typeof fromGeojsonVt>[0] = {};
+  for (const feature of cut.features) {
+    const { layer, minZoom, ...tags } = feature.tags as Shape['properties'];
+    (layers[layer] ??= { features: [] }).features.push({ ...feature, tags });
+  }
+  return [{ z, x, y, data: gzipSync(fromGeojsonVt(layers, { version: 2, extent: 4096 })) }];
+}
+
+/** Cuts one tile at a time from the shapes that reach it. An index of them all would double the memory. */
 export function cutTiles(shapes: Shape[], box: Box): Tile[] {
-  if (shapes.length === 0) return [];
-  const index = new GeoJSONVT(
-    { type: 'FeatureCollection', features: shapes },
-    { maxZoom: TILE_ZOOMS.max },
-  );
-  const tiles: Tile[] = [];
-  for (let z = TILE_ZOOMS.max; z >= TILE_ZOOMS.min; z--) {
-    for (const { x, y } of tilesOver(box, z)) {
-      const layers: Parameters<typeof fromGeojsonVt>[0] = {};
-      for (const feature of index.getTile(z, x, y)?.features ?? []) {
-        const { layer, minZoom, ...tags } = feature.tags as Shape['properties'];
-        if (minZoom <= z) (layers[layer] ??= { features: [] }).features.push({ ...feature, tags });
+  const tiles = new Map<string, Parameters<typeof encode>>();
+  for (const shape of shapes) {
+    const reach = overlap([reachOf(shape), box]);
+    for (let z = shape.properties.minZoom; z <= TILE_ZOOMS.max; z++) {
+      const { left, top, right, bottom } = tilesOver(reach, z);
+      for (let x = left; x <= right; x++) {
+        for (let y = top; y <= bottom; y++) {
+          const key = `${z}/${x}/${y}`;
+          if (!tiles.get(key)?.[3].push(shape)) tiles.set(key, [z, x, y, [shape]]);
+        }
+        if (tiles.size > MOST_TILES) {
+          throw new OperatorError(
+            'This area is too wide to draw. Pick a town with --around CITY, or a smaller --radius.',
+          );
+        }
       }
-      if (Object.keys(layers).length === 0) continue;
-      tiles.push({ z, x, y, data: gzipSync(fromGeojsonVt(layers, { version: 2, extent: 4096 })) });
     }
   }
-  return tiles;
+  return [...tiles.values()].flatMap((tile) => encode(...tile));
 }

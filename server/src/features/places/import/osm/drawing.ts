@@ -1,4 +1,4 @@
-import type { Feature, Geometry } from 'geojson';
+import type { Feature, MultiLineString, MultiPolygon, Point } from 'geojson';
 import type { Box } from '#core/presence/grid.ts';
 import type { KnownPlace } from '../../known-places.ts';
 import { TILE_ZOOMS } from '../../tiles.ts';
@@ -15,9 +15,10 @@ import type { Tags } from './elements.ts';
 import { closeShores } from './shores.ts';
 import { drawnAs, type Drawn } from './tags.ts';
 
+type Geometry = Point | MultiLineString | MultiPolygon;
 export type Shape = Feature<Geometry, Drawn & { name?: string }>;
 
-const SEA: Drawn = { layer: 'water', class: 'ocean', minZoom: 0 };
+const SEA: Drawn = { layer: 'water', class: 'ocean', minZoom: TILE_ZOOMS.min };
 const NAMES_FROM_ZOOM = 13;
 const STREET_SAMPLE = 300;
 

@@ -1,6 +1,6 @@
 import type { Box } from '#core/presence/grid.ts';
 import { OperatorError } from '#server/operator-error.ts';
-import { boundsOf, inBox, joinLines, pointOf, type Line } from '../shapes.ts';
+import { boundsOf, inBox, joinLines, overlap, pointOf, type Line } from '../shapes.ts';
 import type { MappedPlace } from '../store.ts';
 import { shorten, tidy } from '../text.ts';
 import { Drawing } from './drawing.ts';
@@ -10,13 +10,6 @@ import { addressOf, categoryOf } from './tags.ts';
 
 /** Enough for 10 km around the centre of the densest cities. */
 const MOST_NODES = 12_000_000;
-
-const overlap = (boxes: Box[]): Box => ({
-  west: Math.max(...boxes.map(({ west }) => west)),
-  south: Math.max(...boxes.map(({ south }) => south)),
-  east: Math.min(...boxes.map(({ east }) => east)),
-  north: Math.min(...boxes.map(({ north }) => north)),
-});
 
 /** Reads the elements once. Only what is inside `clip` is kept, so memory follows the town's size. */
 export async function readExtract(
