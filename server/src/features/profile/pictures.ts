@@ -1,4 +1,5 @@
 import { refusal } from '#core/contract/errors.ts';
+import { inTurn } from '#core/in-turn.ts';
 import { LIMITS } from '#core/limits.ts';
 
 const LARGE = { width: 1440, height: 1440, fit: 'inside', withoutEnlargement: true } as const;
@@ -7,7 +8,11 @@ const SMALL_PX = 240;
 const BLUR_SOURCE_PX = 8;
 const FORMATS = ['jpg', 'png', 'apng', 'webp', 'gif', 'avif'];
 
-export type Renditions = Record<'large' | 'small' | 'blurred', Buffer>;
+/** A progressive picture is decoded whole, at up to 10 bytes a pixel, so big ones take turns. */
+const ALONE_ABOVE_PIXELS = 5_000_000;
+const alone = inTurn();
+
+type Renditions = Record<'large' | 'small' | 'blurred', Buffer>;
 
 const unreadable = (): never => {
   throw refusal('photo_unreadable');
@@ -27,14 +32,17 @@ export async function renderPhoto(upload: Buffer): Promise<Renditions> {
   if (format === 'heic') throw refusal('photo_heic');
   if (!FORMATS.includes(format)) unreadable();
   const found = await sharp(upload, { limitInputPixels: false }).metadata().catch(unreadable);
-  if (found.width * found.height > LIMITS.photo.pixels) throw refusal('photo_too_many_pixels');
+  const pixels = found.width * found.height;
+  if (pixels > LIMITS.photo.pixels) throw refusal('photo_too_many_pixels');
 
-  const large = await sharp(upload, { autoOrient: true, failOn: 'error' })
-    .resize(LARGE)
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 82 })
-    .toBuffer()
-    .catch(unreadable);
+  const reduce = () =>
+    sharp(upload, { autoOrient: true, failOn: 'error' })
+      .resize(LARGE)
+      .flatten({ background: 'white' })
+      .jpeg({ quality: 82 })
+      .toBuffer()
+      .catch(unreadable);
+  const large = await (pixels > ALONE_ABOVE_PIXELS ? alone(reduce) : reduce());
   const small = await sharp(large).resize(SMALL_PX, SMALL_PX).jpeg().toBuffer();
   const reduced = await sharp(small).resize(BLUR_SOURCE_PX).png().toBuffer();
   const blurred = await sharp(reduced)
