@@ -10,6 +10,9 @@ services:
       dockerfile: deploy/Dockerfile
     env_file: ../.env
     environment:
+      HOST: 0.0.0.0
+      PORT: 3000
+      DATA_DIR: /data
       DATABASE_URL: postgres://proximity:${POSTGRES_PASSWORD:?letters and digits}@postgres/proximity
       # Only Caddy publishes a port, and it replaces any X-Forwarded-For that a client sends.
       TRUST_PROXY: uniquelocal

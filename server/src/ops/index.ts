@@ -1,12 +1,14 @@
 import type { FastifyInstance } from 'fastify';
 import { refusal } from '#core/contract/errors.ts';
 import type { Context } from '#server/context.ts';
+import { drainOnClose } from './drain.ts';
 import { shedOverload } from './overload.ts';
 
 /** What an operator watches. Call it before adding routes, so that its hooks cover them all. */
 export async function mountOps(app: FastifyInstance, ctx: Context) {
   const { settings, log } = ctx;
   await shedOverload(app, settings);
+  drainOnClose(app);
 
   if (settings.METRICS_TOKEN) {
     const { mountMetrics } = await import('./metrics.ts');

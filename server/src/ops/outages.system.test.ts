@@ -1,5 +1,6 @@
 import { once } from 'node:events';
-import { request } from 'node:http';
+import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
 import { HOUR } from '#core/time.ts';
 import { host, join, said, say } from '#dev/testing/acts.ts';
 import { eventually } from '#dev/testing/eventually.ts';
@@ -69,16 +70,18 @@ test('on SIGTERM sockets close, a request under way is answered, and the exit co
   await using machine = await startMachine();
   const node = await machine.serve();
   const { closed } = await openSocket(node.url, await node.member());
-  const slow = request(`${node.url}/api/auth/code`, {
-    method: 'POST',
-    headers: { 'content-type': 'application/json', expect: '100-continue' },
-  });
-  await once(slow, 'continue');
+  // Neither of these ever closes by itself.
+  const [slow, unused] = [0, 1].map(() => connect(new URL(node.url).port, '127.0.0.1'));
+  await once(unused.resume(), 'connect');
+  const body = '{"email":"ana@example.org"}';
+  const headers = `Host: town\r\nContent-Type: application/json\r\nContent-Length: ${body.length}`;
+  slow.write(`POST /api/auth/code HTTP/1.1\r\n${headers}\r\nExpect: 100-continue\r\n\r\n`);
+  await once(slow, 'data');
 
   const stopping = node.stop('SIGTERM');
   await closed;
-  const [response] = await once(slow.end('{"email":"ana@example.org"}'), 'response');
-  expect(response.resume().statusCode).toBe(200);
+  slow.write(body);
+  expect(await text(slow)).toMatch(/200 OK.*challenge/s);
 
   const { code, stdout } = await stopping;
   expect(code).toBe(0);
