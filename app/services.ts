@@ -1,4 +1,3 @@
-import { getRandomBytes } from 'expo-crypto';
 import { createClients } from '#client/index.ts';
 import type { Clients } from '#core/clients.ts';
 import { provideServices } from '@/data/services';
@@ -15,7 +14,7 @@ function chooseClients(): Clients {
   }
   if (!baseUrl) throw new Error('Set EXPO_PUBLIC_SERVER_URL to the address of your server.');
   const network = demo && { fetch: demo.fetch, WebSocket: demo.WebSocket };
-  return createClients({ ...device, ...network, baseUrl, randomBytes: getRandomBytes });
+  return createClients({ ...device, ...network, baseUrl });
 }
 
 provideServices({

@@ -1,1 +1,3 @@
-export { OnboardingScreen as default } from '@/features/profile/OnboardingScreen';
+import { later } from '@/navigation/later';
+
+export default later('OnboardingScreen');

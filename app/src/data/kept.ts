@@ -1,29 +1,30 @@
 import { useCallback, useEffect } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 import { services } from './services';
 
 /** The member's drafts and preferences: on this device only, and until they sign out. */
-const useKeptValues = create(
-  persist<Record<string, unknown>>(() => ({}), {
-    name: 'kept',
-    skipHydration: true,
-    storage: createJSONStorage(() => ({
-      getItem: (key) => services.storage.getItem(key),
-      setItem: (key, value) => services.storage.setItem(key, value),
-      removeItem: (key) => services.storage.removeItem(key),
-    })),
-  }),
-);
+const useKeptValues = create<Record<string, unknown>>(() => ({}));
 
-export const openKept = () => useKeptValues.persist.rehydrate();
-export const wipeKept = () => useKeptValues.setState({}, true);
+const KEY = 'kept';
+
+export async function openKept() {
+  const stored = await services.storage.getItem(KEY);
+  useKeptValues.setState(JSON.parse(stored ?? '{}') as Record<string, unknown>, true);
+}
+
+export async function wipeKept() {
+  useKeptValues.setState({}, true);
+  await services.storage.removeItem(KEY);
+}
 
 export const readKept = <Value>(key: string) => useKeptValues.getState()[key] as Value | undefined;
 
 /** `undefined` forgets it. */
-export const keep = (key: string, value: unknown) => void useKeptValues.setState({ [key]: value });
+export function keep(key: string, value: unknown) {
+  useKeptValues.setState({ [key]: value });
+  void services.storage.setItem(KEY, JSON.stringify(useKeptValues.getState()));
+}
 
 /** `useState` that survives leaving the screen and closing the app. */
 export function useKept<Value>(key: string, initial: Value) {

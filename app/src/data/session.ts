@@ -1,9 +1,8 @@
-import { Image } from 'expo-image';
-import { Platform } from 'react-native';
 import { create } from 'zustand';
 import type { Failure } from '#core/api-error.ts';
 import type { Session, Unsubscribe } from '#core/clients.ts';
 import { inTurn } from '#core/in-turn.ts';
+import { forgetPictures } from '@/platform/Picture';
 import { openKept, wipeKept } from './kept';
 import { prefetchMe } from './me';
 import { services } from './services';
@@ -23,8 +22,7 @@ let stopStoring: Unsubscribe | undefined;
 /** Leaves nothing of a member for the next user of the device. */
 async function wipe() {
   stopStoring?.();
-  await Promise.all([wipeStoredCache(), wipeKept()]);
-  if (Platform.OS !== 'web') await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  await Promise.all([wipeStoredCache(), wipeKept(), forgetPictures()]);
 }
 
 async function enter(session: Session | null, refusal?: Failure) {

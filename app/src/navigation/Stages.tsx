@@ -1,10 +1,12 @@
 import { Stack } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '@/data/read';
 import { useSession } from '@/data/session';
 import { useOnboardingStep } from '@/features/profile/onboarding-step';
 import { Screen } from '@/ui/Screen';
 import { Unloaded } from '@/ui/Unloaded';
+import { fetchLaterScreens } from './later';
 import { useRememberLink } from './wanted-link';
 
 /** Opens the screens that fit who is here: a visitor, a newcomer or a member. */
@@ -16,6 +18,7 @@ export function Stages() {
   const isMember = !!session && !!me.data?.onboarded && !step;
   const waiting = !!session && !me.data;
   useRememberLink(!isMember && !waiting);
+  useEffect(() => void (session && fetchLaterScreens()), [session]);
 
   if (waiting) {
     return (

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getRandomBytes } from 'expo-crypto';
 import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
 import type { KeyValueStore } from '#core/clients.ts';
@@ -11,6 +12,7 @@ export interface Host {
   storage: KeyValueStore;
   tokenStore?: KeyValueStore;
   cookie?: boolean;
+  randomBytes?: (count: number) => Uint8Array;
   demo?: DemoTab;
 }
 
@@ -28,4 +30,5 @@ export const host: Host = {
   device: Platform.OS === 'ios' ? 'ios' : 'android',
   storage: AsyncStorage,
   tokenStore,
+  randomBytes: getRandomBytes,
 };

@@ -1,6 +1,7 @@
-import { Image, type ImageProps } from 'expo-image';
 import { useMemo } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { services } from '@/data/services';
+import { Picture } from '@/platform/Picture';
 
 interface Props {
   /** As the server gave it. */
@@ -9,23 +10,22 @@ interface Props {
   label: string;
   /** Asks for the size that suits a list row. */
   small?: boolean;
-  style: ImageProps['style'];
+  style: ViewProps['style'];
 }
 
 export function Photo({ url, label, small, style }: Props) {
-  // On the web, each new source object is fetched again.
   const source = useMemo(
     () =>
-      services.data.photoSource(small ? `${url}${url.includes('?') ? '&' : '?'}size=small` : url),
+      services.data.photoSource(
+        small && url.startsWith('/') ? `${url}${url.includes('?') ? '&' : '?'}size=small` : url,
+      ),
     [url, small],
   );
   return (
-    <Image
-      source={source}
-      recyclingKey={url}
-      accessibilityLabel={label}
-      alt={label}
-      style={style}
-    />
+    <View style={[styles.frame, style]}>
+      <Picture source={source} label={label} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ frame: { overflow: 'hidden' } });

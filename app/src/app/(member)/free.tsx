@@ -1,1 +1,3 @@
-export { FreeScreen as default } from '@/features/free/FreeScreen';
+import { later } from '@/navigation/later';
+
+export default later('FreeScreen');

@@ -1,1 +1,3 @@
-export { HistoryScreen as default } from '@/features/history/HistoryScreen';
+import { later } from '@/navigation/later';
+
+export default later('HistoryScreen');

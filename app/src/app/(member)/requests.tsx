@@ -1,1 +1,3 @@
-export { RequestsScreen as default } from '@/features/requests/RequestsScreen';
+import { later } from '@/navigation/later';
+
+export default later('RequestsScreen');

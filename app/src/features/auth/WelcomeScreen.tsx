@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGES } from '#core/languages.ts';
 import { chooseLanguage, LANGUAGE_NAMES } from '@/i18n/language';
+import { fetchLaterScreens } from '@/navigation/later';
 import { Button } from '@/ui/Button';
 import { Intro } from '@/ui/Intro';
 import { Screen } from '@/ui/Screen';
@@ -15,6 +16,7 @@ export function WelcomeScreen() {
   const { t, i18n } = useTranslation();
   const [address, setAddress] = useState<Address>({ by: 'email', text: '' });
   const [sent, setSent] = useSentCode();
+  useEffect(() => void (sent && fetchLaterScreens()), [sent]);
 
   if (sent) {
     const changeAddress = () => {

@@ -1,6 +1,4 @@
-import { useTranslation } from 'react-i18next';
 import { LocationSteps } from '@/features/presence/LocationSteps';
-import { Text } from '@/ui/Text';
 import { AboutStep } from './AboutStep';
 import { NameStep } from './NameStep';
 import { onboardingSteps, useOnboardingStep } from './onboarding-step';
@@ -9,12 +7,8 @@ import { StepScreen } from './StepScreen';
 import { VisibilityStep } from './VisibilityStep';
 
 function LocationStep({ onDone }: { onDone: () => void }) {
-  const { t } = useTranslation();
   return (
     <StepScreen step="location">
-      <Text level={1} spokenOnly>
-        {t('presence.title')}
-      </Text>
       <LocationSteps onDone={onDone} />
     </StepScreen>
   );

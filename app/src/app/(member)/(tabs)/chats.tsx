@@ -1,1 +1,3 @@
-export { ChatsScreen as default } from '@/features/chat/ChatsScreen';
+import { later } from '@/navigation/later';
+
+export default later('ChatsScreen');

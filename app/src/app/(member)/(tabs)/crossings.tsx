@@ -1,1 +1,3 @@
-export { CrossingsScreen as default } from '@/features/crossings/CrossingsScreen';
+import { later } from '@/navigation/later';
+
+export default later('CrossingsScreen');

@@ -1,1 +1,3 @@
-export { MomentsScreen as default } from '@/features/moments/list/MomentsScreen';
+import { later } from '@/navigation/later';
+
+export default later('MomentsScreen');

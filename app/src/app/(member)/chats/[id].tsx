@@ -1,1 +1,3 @@
-export { ThreadScreen as default } from '@/features/chat/ThreadScreen';
+import { later } from '@/navigation/later';
+
+export default later('ThreadScreen');

@@ -1,1 +1,3 @@
-export { ReportScreen as default } from '@/features/moderation/ReportScreen';
+import { later } from '@/navigation/later';
+
+export default later('ReportScreen');

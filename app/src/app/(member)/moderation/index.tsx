@@ -1,1 +1,3 @@
-export { ConsoleScreen as default } from '@/features/moderation/ConsoleScreen';
+import { later } from '@/navigation/later';
+
+export default later('ConsoleScreen');

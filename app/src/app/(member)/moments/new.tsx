@@ -1,1 +1,3 @@
-export { NewMomentScreen as default } from '@/features/moments/form/screens';
+import { later } from '@/navigation/later';
+
+export default later('NewMomentScreen');

@@ -1,1 +1,3 @@
-export { PersonScreen as default } from '@/features/people/PersonScreen';
+import { later } from '@/navigation/later';
+
+export default later('PersonScreen');

@@ -1,1 +1,3 @@
-export { AccountScreen as default } from '@/features/account/AccountScreen';
+import { later } from '@/navigation/later';
+
+export default later('AccountScreen');

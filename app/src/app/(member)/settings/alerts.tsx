@@ -1,1 +1,3 @@
-export { AlertsScreen as default } from '@/features/moments/AlertsScreen';
+import { later } from '@/navigation/later';
+
+export default later('AlertsScreen');

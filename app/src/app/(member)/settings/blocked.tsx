@@ -1,1 +1,3 @@
-export { BlockedScreen as default } from '@/features/moderation/BlockedScreen';
+import { later } from '@/navigation/later';
+
+export default later('BlockedScreen');

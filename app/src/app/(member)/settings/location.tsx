@@ -1,1 +1,3 @@
-export { LocationScreen as default } from '@/features/presence/LocationScreen';
+import { later } from '@/navigation/later';
+
+export default later('LocationScreen');

@@ -1,1 +1,3 @@
-export { TopicsScreen as default } from '@/features/notifications/TopicsScreen';
+import { later } from '@/navigation/later';
+
+export default later('TopicsScreen');

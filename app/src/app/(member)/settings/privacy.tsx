@@ -1,1 +1,3 @@
-export { PrivacyScreen as default } from '@/features/account/PrivacyScreen';
+import { later } from '@/navigation/later';
+
+export default later('PrivacyScreen');

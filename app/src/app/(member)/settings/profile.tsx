@@ -1,1 +1,3 @@
-export { EditProfileScreen as default } from '@/features/profile/EditProfileScreen';
+import { later } from '@/navigation/later';
+
+export default later('EditProfileScreen');

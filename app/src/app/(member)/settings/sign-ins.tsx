@@ -1,1 +1,3 @@
-export { SignInsScreen as default } from '@/features/account/SignInsScreen';
+import { later } from '@/navigation/later';
+
+export default later('SignInsScreen');

@@ -1,1 +1,3 @@
-export { HostAgainScreen as default } from '@/features/moments/form/screens';
+import { later } from '@/navigation/later';
+
+export default later('HostAgainScreen');

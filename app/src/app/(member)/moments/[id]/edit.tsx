@@ -1,1 +1,3 @@
-export { EditMomentScreen as default } from '@/features/moments/form/screens';
+import { later } from '@/navigation/later';
+
+export default later('EditMomentScreen');

@@ -1,1 +1,3 @@
-export { MomentScreen as default } from '@/features/moments/detail/MomentScreen';
+import { later } from '@/navigation/later';
+
+export default later('MomentScreen');

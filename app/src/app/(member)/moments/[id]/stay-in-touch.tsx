@@ -1,1 +1,3 @@
-export { StayInTouchScreen as default } from '@/features/moments/StayInTouchScreen';
+import { later } from '@/navigation/later';
+
+export default later('StayInTouchScreen');
