@@ -5,6 +5,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { minify } from 'terser';
 import { addMapWorker } from './map-worker.ts';
 import { finishWebApp } from './web-app/finish.ts';
 
@@ -20,6 +21,15 @@ async function precompress(file: string) {
   await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, BROTLI));
 }
 
+/** Metro shortens names module by module. Over the whole file they repeat, which gzip rewards. */
+async function shortenNames(file: string) {
+  const { code } = await minify(await readFile(file, 'utf8'), { compress: false });
+  await writeFile(file, code!);
+}
+
+const exported = (pattern: string) =>
+  globSync(pattern, { cwd: folder }).map((file) => join(folder, file));
+
 execFileSync(
   process.execPath,
   ['node_modules/expo/bin/cli', 'export', '--platform', 'web', '--output-dir', folder],
@@ -29,8 +39,7 @@ execFileSync(
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1' },
   },
 );
+await Promise.all(exported('_expo/static/js/web/entry-*.js').map(shortenNames));
 await addMapWorker(folder);
 await finishWebApp(folder);
-
-const compressible = globSync('**/*.{js,mjs,css,svg,ttf}', { cwd: folder });
-await Promise.all(compressible.map((file) => precompress(join(folder, file))));
+await Promise.all(exported('**/*.{js,mjs,css,svg,ttf}').map(precompress));

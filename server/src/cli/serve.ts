@@ -27,6 +27,9 @@ export async function serve() {
   if (!settings.PUBLIC_URL?.startsWith('https:')) {
     log.warn('PUBLIC_URL is not an https address, and browsers give no location without HTTPS');
   }
+  if (settings.DATABASE_URL && !settings.SECRET) {
+    log.warn('SECRET is not set, so a sign-in holds only on the nodes that share this DATA_DIR');
+  }
   stopOnSignal(async () => {
     log.info('Stopping');
     await server.close();

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
-import { statSync } from 'node:fs';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { existsSync, statSync } from 'node:fs';
+import { mkdir, rename, writeFile } from 'node:fs/promises';
 import { CompiledQuery, sql as raw } from 'kysely';
 import type { Database, Engine, Sql } from '#server/db/database.ts';
 import { migrate } from '#server/db/migrate.ts';
@@ -40,6 +40,17 @@ async function restorePhotos({ photos, progress }: Town, archive: Archive) {
     progress(`Restoring photo files: ${++restored}`);
   });
   return restored;
+}
+
+async function restoreSecret(dataDir: string, secret: string) {
+  const file = secretFile(dataDir);
+  await mkdir(dataDir, { recursive: true, mode: 0o700 });
+  if (existsSync(file)) {
+    if (loadSecret({ DATA_DIR: dataDir }) === secret) return;
+    // It may be that of another town, whose SQLite files are in this folder.
+    await rename(file, `${file}.before-restore`);
+  }
+  await writeFile(file, secret, { mode: 0o600, flush: true });
 }
 
 /** Loads the rows at the schema that they were saved in, then migrates them to this release's. */
@@ -96,10 +107,7 @@ export async function restoreBackup(town: Town, file: string) {
   return await DIALECTS[db.engine].writeAll(db, async (...files) => {
     await restoreTables(town, archive, manifest, files);
     const photoFiles = await restorePhotos(town, archive);
-    if (manifest.secret) {
-      await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
-      await writeFile(secretFile(settings.DATA_DIR), manifest.secret, { mode: 0o600, flush: true });
-    }
+    if (manifest.secret) await restoreSecret(settings.DATA_DIR, manifest.secret);
     return {
       createdAt: manifest.createdAt,
       members: await countMembers(files[0]),
