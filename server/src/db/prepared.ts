@@ -33,6 +33,9 @@ function slotsFor<Values>(engine: Engine): Slots<Values> {
   return Object.assign(value, { includes });
 }
 
+/** For a reader whose prepared queries have connections of their own. */
+export const runPreparedOn = new WeakMap<Sql, Sql>();
+
 /**
  * A query that Kysely builds once, not at each run. For busy paths, where building a query costs
  * more than SQLite takes to answer it.
@@ -45,6 +48,7 @@ export function prepared<Values, Row>(build: (sql: Sql, slot: Slots<Values>) => 
     const parameters = query.parameters.map((parameter) =>
       parameter instanceof Slot ? parameter.read(values) : parameter,
     );
-    return (await sql.executeQuery<Row>({ ...query, parameters })).rows;
+    const runner = runPreparedOn.get(sql) ?? sql;
+    return (await runner.executeQuery<Row>({ ...query, parameters })).rows;
   };
 }
