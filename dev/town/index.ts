@@ -62,7 +62,7 @@ export function startTown(options: TownOptions) {
       (await found(arrival));
     if (!site) return;
     await passVisitors(residents, memory, now());
-    await goAbout(residents, site, now());
+    await goAbout(residents, memory, site, now());
     save();
     await keepProgramme({ residents, site, language, url, now: now() });
     await beFree(residents, now());
@@ -93,6 +93,7 @@ export function startTown(options: TownOptions) {
       const before = memory.visitors.find((visitor) => visitor.id === id);
       const others = memory.visitors.filter((visitor) => visitor !== before);
       memory.visitors = [...others, { id, point, language }].slice(-VISITORS_FOLLOWED);
+      if (!before) memory.newcomerAt = now();
       const movedM = before ? distance(before.point, point) : Infinity;
       const switched = language !== before?.language;
       if (switched) memory.language = language;

@@ -18,6 +18,8 @@ export interface Memory {
   language: Language;
   /** Where the latest visitor arrived. */
   arrival?: Point;
+  /** When the newest visitor first pinged. */
+  newcomerAt?: number;
   sites: Site[];
   /** By place in the cast. `language` is the profile's, once it is complete. */
   accounts: Record<number, { id: string; token?: string; language?: Language }>;

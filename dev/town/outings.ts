@@ -1,5 +1,5 @@
 import { FREE } from '#core/free/rules.ts';
-import type { Point } from '#core/geo.ts';
+import { distance, offset, type Point } from '#core/geo.ts';
 import { toWallTime } from '#core/moments/wall-time.ts';
 import { HOUR, MINUTE, toInstant } from '#core/time.ts';
 import { nth } from './choices.ts';
@@ -12,9 +12,18 @@ import { nextTo, whereabouts } from './routine.ts';
 const REGULARS = 3;
 /** One of these passes by too, a different one every three hours. */
 const PASSERS_BY = [11, 20, 11, 32, 41];
+/** For this long a newcomer meets only the regulars, so whichever profile they watch comes clear. */
+const NEWCOMER_MS = 6 * HOUR;
+const OUT_OF_SIGHT_M = 100;
 
-const meetsVisitors = ({ index }: Resident, now: number) =>
-  index < REGULARS || index === nth(PASSERS_BY, Math.floor(now / (3 * HOUR)));
+const meetsVisitors = ({ index }: Resident, { newcomerAt = Infinity }: Memory, now: number) =>
+  index < REGULARS ||
+  (now - newcomerAt >= NEWCOMER_MS && index === nth(PASSERS_BY, Math.floor(now / (3 * HOUR))));
+
+const visitedPoints = ({ arrival, visitors }: Memory) => [
+  ...(arrival ? [arrival] : []),
+  ...visitors.map(({ point }) => point),
+];
 
 const ping = (resident: Resident, points: Point[], now: number) =>
   resident.act(({ call }) =>
@@ -30,35 +39,30 @@ const ping = (resident: Resident, points: Point[], now: number) =>
     }),
   );
 
-export async function passVisitors(
-  residents: Resident[],
-  { arrival, visitors }: Memory,
-  now: number,
-) {
-  const points = [...(arrival ? [arrival] : []), ...visitors.map(({ point }) => point)];
-  await Promise.all(
-    residents
-      .filter((resident) => meetsVisitors(resident, now))
-      .map((resident) =>
-        ping(
-          resident,
-          points.map((point) => nextTo(point, resident.index)),
-          now,
-        ),
-      ),
-  );
+export async function passVisitors(residents: Resident[], memory: Memory, now: number) {
+  const pass = (resident: Resident) => {
+    const points = visitedPoints(memory).map((point) => nextTo(point, resident.index));
+    return ping(resident, points, now);
+  };
+  await Promise.all(residents.filter((resident) => meetsVisitors(resident, memory, now)).map(pass));
 }
 
-export async function goAbout(residents: Resident[], { timeZone, venues }: Site, now: number) {
-  const [hours = 0, minutes = 0] = toWallTime(now, timeZone).time.split(':').map(Number);
-  const walkers = residents.values().filter((resident) => !meetsVisitors(resident, now));
+export async function goAbout(residents: Resident[], memory: Memory, site: Site, now: number) {
+  const [hours = 0, minutes = 0] = toWallTime(now, site.timeZone).time.split(':').map(Number);
+  const walkers = residents.values().filter((resident) => !meetsVisitors(resident, memory, now));
+
+  async function walk() {
+    for (const walker of walkers) {
+      let point = whereabouts(walker.index, hours + minutes / 60, site.venues);
+      const visited = visitedPoints(memory).find(
+        (other) => distance(other, point) < OUT_OF_SIGHT_M,
+      );
+      if (visited) point = offset(visited, 1.5 * OUT_OF_SIGHT_M, 0);
+      await ping(walker, [point], now);
+    }
+  }
   // A few at a time: at the first start each also signs up, and a visitor must not wait behind them.
-  await Promise.all(
-    Array.from({ length: 4 }, async () => {
-      for (const walker of walkers)
-        await ping(walker, [whereabouts(walker.index, hours + minutes / 60, venues)], now);
-    }),
-  );
+  await Promise.all(Array.from({ length: 4 }, walk));
 }
 
 export async function beFree(residents: Resident[], now: number) {

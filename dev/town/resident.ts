@@ -92,8 +92,14 @@ export function createResident(
     return (session = fresh);
   }
 
-  const attempt = <Result>(deed: (self: Self) => Promise<Result>) =>
-    queue(async () => (closed ? undefined : deed(await wake())));
+  /** A long skip of the clock ends every sign-in. A second try begins with a new one. */
+  function attempt<Result>(deed: (self: Self) => Promise<Result>) {
+    const tryOnce = () => queue(async () => (closed ? undefined : deed(await wake())));
+    return tryOnce().catch((error: unknown) => {
+      if (error instanceof ApiError && error.code === 'signed_out') return tryOnce();
+      throw error;
+    });
+  }
 
   return {
     index,

@@ -56,10 +56,9 @@ test('a newcomer finds dots, a Moment of each activity, cafés and crossings', a
   expect(new Set(moments.map(({ activity }) => activity)).size).toBe(11);
   const { items } = await ana.call('GET /places', { query: { q: 'cafe', ...MADISON } });
   expect(items[0]).toMatchObject({ name: 'Café Bonjour', address: 'Simulation' });
-  expect((await ana.call('GET /crossings')).items[0]).toMatchObject({
-    count: 1,
-    placeCategory: 'cafe',
-  });
+  expect((await ana.call('GET /crossings')).items).toMatchObject(
+    Array(3).fill({ count: 1, placeCategory: 'cafe' }),
+  );
 });
 
 test('a free resident accepts "Meet now"', async () => {
@@ -125,4 +124,14 @@ test('after a restart the same regulars come clear, unlock and answer, with no n
   });
   await eventually(async () => expect(await saidIn(id)).toContain('invitez-moi'));
   expect(world.outbox.sent.mail).toHaveLength(codesSent);
+});
+
+test('residents on a full Moment give their spots back, so its waitlist moves', async () => {
+  const dinner = await momentOf('dinner');
+  const { waitlistPosition, startsAt } = await ana.call('POST /moments/:id/waitlist', dinner);
+  expect(waitlistPosition).toBe(2);
+  await skip(Date.parse(startsAt) - HOUR - world.clock.now());
+  await eventually(async () =>
+    expect((await ana.call('GET /moments/:id', dinner)).myState).toBe('accepted'),
+  );
 });
