@@ -51,6 +51,15 @@ export class Pairs {
     this.length = kept;
   }
 
+  /** Removes the pairs whose index is marked with a 1. */
+  drop(marked: Uint8Array) {
+    const { length } = this;
+    this.length = 0;
+    for (let index = 0; index < length; index++) {
+      if (!marked[index]) this.add(this.a[index]!, this.b[index]!);
+    }
+  }
+
   /** Where a pair is once repeats are dropped, or -1. */
   indexOf(a: number, b: number) {
     let low = 0;

@@ -1,11 +1,8 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { sql as raw } from 'kysely';
-import { SECOND } from '#core/time.ts';
 import type { Context } from '#server/context.ts';
 import type { Database } from '#server/db/database.ts';
 import type { Change } from '#server/events/change.ts';
-
-const LONGEST_WAIT_MS = 3 * SECOND;
+import { isRunUnderWay } from '#server/features/presence/rounds.ts';
 
 const deleteCrossings = (db: Database, memberKey: number) =>
   db.writeCrossings(async (sql) => {
@@ -22,21 +19,16 @@ const deleteCrossings = (db: Database, memberKey: number) =>
     for (const statement of statements) await statement.execute(sql);
   });
 
-/** A run under way may hold the tables or add to them, so a note is left for it to finish the work. */
-export async function eraseCrossings(change: Change, memberKey: number, ctx: Context) {
+/** A run under way may still add crossings of the member, so then it erases them all, as it ends. */
+export async function eraseCrossings(change: Change, memberKey: number, { db }: Context) {
   await change.sql
     .insertInto('erasedMembers')
     .values({ memberKey })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  change.afterCommit(() =>
-    Promise.race([
-      deleteCrossings(ctx.db, memberKey).catch((err: unknown) =>
-        ctx.log.warn({ err }, 'crossings left for the job to erase'),
-      ),
-      sleep(LONGEST_WAIT_MS, undefined, { ref: false }),
-    ]),
-  );
+  change.afterCommit(async () => {
+    if (!(await isRunUnderWay(db.read))) await deleteCrossings(db, memberKey);
+  });
 }
 
 export async function finishErasing(db: Database) {

@@ -9,7 +9,7 @@ import { detectMeetups, type Meetup } from './meetups.ts';
 import { recordCrossings } from './record.ts';
 import { loadScene, planScenes } from './scenes.ts';
 import { settleCrossings } from './settle.ts';
-import { findTies } from './ties.ts';
+import { applyTies } from './ties.ts';
 
 export interface Findings {
   /** The members whose crossings changed. */
@@ -28,13 +28,9 @@ export async function examine(db: Database, run: Run): Promise<Findings> {
     const scene = await loadScene(db, run, slots);
     const pairs = scene && findPairs(scene.pings, run.examined);
     if (!scene || !pairs?.length) return;
-    const { blocked, connected } = await findTies(db.read, pairs);
+    const friends = await applyTies(db.read, pairs);
     categoryAt ??= await loadCategoryLookup(db.read);
-    await recordCrossings(db, { scene, pairs, blocked, categoryAt, hasCrossed });
-    const friends = Array.from(connected, (index): [number, number] => [
-      pairs.a[index]!,
-      pairs.b[index]!,
-    ]);
+    await recordCrossings(db, { scene, pairs, categoryAt, hasCrossed });
     meetups.push(await detectMeetups(db.read, friends, scene.period));
   }
 

@@ -1,5 +1,5 @@
 import { countingSort } from '#core/crossings/counting-sort.ts';
-import { Pairs } from '#core/crossings/pairs.ts';
+import type { Pairs } from '#core/crossings/pairs.ts';
 import { CROSSING_PLACES } from '#core/crossings/rules.ts';
 import type { Scene } from '#core/crossings/scene.ts';
 import { NEVER_CROSSED, recount, type Tally } from '#core/crossings/tally.ts';
@@ -9,6 +9,8 @@ import { alwaysUseKeys, bulk } from './bulk.ts';
 import { localDays } from './local-day.ts';
 
 const PAIRS_PER_CHUNK = 4096;
+/** About a megabyte. While the disk syncs a larger commit, every other write waits for it. */
+const PAIRS_PER_COMMIT = 8 * PAIRS_PER_CHUNK;
 
 const selectTallies = bulk<Tally & { position: number }>(
   ['position', 'a', 'b'],
@@ -30,40 +32,53 @@ const insertPartners = bulk(
   'insert into "recentPartners" select * from given where true on conflict do nothing',
 );
 
-async function loadTallies(sql: Sql, { a, b, length }: Pairs, start: number) {
-  const tallies = Array<Tally>(Math.min(PAIRS_PER_CHUNK, length - start)).fill(NEVER_CROSSED);
+async function loadTallies(sql: Sql, { a, b }: Pairs, start: number, end: number) {
+  const tallies = Array<Tally>(end - start).fill(NEVER_CROSSED);
   const wanted: number[] = [];
-  for (let at = 0; at < tallies.length; at++) wanted.push(at, a[start + at]!, b[start + at]!);
+  for (let index = start; index < end; index++) wanted.push(index - start, a[index]!, b[index]!);
   for (const row of await selectTallies(sql, wanted)) tallies[row.position] = row;
   return tallies;
 }
 
-async function listUnderSecondMember(sql: Sql, { a, b, length }: Pairs, lastKey: number) {
-  const { starts, sorted } = countingSort(b.subarray(0, length), a, lastKey + 1);
-  let rows: number[] = [];
-  for (let key = 1; key <= lastKey; key++) {
-    for (let index = starts[key]!; index < starts[key + 1]!; index++)
-      rows.push(key, sorted[index]!);
-    if (rows.length < 2 * PAIRS_PER_CHUNK && key < lastKey) continue;
-    await insertPartners(sql, rows);
-    rows = [];
+async function writeInChunks(
+  db: Database,
+  count: number,
+  write: (sql: Sql, start: number, end: number) => Promise<unknown>,
+) {
+  for (let first = 0; first < count; first += PAIRS_PER_COMMIT) {
+    const last = Math.min(count, first + PAIRS_PER_COMMIT);
+    await db.writeCrossings(async (sql) => {
+      await alwaysUseKeys(sql);
+      for (let start = first; start < last; start += PAIRS_PER_CHUNK) {
+        await write(sql, start, Math.min(last, start + PAIRS_PER_CHUNK));
+      }
+    });
   }
+}
+
+function listUnderSecondMember(db: Database, { a, b, length }: Pairs, lastKey: number) {
+  const { starts, sorted } = countingSort(b.subarray(0, length), a, lastKey + 1);
+  const seconds = new Int32Array(length);
+  for (let key = 1; key <= lastKey; key++) seconds.fill(key, starts[key], starts[key + 1]);
+  return writeInChunks(db, length, (sql, start, end) => {
+    const rows: number[] = [];
+    for (let index = start; index < end; index++) rows.push(seconds[index]!, sorted[index]!);
+    return insertPartners(sql, rows);
+  });
 }
 
 interface Found {
   scene: Scene;
   pairs: Pairs;
-  /** Pairs, by index, that make no crossing. */
-  blocked: Set<number>;
   categoryAt: CategoryLookup;
   /** Gets a 1 at the key of each member whose crossings change. */
   hasCrossed: Uint8Array;
 }
 
 /** Counts a scene's pairs, in key order, so that each page of the tables is written once. */
-export function recordCrossings(
+export async function recordCrossings(
   db: Database,
-  { scene, pairs, blocked, categoryAt, hasCrossed }: Found,
+  { scene, pairs, categoryAt, hasCrossed }: Found,
 ) {
   const { pings, lastKey } = scene;
   const dayAt = localDays();
@@ -73,28 +88,24 @@ export function recordCrossings(
       pings.nearHome(ping) ? 'home_area' : categoryAt(pings.lat(ping), pings.lng(ping)),
     );
 
-  function changedRows(start: number, tallies: Tally[], added: Pairs) {
+  function changedRows(start: number, tallies: Tally[]) {
     const rows: number[] = [];
     tallies.forEach((known, position) => {
       const a = pairs.a[start + position]!;
       const b = pairs.b[start + position]!;
       const tally = recount(known, (from, before) => scene.earliestMatch(a, b, from, before));
-      if (!tally || blocked.has(start + position)) return;
+      if (!tally) return;
       const { count, lastAt, previousAt, match } = tally;
       const day = dayAt(pings.lat(match.pingA), pings.lng(match.pingA), lastAt);
       rows.push(a, b, count, day, placeOf(match.pingA), placeOf(match.pingB), lastAt, previousAt);
       hasCrossed[a] = hasCrossed[b] = 1;
-      if (known === NEVER_CROSSED) added.add(a, b);
     });
     return rows;
   }
 
-  return db.writeCrossings(async (sql) => {
-    await alwaysUseKeys(sql);
-    const added = new Pairs(pairs.length, lastKey);
-    for (let start = 0; start < pairs.length; start += PAIRS_PER_CHUNK) {
-      await upsertCrossings(sql, changedRows(start, await loadTallies(sql, pairs, start), added));
-    }
-    await listUnderSecondMember(sql, added, lastKey);
-  });
+  // First, so that no crossing is ever listed for only one of its members.
+  await listUnderSecondMember(db, pairs, lastKey);
+  await writeInChunks(db, pairs.length, async (sql, start, end) =>
+    upsertCrossings(sql, changedRows(start, await loadTallies(sql, pairs, start, end))),
+  );
 }

@@ -31,14 +31,18 @@ function* firstMembers(pairs: Pairs) {
   yield keys;
 }
 
-/** Which of these pairs, by index, are parted by a block, and which are Connections. */
-export async function findTies(sql: Sql, pairs: Pairs) {
-  const ties = { blocked: new Set<number>(), connected: new Set<number>() };
+/** Removes the pairs that a block parts, and gives those that are Connections. */
+export async function applyTies(sql: Sql, pairs: Pairs) {
+  const parted = new Uint8Array(pairs.length);
+  const connected: [number, number][] = [];
   for (const keys of firstMembers(pairs)) {
     for (const { a, b, blocked } of await selectTies(sql, { keys })) {
       const index = pairs.indexOf(a, b);
-      if (index >= 0) ties[blocked ? 'blocked' : 'connected'].add(index);
+      if (index < 0) continue;
+      if (blocked) parted[index] = 1;
+      else connected.push([a, b]);
     }
   }
-  return ties;
+  pairs.drop(parted);
+  return connected;
 }

@@ -41,5 +41,7 @@ export const purgePresence: Job = {
     await deleteBelow(ctx, 'tracks', 'slot', slotOf(now - PING_RULES.keptMs) + 1);
     await deleteBelow(ctx, 'dots', 'seenAt', now - DOT_LIFE_MS);
     await deleteBelow(ctx, 'mapSquares', 'day', Math.floor(now / DAY));
+    // Also for the pings of those who went Invisible in the last minute.
+    await ctx.db.scrub();
   },
 };

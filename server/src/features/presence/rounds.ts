@@ -1,5 +1,5 @@
 import { sql as raw } from 'kysely';
-import type { Database } from '#server/db/database.ts';
+import type { Database, Sql } from '#server/db/database.ts';
 
 /**
  * PostgreSQL commits in any order, so an upload could still join a round that the job has read.
@@ -44,3 +44,8 @@ export const finishRun = (db: Database, { ended, now }: Run) =>
   db.write((sql) =>
     sql.updateTable('pingRounds').set({ examined: ended, examinedAt: now }).execute(),
   );
+
+export async function isRunUnderWay(sql: Sql) {
+  const round = await sql.selectFrom('pingRounds').selectAll().executeTakeFirst();
+  return round !== undefined && round.examined < round.current - 1;
+}

@@ -1,7 +1,7 @@
-import { sql as raw } from 'kysely';
+import { sql as raw, type RawBuilder } from 'kysely';
 import { DAY, HOUR } from '#core/time.ts';
-import { numbers } from '#dev/testing/seeded-members.ts';
 import type { Database, Sql } from '#server/db/database.ts';
+import { numbers } from './seeded-members.ts';
 
 /** Gives each member about so many partners, spread over all keys. The rows come in key order. */
 const pairsOf = (members: number, each: number, shift: number) => {
@@ -10,16 +10,16 @@ const pairsOf = (members: number, each: number, shift: number) => {
   return raw`(
     with recursive ${numbers('a', members)}, ${numbers('step', each)}
     select a.n as a, ${partner} as b from a cross join step where ${partner} <= ${raw.lit(members)}
-  )`;
+  ) as pairs`;
 };
 
-/** Building an index afterwards is many times quicker than keeping it up. For SQLite. */
-async function withoutIndexes(sql: Sql, table: string, fill: () => Promise<unknown>) {
+/** Building an index afterwards is many times quicker than keeping it up. */
+async function withoutIndexes(sql: Sql, table: string, fill: RawBuilder<unknown>) {
   const { rows } = await raw<{ name: string; sql: string }>`
     select name, sql from sqlite_schema where type = 'index' and tbl_name = ${table} and sql is not null
   `.execute(sql);
   for (const { name } of rows) await sql.schema.dropIndex(name).execute();
-  await fill();
+  await fill.execute(sql);
   await raw`pragma threads = 4`.execute(sql);
   for (const index of rows) await raw.raw(index.sql).execute(sql);
 }
@@ -32,13 +32,12 @@ interface Past {
   now: number;
 }
 
-export async function seedPastCrossings(db: Database, { members, settled, recent, now }: Past) {
+export async function seedCrossings(db: Database, { members, settled, recent, now }: Past) {
   await db.writeCrossings(async (sql) => {
-    await withoutIndexes(sql, 'crossings', () =>
-      raw`insert into crossings
-        select a, b, 1 + b % 5, ${raw.lit(Math.floor(now / DAY) - 2)} - (a + b * 7) % 365, 0, 0
-        from ${pairsOf(members, settled, 0)}`.execute(sql),
-    );
+    const year = raw`insert into crossings
+      select a, b, 1 + b % 5, ${raw.lit(Math.floor(now / DAY) - 2)} - (a + b * 7) % 365, 0, 0
+      from ${pairsOf(members, settled, 0)}`;
+    await (db.engine === 'sqlite' ? withoutIndexes(sql, 'crossings', year) : year.execute(sql));
     const at = raw`(${raw.lit(now - 6 * HOUR)} - (a + b) % 18 * ${raw.lit(HOUR)})`;
     await raw`insert into "recentCrossings"
       select a, b, 1, ${at} / ${raw.lit(DAY)}, 0, 0, ${at}, 0 from ${pairsOf(members, recent, 1)}`.execute(
