@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { create } from 'zustand';
 import { ApiError } from '#core/api-error.ts';
 import { Unloaded } from '@/ui/Unloaded';
@@ -15,8 +16,8 @@ export const fetchLaterScreens = () =>
   );
 
 export const later: typeof native.later = (name) =>
-  function Later() {
+  memo(function Later() {
     const { screens, error = null } = useFetched();
     const Wanted = screens?.[name];
     return Wanted ? <Wanted /> : <Unloaded error={error} retry={fetchLaterScreens} />;
-  };
+  });
