@@ -208,6 +208,6 @@ export const momentsErrors = {
   too_many_waiting: [409, `At most ${MOST_WAITING} people can wait for one Moment, or be invited.`],
   spots_taken: [409, 'More people than this already have a spot.'],
   host_cannot_leave: [409, 'Hand the Moment over or cancel it.'],
-  meet_now_private: [409, 'A "Meet now" Moment cannot be made public or handed over.'],
+  meet_now_private: [409, 'A "Meet now" Moment stays between its two members.'],
   stay_in_touch_closed: [409, 'Stay in touch opens an hour after the end, for 72 hours.'],
 } satisfies ErrorTable;

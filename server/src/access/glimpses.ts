@@ -9,24 +9,12 @@ import { reachable } from './reachable.ts';
 export interface Glimpse {
   firstName: string;
   initial: string;
-  /** For `readPhoto`, behind a URL of the Moment's own. */
-  photoId: string | null;
 }
 
 const selectGlimpses = prepared((sql, $: Slots<{ viewer: number; keys: number[] }>) =>
   sql
     .selectFrom('members')
-    .select((eb) => [
-      'key',
-      'about',
-      eb
-        .selectFrom('photos')
-        .select('photos.id')
-        .whereRef('memberKey', '=', 'members.key')
-        .orderBy('position')
-        .limit(eb.lit(1))
-        .as('photoId'),
-    ])
+    .select(['key', 'about'])
     .where($.includes('keys', 'members.key'))
     .where(reachable($('viewer'), 'members.key')),
 );
@@ -35,9 +23,9 @@ export async function loadGlimpses({ db }: Pick<Context, 'db'>, viewer: number, 
   const keys = distinct(among);
   const rows = keys.length === 0 ? [] : await selectGlimpses(db.read, { viewer, keys });
   return new Map(
-    rows.map(({ key, about, photoId }): [number, Glimpse] => {
+    rows.map(({ key, about }): [number, Glimpse] => {
       const { firstName } = readAbout(about);
-      return [key, { firstName, initial: initialOf(firstName), photoId }];
+      return [key, { firstName, initial: initialOf(firstName) }];
     }),
   );
 }

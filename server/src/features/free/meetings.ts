@@ -19,7 +19,6 @@ export async function meetingsOf(sql: Sql, viewerKey: number, now: number) {
     // To its sender, a declined one is still sent.
     .where('theirs.state', 'in', ['invited', 'declined', 'accepted'])
     .where('meetNow', '=', 1)
-    .where((eb) => eb('hostKey', '=', viewerKey).or('hostKey', '=', eb.ref('theirs.memberKey')))
     .where('endsAt', '>', now)
     .where('cancelledAt', 'is', null)
     .orderBy('moments.key')

@@ -32,3 +32,9 @@ export function assertHosting(roster: Roster, memberKey: number) {
   if (roster.moment.hostKey !== memberKey) throw refusal('host_only');
   assertNotOver(roster);
 }
+
+/** A "Meet now" stays between its two members. Its sender can only cancel it. */
+export function assertChoosingGuests(roster: Roster, memberKey: number) {
+  assertHosting(roster, memberKey);
+  if (roster.moment.meetNow) throw refusal('meet_now_private');
+}

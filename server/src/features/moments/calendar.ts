@@ -36,7 +36,10 @@ export async function calendarFile(
     end: new Date(moment.endsAt),
     summary: printable(moment.title),
     description: `${ACTIVITY_NAMES[viewer.language][moment.activity]}\n${url}`,
-    location: { title: printable(moment.placeName), geo: { lat: moment.lat, lon: moment.lng } },
+    location: {
+      ...(moment.placeName && { title: printable(moment.placeName) }),
+      geo: { lat: moment.lat, lon: moment.lng },
+    },
     status: ICalEventStatus[statusOf(moment)],
     url,
   });

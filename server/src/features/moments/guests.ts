@@ -3,7 +3,7 @@ import { MOST_WAITING } from '#core/moments/capacity.ts';
 import { isWaiting } from '#core/moments/lifecycle.ts';
 import { reachable } from '#server/access/reachable.ts';
 import type { Sql } from '#server/db/database.ts';
-import { assertHosting } from './act.ts';
+import { assertChoosingGuests, assertHosting } from './act.ts';
 import type { Roster } from './roster.ts';
 
 /** A host's Connections. The caller narrows them. */
@@ -29,7 +29,7 @@ export async function welcome(roster: Roster, hostKey: number, guests: { key: nu
 
 /** Invites all of them or none. A stranger and a deleted, suspended or blocked member fail alike. */
 export const invite = (personIds: string[]) => async (roster: Roster, hostKey: number) => {
-  assertHosting(roster, hostKey);
+  assertChoosingGuests(roster, hostKey);
   if (personIds.length === 0) return;
   const guests = await invitable(roster.change.sql, hostKey)
     .innerJoin('members', 'members.key', 'connections.otherKey')
@@ -54,7 +54,7 @@ export async function requireGuest(roster: Roster, hostKey: number, personId: st
 }
 
 export const removeGuest = (personId: string) => async (roster: Roster, hostKey: number) => {
-  assertHosting(roster, hostKey);
+  assertChoosingGuests(roster, hostKey);
   const { memberKey, state } = await requireGuest(roster, hostKey, personId);
   await roster.move(memberKey, isWaiting(state) ? 'declined' : 'removed', { standing: 'barred' });
   if (state === 'accepted') await roster.tell([memberKey], 'guest_removed');

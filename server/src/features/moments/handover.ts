@@ -1,14 +1,13 @@
 import { refusal } from '#core/contract/errors.ts';
 import { INVOLVED } from '#core/moments/lifecycle.ts';
 import { reachable } from '#server/access/reachable.ts';
-import { assertHosting, assertNotOver } from './act.ts';
+import { assertChoosingGuests, assertNotOver } from './act.ts';
 import { requireGuest } from './guests.ts';
 import type { Roster } from './roster.ts';
 
 /** Only an offer: hosting shows a member's name and photo to strangers, so it needs their consent. */
 export const offerHandover = (personId: string) => async (roster: Roster, hostKey: number) => {
-  assertHosting(roster, hostKey);
-  if (roster.moment.meetNow) throw refusal('meet_now_private');
+  assertChoosingGuests(roster, hostKey);
   const { memberKey: heirKey, state } = await requireGuest(roster, hostKey, personId);
   if (state !== 'accepted') throw refusal('not_a_guest');
   if (roster.moment.heirKey === heirKey) return;

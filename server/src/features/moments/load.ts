@@ -4,10 +4,18 @@ import { loadGlimpses } from '#server/access/glimpses.ts';
 import { distinct, type Keys } from '#server/access/keys.ts';
 import { loadPeople } from '#server/access/people.ts';
 import type { Context } from '#server/context.ts';
-import { selectById, selectByKeys, selectOthers, selectOwn, type FoundMoment } from './queries.ts';
+import {
+  selectActedOn,
+  selectById,
+  selectByKeys,
+  selectOthers,
+  selectOwn,
+  type FoundMoment,
+} from './queries.ts';
 import { forBrowser, forParticipant, seatedIn, type Part } from './shape.ts';
 
 async function loadParts(ctx: Context, viewerKey: number, rows: FoundMoment[]) {
+  if (rows.length === 0) return new Map<number, Part>();
   const owns = await selectOwn(ctx.db.read, { viewerKey, keys: rows.map(({ key }) => key) });
   const keysWhere = (state: string) =>
     owns.filter((own) => own.state === state).map(({ momentKey }) => momentKey);
@@ -26,13 +34,17 @@ async function loadParts(ctx: Context, viewerKey: number, rows: FoundMoment[]) {
 
 /** Turns visible rows into what the viewer may see of them, by key and in the same order. */
 export async function shapeMoments(ctx: Context, viewerKey: number, rows: FoundMoment[]) {
-  if (rows.length === 0) return new Map<number, Moment>();
   const now = ctx.clock.now();
-  const glimpses = await loadGlimpses(ctx, viewerKey, rows.flatMap(seatedIn));
-  const parts = await loadParts(ctx, viewerKey, rows);
-  return new Map(
-    rows.map((row) => {
-      const [moment, part] = [forBrowser(row, glimpses, now), parts.get(row.key)];
+  const seated = rows.map(seatedIn);
+  const glimpses = await loadGlimpses(ctx, viewerKey, seated.flat());
+  const parts = await loadParts(
+    ctx,
+    viewerKey,
+    rows.filter(({ hasPart }) => hasPart),
+  );
+  return new Map<number, Moment>(
+    rows.map((row, at) => {
+      const [moment, part] = [forBrowser(row, seated[at]!, glimpses, now), parts.get(row.key)];
       return [row.key, part ? { ...moment, ...forParticipant(row, part, now) } : moment];
     }),
   );
@@ -48,9 +60,15 @@ export async function loadMoments(ctx: Context, viewerKey: number, among: Keys) 
   return shapeMoments(ctx, viewerKey, rows);
 }
 
-export async function loadMoment(ctx: Context, viewerKey: number, id: string) {
-  const rows = await selectById(ctx.db.read, { viewerKey, id, now: ctx.clock.now() });
-  const [moment] = (await shapeMoments(ctx, viewerKey, rows)).values();
-  if (!moment) throw refusal('not_found');
-  return moment;
-}
+const loadOne =
+  (select: typeof selectById) => async (ctx: Context, viewerKey: number, id: string) => {
+    const rows = await select(ctx.db.read, { viewerKey, id, now: ctx.clock.now() });
+    const [moment] = (await shapeMoments(ctx, viewerKey, rows)).values();
+    if (!moment) throw refusal('not_found');
+    return moment;
+  };
+
+export const loadMoment = loadOne(selectById);
+
+/** Only to answer an action that has just passed the gate: leaving a Moment may hide it from then on. */
+export const loadActedOn = loadOne(selectActedOn);

@@ -46,8 +46,8 @@ const BY_GUESTS = {
   ],
 };
 const BY_HOST = {
-  accept: (who, guest) => answer(who, model.line[guest % 3] ?? guest, 'accept'),
-  decline: (who, guest) => answer(who, model.line[guest % 3] ?? guest, 'decline'),
+  accept: (who, guest) => answer(who, model.line[guest % model.line.length] ?? guest, 'accept'),
+  decline: (who, guest) => answer(who, model.line[guest % model.line.length] ?? guest, 'decline'),
   invite: (who, guest) => [
     ...post('invitations', { personIds: [members[guest].id] }),
     model.invite(who, guest),
@@ -94,15 +94,23 @@ const step = fc.record({
   other: member,
 });
 
+function entitledTo(name) {
+  if (name in BY_HOST) return model.host;
+  if (name === 'takeOver') return model.heir;
+  const state = { acceptInvitation: 'invited', declineInvitation: 'invited', wish: 'accepted' }[
+    name
+  ];
+  return model.states.keys().find((who) => model.states.get(who) === state);
+}
+
 async function take({ name, anyone, other }) {
   if (name === 'clock') {
-    const ms = (other + 1) * 15 * MINUTE;
+    const ms = [5, 15, 30, 45, 60, 120, 165][other] * MINUTE;
     model.now += ms;
     return world.advance(ms);
   }
   // Mostly the member who may, sometimes one who may not.
-  const entitled = name in BY_HOST ? model.host : name === 'takeOver' ? model.heir : undefined;
-  const who = anyone > 0 ? (entitled ?? anyone) : other;
+  const who = anyone > 0 ? (entitledTo(name) ?? anyone) : other;
   const [route, input, allowed] = await ACTIONS[name](who, other);
   const failure = await members[who].call(route, input).then(
     () => null,
@@ -153,12 +161,13 @@ test('random sequences of every action and clock step follow the rules', async (
   const sequence = fc.array(step, { minLength: 80, maxLength: 80 });
   for (const steps of await fc.sample(sequence, {
     seed: 2027,
-    numRuns: Number(process.env.RUNS ?? 10),
+    numRuns: 10,
     unbiased: true,
   })) {
     await world.advance(DAY);
     model = new MomentModel(world.clock.now());
-    moment = await hostMoment(world, members[0], { spots: 3 });
+    model.acceptance = steps[0].other % 2 ? 'auto' : 'manual';
+    moment = await hostMoment(world, members[0], { spots: 3, acceptance: model.acceptance });
     for (const one of steps) {
       const promised = one.name === 'waitlist' && one.anyone > 0 && (await compare(one.anyone));
       if (await take(one)) succeeded.add(one.name);

@@ -9,7 +9,7 @@ import { prepared, type Slots } from '#server/db/prepared.ts';
 import { openCursor, PAGE_ROWS, toPage } from '#server/http/paging.ts';
 import { directionOf, within } from './direction.ts';
 import { shapeMoments } from './load.ts';
-import { MOMENT_COLUMNS, type Viewing } from './queries.ts';
+import { momentColumns, type Viewing } from './queries.ts';
 import type { Direction } from './tables.ts';
 import { momentVisibleTo } from './visible.ts';
 
@@ -32,7 +32,7 @@ const searchFor = (most: number) =>
     sql
       .selectFrom('listings')
       .crossJoin('moments')
-      .select(MOMENT_COLUMNS)
+      .select(momentColumns($('viewerKey')))
       .whereRef('moments.key', '=', 'listings.momentKey')
       .where('square', '=', $('square'))
       .where(raw<SqlBool>`(listings."startsAt", "momentKey") > (${$('startsAt')}, ${$('key')})`)

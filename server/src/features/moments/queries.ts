@@ -1,4 +1,4 @@
-import { sql as raw } from 'kysely';
+import { sql as raw, type Expression, type SqlBool } from 'kysely';
 import type { Sql } from '#server/db/database.ts';
 import { prepared, type Slots } from '#server/db/prepared.ts';
 import { momentVisibleTo } from './visible.ts';
@@ -8,38 +8,37 @@ export interface Viewing {
   now: number;
 }
 
-/** All that a browser sees of a Moment comes from these columns. */
-export const MOMENT_COLUMNS = [
-  ...([
-    'moments.key',
-    'moments.id',
-    'hostKey',
-    'heirKey',
-    'meetNow',
-    'moments.activity',
-    'title',
-  ] as const),
+/** All that a browser's view is made from, and whether the viewer is more than a browser. */
+export const momentColumns = (viewer: Expression<number>) => [
+  ...(['moments.key', 'moments.id', 'hostKey', 'heirKey', 'moments.activity', 'title'] as const),
   ...(['placeName', 'lat', 'lng', 'droppedPin', 'timeZone', 'moments.startsAt', 'endsAt'] as const),
-  ...(['spots', 'acceptance', 'audience', 'moments.language', 'cancelledAt'] as const),
+  ...(['spots', 'acceptance', 'audience', 'meetNow', 'moments.language', 'cancelledAt'] as const),
   raw<string | null>`(
-    select string_agg(cast(seat."memberKey" as text), ',' order by seat.turn)
-    from participations seat where seat."momentKey" = moments.key and seat.state = 'accepted'
+    select '[' || string_agg(cast(p."memberKey" as text), ',') || ']'
+    from participations p where p."momentKey" = moments.key and p.state = 'accepted'
   )`.as('seated'),
+  raw<SqlBool>`exists (
+    select 1 from participations p where p."momentKey" = moments.key and p."memberKey" = ${viewer}
+  )`.as('hasPart'),
 ];
 
+const anyMoments = (sql: Sql, $: Slots<Viewing>) =>
+  sql.selectFrom('moments').select(momentColumns($('viewerKey')));
+
 const visibleMoments = (sql: Sql, $: Slots<Viewing>) =>
-  sql
-    .selectFrom('moments')
-    .select(MOMENT_COLUMNS)
-    .where(momentVisibleTo($('viewerKey'), $('now')));
+  anyMoments(sql, $).where(momentVisibleTo($('viewerKey'), $('now')));
 
 export const selectByKeys = prepared((sql, $: Slots<Viewing & { keys: number[] }>) =>
   visibleMoments(sql, $).where($.includes('keys', 'moments.key')),
 );
 
-export const selectById = prepared((sql, $: Slots<Viewing & { id: string }>) =>
-  visibleMoments(sql, $).where('moments.id', '=', $('id')),
-);
+const byId = (among: typeof anyMoments) =>
+  prepared((sql, $: Slots<Viewing & { id: string }>) =>
+    among(sql, $).where('moments.id', '=', $('id')),
+  );
+
+export const selectById = byId(visibleMoments);
+export const selectActedOn = byId(anyMoments);
 
 export type FoundMoment = Awaited<ReturnType<typeof selectById>>[number];
 

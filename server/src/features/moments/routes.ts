@@ -1,6 +1,6 @@
 import { refusal } from '#core/contract/errors.ts';
 import type { momentsRoutes } from '#core/moments/contract.ts';
-import { loadGlimpses } from '#server/access/glimpses.ts';
+import { glimpsePhotoId } from '#server/access/glimpses.ts';
 import type { Viewer } from '#server/access/viewer.ts';
 import type { Context } from '#server/context.ts';
 import { readPhoto } from '#server/features/profile/photo-files.ts';
@@ -13,7 +13,7 @@ import { invite, removeGuest } from './guests.ts';
 import { acceptHandover, dropHandover, offerHandover } from './handover.ts';
 import { cancel, createMoment, hostAgain } from './hosting.ts';
 import { join, joinWaitlist, leave, say } from './joining.ts';
-import { loadMoment } from './load.ts';
+import { loadActedOn, loadMoment } from './load.ts';
 import { listMine, listPrompts } from './mine.ts';
 import { listNearby } from './nearby.ts';
 import { originOf } from './share-page.ts';
@@ -23,7 +23,7 @@ import { requireMoment } from './visible.ts';
 
 async function act(ctx: Context, call: { viewer: Viewer; params: { id: string } }, action: Action) {
   await actOn(ctx, call.viewer.key, call.params.id, action);
-  return loadMoment(ctx, call.viewer.key, call.params.id);
+  return loadActedOn(ctx, call.viewer.key, call.params.id);
 }
 
 export const handlers: Handlers<typeof momentsRoutes> = {
@@ -64,9 +64,9 @@ export const handlers: Handlers<typeof momentsRoutes> = {
 
   async 'GET /moments/:id/host-photo'(ctx, { viewer, params }) {
     const { hostKey } = await requireMoment(ctx.db.read, viewer.key, params.id, ctx.clock.now());
-    const [host] = (await loadGlimpses(ctx, viewer.key, [hostKey])).values();
-    if (!host?.photoId) throw refusal('not_found');
-    return readPhoto(ctx, host.photoId, 'small');
+    const photoId = await glimpsePhotoId(ctx, viewer.key, hostKey);
+    if (!photoId) throw refusal('not_found');
+    return readPhoto(ctx, photoId, 'small');
   },
   'GET /moments/:id/calendar.ics': (ctx, { viewer, params, request }) =>
     calendarFile(ctx, viewer, params.id, originOf(ctx, request)),

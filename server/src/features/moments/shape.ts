@@ -13,15 +13,22 @@ import type { Glimpse } from '#server/access/glimpses.ts';
 import type { FoundMoment, Other, Own } from './queries.ts';
 import { publicPoint } from './visible.ts';
 
-/** The keys of those accepted, the host first. */
-export function seatedIn({ seated, hostKey }: FoundMoment) {
-  const keys = seated?.split(',').map(Number) ?? [];
-  return hostKey === null ? keys : [hostKey, ...keys.filter((key) => key !== hostKey)];
-}
+const hostFirst = ({ hostKey }: FoundMoment, keys: number[]) =>
+  hostKey === null || keys[0] === hostKey
+    ? keys
+    : [hostKey, ...keys.filter((key) => key !== hostKey)];
+
+/** The keys of those accepted. */
+export const seatedIn = (row: FoundMoment) =>
+  hostFirst(row, JSON.parse(row.seated ?? '[]') as number[]);
 
 /** What anyone who may see the Moment sees: no member's id, and no exact dropped pin. */
-export function forBrowser(row: FoundMoment, glimpses: Map<number, Glimpse>, now: number): Moment {
-  const seated = seatedIn(row);
+export function forBrowser(
+  row: FoundMoment,
+  seated: number[],
+  glimpses: Map<number, Glimpse>,
+  now: number,
+): Moment {
   const spotsLeft = row.spots - seated.length;
   const host = glimpses.get(row.hostKey ?? 0);
   const { lat, lng } = publicPoint(row);
@@ -94,9 +101,13 @@ function prompts(row: FoundMoment, own: Own, alone: boolean, now: number): Parti
 function forAccepted(row: FoundMoment, part: Part, now: number): Partial<Moment> {
   const { own, others, people } = part;
   const hosting = row.hostKey === own.memberKey;
-  const participants = seatedIn(row).flatMap((key) => {
+  const seats = others.filter(({ state }) => state === 'accepted');
+  const participants = hostFirst(
+    row,
+    seats.map(({ memberKey }) => memberKey),
+  ).flatMap((key) => {
     const person = people.get(key);
-    const said = others.find(({ memberKey }) => memberKey === key)?.said ?? undefined;
+    const said = seats.find(({ memberKey }) => memberKey === key)?.said ?? undefined;
     return person ? { ...person, said } : [];
   });
   return {

@@ -91,7 +91,7 @@ export function stepAfterEdit(before: MomentRow, after: Span, now: number) {
 
 async function takeDueSteps(roster: Roster) {
   const { moment, change } = roster;
-  while (moment.step && STEPS[moment.step].dueAt(moment) <= change.now) {
+  while (moment.step && (moment.stepAt ?? 0) <= change.now) {
     const { run, next } = STEPS[moment.step];
     await run(roster);
     await roster.update(pointTo(next, moment));
