@@ -119,7 +119,8 @@ export async function crashRounds(rounds: number, postgres?: string) {
     });
     for (const ended of await Promise.allSettled(load.map((write) => write()))) {
       const error: unknown = ended.status === 'rejected' && ended.reason;
-      if (error instanceof ApiError && error.status !== 0) throw error;
+      // The clock leaps hours here, so an upload can be refused with a 503 for taking too long.
+      if (error instanceof ApiError && ![0, 503].includes(error.status)) throw error;
     }
     assert(acknowledged.length >= killAfter, 'The server died before it was killed');
     await node.stop('SIGKILL');
