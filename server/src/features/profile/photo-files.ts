@@ -38,6 +38,20 @@ async function unmark({ sql }: Change, names: string[]) {
   if (names.length > 0) await sql.deleteFrom('strayFiles').where('name', 'in', names).execute();
 }
 
+/** The `deleteAt` of a file that the sweep is about to delete. */
+const SWEPT = 0;
+
+async function keepFromSweep({ sql }: Change, names: string[]) {
+  if (names.length === 0) return;
+  const kept = await sql
+    .deleteFrom('strayFiles')
+    .where('name', 'in', names)
+    .where('deleteAt', '!=', SWEPT)
+    .returning('name')
+    .execute();
+  if (kept.length < names.length) throw refusal('unavailable');
+}
+
 async function deleteStray(ctx: Context, names: string[]) {
   for (const name of names) await ctx.photos.delete(name);
   await transact(ctx, (change) => unmark(change, names));
@@ -59,7 +73,7 @@ export async function storeFiles<T>(
   await Promise.all(Object.entries(files).map(([name, bytes]) => ctx.photos.put(name, bytes)));
   try {
     return await transact(ctx, async (change) => {
-      await unmark(change, names);
+      await keepFromSweep(change, names);
       return keep(change);
     });
   } catch (error) {
@@ -79,10 +93,14 @@ export const sweepStrayFiles: Job = {
   name: 'sweep-files',
   everyMs: 10 * MINUTE,
   async run(ctx) {
-    const due = ctx.db.read
-      .selectFrom('strayFiles')
-      .select('name')
-      .where('deleteAt', '<=', ctx.clock.now());
-    for (const { name } of await due.execute()) await deleteStray(ctx, [name]);
+    const due = await transact(ctx, ({ sql, now }) =>
+      sql
+        .updateTable('strayFiles')
+        .set({ deleteAt: SWEPT })
+        .where('deleteAt', '<=', now)
+        .returning('name')
+        .execute(),
+    );
+    for (const { name } of due) await deleteStray(ctx, [name]);
   },
 };
