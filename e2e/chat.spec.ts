@@ -10,12 +10,12 @@ test('a message is unread until its chat is opened, and its sender sees that', a
 }) => {
   const { ann, bob } = await directChat(world);
   const page = await open(ann, '/chats');
-  await expect(link(page, /^Bob, No messages yet/)).toBeVisible();
+  await expect(link(page, 'Bob No messages yet')).toBeVisible();
   await bob.say('Hello Ann');
   await expect(page.getByRole('tab', { name: 'Chats, 1 new' })).toBeVisible();
 
   world.clock.advance(DAY);
-  await link(page, /^Bob, 1 unread message, Hello Ann/).click();
+  await link(page, /^Bob .* 1 unread message Hello Ann/).click();
   await expect.poll(ann.unread).toBe(0);
   await composer(page).fill('Hello Bob');
   await composer(page).press('Enter');

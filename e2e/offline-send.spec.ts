@@ -53,7 +53,7 @@ test('a reload while offline shows the lists and the unsent message', async ({ w
   await expect(message(page, 'In the metro')).toBeVisible();
   await expect(composer(page)).toHaveValue('Half a thought');
   await button(page, 'Back').click();
-  await expect(link(page, /^Bob, .*In the metro/)).toBeVisible();
+  await expect(link(page, /^Bob .*In the metro/)).toBeVisible();
   await page.getByRole('tab', { name: /^Crossings/ }).click();
   await expect(link(page, /Bob.*cross/is)).toBeVisible();
 });

@@ -24,7 +24,7 @@ function usePreview({ id, lastMessage, unread, closed }: Thread): { text: string
   const said = (name: string, text: string) => t('chat.said', { name, text });
 
   if (unsent) {
-    const text = said(t(`chat.status.${unsent.localState}`).replace('…', ''), textOf(t, unsent));
+    const text = said(t(`chat.row.${unsent.localState}`), textOf(t, unsent));
     return { text, color: unsent.localState === 'failed' ? 'danger' : 'muted' };
   }
   if (typed.trim() && unread === 0 && !closed) {
@@ -42,34 +42,26 @@ export function ThreadRow({ thread }: { thread: Thread }) {
   const { t } = useTranslation();
   const now = useNow();
   const { id, unread, closed, lastMessage } = thread;
-  const title = titleOf(t, thread);
   const preview = usePreview(thread);
-  const time = lastMessage && shortTime(lastMessage.sentAt, now);
-  const spoken = [
-    title,
-    unread > 0 && t('chat.row.unread', { count: unread }),
-    preview.text,
-    time,
-    closed && t('chat.row.closed'),
-  ];
   return (
     <Row
       href={`/chats/${id}`}
-      title={title}
-      spokenLabel={spoken.filter(Boolean).join(', ')}
+      title={titleOf(t, thread)}
+      titleLines={1}
+      aside={lastMessage && shortTime(lastMessage.sentAt, now)}
       leading={<ThreadFace thread={thread} size={56} />}
-      trailing={
-        <Stack gap="xs" align="flex-end">
-          <Text variant="caption" color="muted">
-            {time}
-          </Text>
-          {closed && unread === 0 ? <Tag label={t('chat.row.closed')} /> : <Badge count={unread} />}
-        </Stack>
-      }
+      trailing={false}
     >
-      <Text variant={unread > 0 ? 'label' : 'small'} color={preview.color} numberOfLines={1}>
-        {preview.text}
-      </Text>
+      <Stack row gap="sm">
+        {unread > 0 && <Text spokenOnly>{t('chat.row.unread', { count: unread })}</Text>}
+        <Stack grow>
+          <Text variant={unread > 0 ? 'label' : 'small'} color={preview.color} numberOfLines={1}>
+            {preview.text}
+          </Text>
+        </Stack>
+        {closed && <Tag label={t('chat.row.closed')} />}
+        <Badge count={unread} />
+      </Stack>
     </Row>
   );
 }

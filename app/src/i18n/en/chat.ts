@@ -13,6 +13,8 @@ export const chat = {
   said: '{{name}}: {{text}}',
   row: {
     draft: 'Draft',
+    sending: 'Sending',
+    failed: 'Not sent',
     noMessages: 'No messages yet',
     closed: 'Closed',
     unread_one: '{{count}} unread message',

@@ -16,6 +16,8 @@ export const chat: Translation<typeof english> = {
   said: '{{name}}\u00a0: {{text}}',
   row: {
     draft: 'Brouillon',
+    sending: 'Envoi',
+    failed: 'Non envoyé',
     noMessages: 'Pas encore de message',
     closed: 'Fermée',
     unread_one: '{{count}} message non lu',
