@@ -64,6 +64,7 @@ describe('city search', () => {
     ['Londres', 'London', 'Royaume-Uni'],
     ['st etienne', 'Saint-Étienne', 'France'],
     ['Paris, TX', 'Paris', 'États-Unis'],
+    ['"lyon*', 'Lyon', 'France'],
     ['valence france', 'Valence', 'France'],
   ])('"%s" finds %s, with its country in the member’s language', async (q, name, countryName) => {
     expect((await cities({ q }))[0]).toMatchObject({ name, countryName });

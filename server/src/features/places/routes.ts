@@ -3,6 +3,7 @@ import { LIMITS } from '#core/limits.ts';
 import type { placesRoutes } from '#core/places/contract.ts';
 import { foldWords } from '#core/places/words.ts';
 import type { Handlers } from '#server/http/handler.ts';
+import { citiesOf } from './cities/held.ts';
 import { countryName, searchCities } from './cities/search.ts';
 import { placesNear, searchPlaces } from './gazetteer.ts';
 import type { KnownPlace } from './known-places.ts';
@@ -28,10 +29,11 @@ export const handlers: Handlers<typeof placesRoutes> = {
     if (query.q || !near) return pageOf([]);
     return pageOf(await placesNear(ctx, near, { ...wanted, withinM: AROUND_M }));
   },
-  async 'GET /cities'(_ctx, { query, viewer: { language } }) {
-    const cities = await searchCities(query.q, pointIn(query));
+  async 'GET /cities'(ctx, { query, viewer: { language } }) {
+    const cities = searchCities(await citiesOf(ctx), query.q, pointIn(query));
     const items = cities.map((city) => ({
       ...city,
+      region: city.region ?? undefined,
       countryName: countryName(city.country, language),
     }));
     return { items, next: null };

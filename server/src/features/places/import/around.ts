@@ -1,6 +1,10 @@
+import { mkdtempDisposable } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import type { Point } from '#core/geo.ts';
 import { boxAround, type Box } from '#core/presence/grid.ts';
 import { OperatorError } from '#server/operator-error.ts';
+import { openCityIndex } from '../cities/city-index.ts';
 import { searchCities } from '../cities/search.ts';
 import { BadRow, readPair } from './lists/degrees.ts';
 import { inBox } from './shapes.ts';
@@ -17,7 +21,9 @@ async function findCentre(around: string, covered?: Box): Promise<Point & { name
     lat: (covered.south + covered.north) / 2,
     lng: (covered.west + covered.east) / 2,
   };
-  const cities = await searchCities(around, middle);
+  await using folder = await mkdtempDisposable(join(tmpdir(), 'proximity-'));
+  using index = await openCityIndex(folder.path);
+  const cities = searchCities(index, around, middle);
   const city = cities.find(({ lng, lat }) => covered && inBox(covered, lng, lat)) ?? cities[0];
   if (!city) {
     throw new OperatorError(

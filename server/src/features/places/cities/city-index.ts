@@ -1,0 +1,46 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempDisposable, rename } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Point } from '#core/geo.ts';
+import type { Box } from '#core/presence/grid.ts';
+
+export interface ListedCity extends Point {
+  name: string;
+  country: string;
+  region: string | null;
+  population: number;
+}
+
+/** Cities are read largest first, so those past this many would seldom have been shown. */
+const MOST_READ = 500;
+
+/** Writes the world's cities to a file in a folder and searches them there, at no cost in memory. */
+export async function openCityIndex(folder: string) {
+  const file = join(folder, 'cities.cache');
+  await using scratch = await mkdtempDisposable(`${file}-`);
+  const written = join(scratch.path, 'cities');
+  const writer = fork(join(import.meta.dirname, 'write-index.ts'), [written]);
+  await once(writer, 'close');
+  if (writer.exitCode !== 0) throw new Error(`The city list could not be written to ${folder}.`);
+  await rename(written, file);
+
+  const { default: Sqlite } = await import('better-sqlite3');
+  const index = new Sqlite(file, { readonly: true });
+  index.pragma('cache_size = 32');
+  const named = index.prepare<[string], ListedCity>(`
+    select cities.* from words join cities on cities.rowid = words.rowid
+    where words match ? order by words.rowid limit ${MOST_READ}`);
+  const within = index.prepare<[Box], ListedCity>(`
+    select * from cities where lat between :south and :north
+    and iif(:west <= :east, lng between :west and :east, lng >= :west or lng <= :east)`);
+
+  return {
+    /** Takes folded words, which hold nothing that FTS5 would read as syntax. */
+    named: (prefixes: string[]) => named.all(prefixes.map((prefix) => `"${prefix}"*`).join(' ')),
+    within: (box: Box) => within.all(box),
+    [Symbol.dispose]: () => void index.close(),
+  };
+}
+
+export type CityIndex = Awaited<ReturnType<typeof openCityIndex>>;
