@@ -27,10 +27,6 @@ jest.mock('expo-image-manipulator', () => ({
 jest.mock('expo-file-system', () => ({
   File: jest.fn((uri) => ({ bytes: async () => new Uint8Array(Buffer.from(uri)), delete() {} })),
 }));
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: 'DateTimePicker',
-}));
 
 const uploads = () => sent('POST /me/photos').map(({ file }) => `${Buffer.from(file.bytes)}`);
 const photoIds = async () => (await services.data.call('GET /me')).photos.map(({ id }) => id);

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
 import { logged, openApp, press, sent, setAppState, signIn, wait } from '#dev/local/open-app.ts';
@@ -88,8 +89,10 @@ test("sign-out leaves the phone's next user no push, badge, token or stored word
   expect(await stored()).toMatch(/Good to meet you/);
   expect([tray.shown.length, tray.badge]).toEqual([1, 1]);
 
+  const clearPhotos = jest.spyOn(Image, 'clearDiskCache');
   await act(() => services.auth.signOut());
   await wait(2000);
+  expect(clearPhotos).toHaveBeenCalled();
   expect(tray).toMatchObject({ shown: [], badge: 0, nativeToken: null });
   expect(await stored()).not.toMatch(/Good to meet you|Lea|sam@example/);
 });

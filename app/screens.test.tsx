@@ -2,7 +2,7 @@ import { globSync } from 'node:fs';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { DeviceEventEmitter, Platform } from 'react-native';
-import { openApp, press, signIn, wait } from '#dev/local/open-app.ts';
+import { openApp, press, setAppState, signIn, wait } from '#dev/local/open-app.ts';
 import { services } from '@/data/services';
 
 /** For each route file: an address, and words that show only once its data has come. */
@@ -60,7 +60,7 @@ test('a member joins a Moment, writes in its chat and gets an answer', async () 
   await openApp('/moments');
   await press(/Coffee before work/, 'link');
   await press('Request to join');
-  await press('Request to join');
+  await press('Continue');
   await press('Open chat', 'link');
   await fireEvent.changeText(screen.getByLabelText('Message'), 'See you there');
   await press('Send');
@@ -79,6 +79,15 @@ test("iOS draws Apple's map, and Android with no key a plain one, where Google's
     Platform.OS === 'ios' ? 1 : 0,
   );
   expect(screen.getAllByTestId('pin')).toHaveLength(2);
+  await wait(1000);
+  expect(screen.container.queryAll(({ props }) => props.tracksViewChanges)).toEqual([]);
+});
+
+test('the socket closes in the background and opens again on return', async () => {
+  const setActive = jest.spyOn(services.data, 'setActive');
+  await openApp('/chats');
+  for (const state of ['background', 'active']) await setAppState(state);
+  expect(setActive.mock.calls).toEqual([[false], [true]]);
 });
 
 test('going back leaves a screen, then a tab', async () => {

@@ -2,12 +2,14 @@ import { cp, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { scratchFolder } from '#dev/testing/scratch.ts';
 import { startWorld } from '#dev/testing/world.ts';
-import { finishWebApp } from '../scripts/web-app/finish.ts';
 import { webRoot } from './harness/browser.ts';
 import { button, heading, shown } from './harness/locators.ts';
 import { expect, test } from './harness/test.ts';
 
 const WITH_WORKER = { serviceWorkers: 'allow' };
+
+const rewrite = async (file, ...change) =>
+  writeFile(file, (await readFile(file, 'utf8')).replace(...change));
 
 const installed = (page) =>
   expect
@@ -49,13 +51,9 @@ test('an app left open hears of a new release, and reloads into it', async ({ br
     await page.goto('/welcome');
     await installed(page);
 
-    const index = join(site.path, 'index.html');
     await writeFile(join(site.path, 'next.js'), "document.title = 'Next release'");
-    await writeFile(
-      index,
-      (await readFile(index, 'utf8')).replace(/src="[^"]+"/g, 'src="/next.js"'),
-    );
-    await finishWebApp(site.path);
+    await rewrite(join(site.path, 'index.html'), /src="[^"]+"/g, 'src="/next.js"');
+    await rewrite(join(site.path, 'sw.js'), '"index.html",revision:"', '$&next');
     await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
     await button(page, 'Reload').click();
     await expect(page).toHaveTitle('Next release');

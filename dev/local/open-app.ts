@@ -11,6 +11,8 @@ import { services } from '@/data/services';
 const appStates = emitter<[AppStateStatus]>();
 const log = jest.spyOn(console, 'info').mockImplementation();
 
+// A file's first test also compiles the app.
+jest.setTimeout(300_000);
 jest.useFakeTimers({ now: new Date(2027, 2, 1, 10) });
 jest
   .spyOn(AppState, 'addEventListener')
@@ -37,6 +39,7 @@ export async function press(name: string | RegExp, role = 'button') {
 }
 
 export async function setAppState(state: AppStateStatus) {
+  Object.defineProperty(AppState, 'currentState', { value: state, configurable: true });
   gps.inBackground = state === 'background';
   await act(() => appStates.emit(state));
   await wait();

@@ -31,6 +31,7 @@ jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {}
 jest.mock('expo-crypto', () => ({
   getRandomBytes: (count: number) => crypto.getRandomValues(new Uint8Array(count)),
 }));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('react-native-maps', () => ({
   __esModule: true,
   default: 'MapView',

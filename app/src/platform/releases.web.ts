@@ -13,10 +13,16 @@ export const followReleases: typeof native.followReleases = (onReady) => {
   const workers = navigator.serviceWorker;
   const offline = () => undefined;
   window.addEventListener('load', () => void workers.register('/sw.js').catch(offline));
+  let outdated = false;
+  const offer = () => outdated && onReady(() => location.reload());
   document.addEventListener('visibilitychange', () => {
-    if (!document.hidden) workers.ready.then((worker) => worker.update()).catch(offline);
+    if (document.hidden) return;
+    offer();
+    workers.ready.then((worker) => worker.update()).catch(offline);
   });
   workers.addEventListener('controllerchange', () => {
-    isOutdated().then((outdated) => outdated && onReady(() => location.reload()), offline);
+    isOutdated()
+      .then((found) => (outdated = found))
+      .then(offer, offline);
   });
 };

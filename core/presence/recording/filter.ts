@@ -1,4 +1,4 @@
-import { toInstant } from '../../time.ts';
+import { MINUTE, toInstant } from '../../time.ts';
 import { PING_RULES } from '../pings.ts';
 import { currentVisibility } from '../visibility.ts';
 import { isDuring, noteNight } from './nights.ts';
@@ -62,5 +62,7 @@ function takeMinute(recording: Recording, minute: Fix) {
 export function takeBackgroundFixes(recording: Recording, fixes: Fix[]) {
   const { ended, open } = averageByMinute(recording.trail.minute, fixes.filter(isAccurate));
   recording.trail.minute = open;
+  // Where fixes come minutes apart, waiting for the next to end this minute would let a dot lapse.
+  if (open && open.at - (ended.at(-1) ?? open).at > MINUTE) ended.push(open);
   for (const minute of ended) takeMinute(recording, minute);
 }

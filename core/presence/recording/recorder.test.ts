@@ -69,6 +69,15 @@ test('a still phone pings every 8 minutes, and a walking one sends a ping a minu
   expect(walking.uploads.map((pings) => pings.length)).toEqual([1, 8, 8, 8]);
 });
 
+test('a fix that comes minutes after the last goes out at once', async () => {
+  const phone = await newPhone();
+  for (const _ of [1, 2, 3]) {
+    phone.now += 10 * MINUTE;
+    await phone.recorder.recordBackground([{ ...CAFE, accuracy: 10, at: phone.now }]);
+  }
+  expect(phone.pings()).toHaveLength(3);
+});
+
 test('a minute across the date line averages to the date line', async () => {
   const phone = await newPhone();
   await phone.pocket(2, (second) => offset({ lat: -16.8, lng: 180 }, 0, second - 20));

@@ -27,6 +27,15 @@ interface Parts {
 export const wantsBackground = (recording: Recording | null, now: number) =>
   recording !== null && recording.background && !isInvisible(recording, now);
 
+/** A value cut short counts as missing, so the device asks for home again. */
+function parse(stored: string | null) {
+  try {
+    return JSON.parse(stored ?? 'null') as Recording | null;
+  } catch {
+    return null;
+  }
+}
+
 /** Drops what the server would refuse, and what a zone added since has come to cover. */
 function tidy(recording: Recording, now: number) {
   if (isInvisible(recording, now)) recording.trail = emptyTrail();
@@ -46,7 +55,7 @@ export function createRecorder({ storage, now, upload, onChange }: Parts) {
   const replace = (next: (stored: Recording | null) => Recording | null) =>
     inStorage(async () => {
       const before = await storage.getItem(KEY);
-      const recording = next(before ? (JSON.parse(before) as Recording) : null);
+      const recording = next(parse(before));
       if (recording) tidy(recording, now());
       const after = recording && JSON.stringify(recording);
       if (after !== before) await (after ? storage.setItem(KEY, after) : storage.removeItem(KEY));

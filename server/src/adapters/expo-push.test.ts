@@ -2,8 +2,10 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { gunzipSync } from 'node:zlib';
+import { checkExpoPush, createPacer } from './expo-push.ts';
+import { createPushSender } from './push.ts';
 
-let requests, answer, createPushSender, createPacer, checkExpoPush;
+let requests, answer, detour;
 
 const ticketFor = ({ to }) => {
   const [, error] = /\[(\w+Error|Device\w+|Message\w+)\]/.exec(to) ?? [];
@@ -22,16 +24,20 @@ const service = createServer(async (request, response) => {
 
 beforeAll(async () => {
   await once(service.listen(0, '127.0.0.1'), 'listening');
-  // The SDK reads its address when it is imported.
-  process.env.EXPO_BASE_URL = `http://127.0.0.1:${service.address().port}`;
-  ({ createPushSender } = await import('./push.ts'));
-  ({ createPacer, checkExpoPush } = await import('./expo-push.ts'));
+  // The SDK fixed its address when it was first imported, so its requests are sent here instead.
+  const [origin, send] = [`http://127.0.0.1:${service.address().port}`, fetch];
+  detour = jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation((url, init) => send(origin + new URL(url).pathname, init));
 });
 beforeEach(() => {
   requests = [];
   answer = (messages) => ({ json: { data: messages.map(ticketFor) } });
 });
-afterAll(() => service.close().closeAllConnections());
+afterAll(() => {
+  service.close().closeAllConnections();
+  detour.mockRestore();
+});
 
 const sender = (options = {}) =>
   createPushSender({ secret: 's'.repeat(32), contact: 'mailto:town@example.org', ...options });

@@ -10,9 +10,9 @@ export function useArrival(items: Notification[] | undefined, path: string) {
   const [before, setBefore] = useState(items);
   const [arrival, setArrival] = useState<Notification>();
 
-  const deservesBanner = ({ id, read, data }: Notification) =>
+  const deservesBanner = ({ id, read, data, createdAt }: Notification) =>
     !read &&
-    before?.every((old) => old.id !== id) &&
+    before?.every((old) => old.id !== id && old.createdAt <= createdAt) &&
     !muted.includes(KINDS[data.kind].channel) &&
     path !== INBOX_PATH &&
     !(data.kind === 'message' && path === notificationPath(data));

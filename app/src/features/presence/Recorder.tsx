@@ -1,10 +1,12 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { inTurn } from '#core/in-turn.ts';
+import { isInvisible } from '#core/presence/recording/filter.ts';
 import type { Fix } from '#core/presence/recording/thinning.ts';
 import { MINUTE, toInstant } from '#core/time.ts';
 import type { DemoTab } from '@/data/demo-tab';
 import { prefetchMe } from '@/data/me';
+import { useNow } from '@/data/now';
 import { services } from '@/data/services';
 import { useActive } from '@/platform/active';
 import { startBackground, stopBackground } from '@/platform/location';
@@ -28,11 +30,12 @@ const inOrder = inTurn();
 
 function Measured() {
   const { t } = useTranslation();
-  const visible = useVisibility().mode !== 'invisible';
-  const access = useDevice((device) => device.access);
-  const chosen = useDevice(({ recording }) => recording?.background);
+  const now = useNow();
+  const { access, recording } = useDevice();
+  const visible = !!recording && !isInvisible(recording, now);
+  const chosen = recording?.background;
   useDeviceState();
-  useFixes(visible ? ping : undefined);
+  useFixes(visible && recording.homeAsked ? ping : undefined);
 
   // `access` is new on each return to the app, which is when Android lets the task start again.
   useEffect(() => {

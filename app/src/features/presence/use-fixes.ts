@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
-import { PING_RULES } from '#core/presence/pings.ts';
+import { whyWithheld } from '#core/presence/recording/filter.ts';
 import { hasMoved, type Fix } from '#core/presence/recording/thinning.ts';
 import { MINUTE } from '#core/time.ts';
 import { useMe } from '@/data/me';
 import { useActive } from '@/platform/active';
 import { watchFixes, type LocationAccess } from '@/platform/location';
 import { refreshAccess } from './access';
-import { recorder, useDevice } from './device';
+import { byServerClock, recorder, useDevice } from './device';
 import { useVisibility } from './use-visibility';
 
 export const canLocate = (access?: LocationAccess) =>
@@ -23,16 +23,23 @@ export function useDeviceState() {
   }, [active, id, lasting, openUntil]);
 }
 
-function watchUntilStopped(onGoodFix?: (fix: Fix) => unknown) {
-  let found = false;
+/** The map is drawn again for a real change, and not for each second's jitter. */
+function show(fix: Fix) {
+  const { fix: shown, lost } = useDevice.getState();
+  if (lost || !shown || hasMoved(shown, fix) || Math.abs(shown.accuracy - fix.accuracy) > 10)
+    useDevice.setState({ fix, lost: false });
+}
+
+/** Watches until stopped, and hands over the first fix that may leave the device. */
+function watchOnce(take?: (fix: Fix) => unknown) {
+  let taken = false;
   return watchFixes(
     (fix) => {
-      const { fix: shown, lost } = useDevice.getState();
-      if (!found || lost || !shown || hasMoved(shown, fix))
-        useDevice.setState({ fix, lost: false });
-      if (found || fix.accuracy > PING_RULES.worstAccuracyM) return;
-      found = true;
-      onGoodFix?.(fix);
+      show(fix);
+      const { recording } = useDevice.getState();
+      if (taken || !recording || whyWithheld(recording, byServerClock(fix))) return;
+      taken = true;
+      take?.(fix);
     },
     () => {
       useDevice.setState({ lost: true });
@@ -48,10 +55,10 @@ export function useFixes(eachMinute?: (fix: Fix) => unknown) {
   useEffect(() => {
     if (!active || !allowed) return;
     // A still device reports nothing, but a new watch always begins with a fix.
-    let stop = watchUntilStopped(eachMinute);
+    let stop = watchOnce(eachMinute);
     const timer = setInterval(() => {
       stop();
-      stop = watchUntilStopped(eachMinute);
+      stop = watchOnce(eachMinute);
     }, MINUTE);
     return () => {
       clearInterval(timer);

@@ -1,4 +1,4 @@
-import { DAY, MINUTE, SECOND } from '#core/time.ts';
+import { HOUR, MINUTE, SECOND } from '#core/time.ts';
 import type { Feature } from '#server/feature.ts';
 import { listDevices, readSettings } from './devices.ts';
 import { deliverNotices } from './fan-out.ts';
@@ -15,8 +15,8 @@ export const notifications: Feature = {
     { name: 'deliver-notices', everyMs: MINUTE, wakeOn: 'outbox', run: deliverNotices },
     { name: 'send-pushes', everyMs: 10 * SECOND, wakeOn: 'push', run: sendPushes },
     { name: 'send-mail', everyMs: 10 * SECOND, wakeOn: 'mail', run: sendMail },
-    { name: 'read-push-receipts', everyMs: 15 * MINUTE, run: readReceipts },
-    { name: 'purge-inboxes', everyMs: DAY, run: purgeInboxes },
+    { name: 'read-push-receipts', everyMs: MINUTE, run: readReceipts },
+    { name: 'purge-inboxes', everyMs: HOUR, run: purgeInboxes },
   ],
   exportData: async (ctx, viewer) => ({
     'notifications.json': {

@@ -171,6 +171,16 @@ test('a token has one owner, and ends with its sign-in', async () => {
   expect(pushesTo(next)).toEqual([]);
 });
 
+test('a device that gives up its token gets no more pushes', async () => {
+  const bob = await world.member();
+  for (const _ of [1, 2]) {
+    await write({ to: [bob.key], kind: 'reminder' });
+    await world.advance();
+    await bob.call('DELETE /me/push-token');
+  }
+  expect(pushesTo(bob)).toHaveLength(1);
+});
+
 test('the inbox comes in pages, is marked read by its owner alone, and keeps 30 days', async () => {
   const [bob, other] = [await world.member(), await world.member()];
   await Promise.all(Array.from({ length: 35 }, () => write({ to: [bob.key], kind: 'reminder' })));

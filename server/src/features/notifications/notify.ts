@@ -1,7 +1,9 @@
 import type { Activity } from '#core/moments/activities.ts';
 import { KINDS, type Kind } from '#core/notifications/kinds.ts';
+import { prepared, type Slots } from '#server/db/prepared.ts';
 import type { Change } from '#server/events/change.ts';
 import type { Mail } from '#server/ports/mail.ts';
+import type { Subject } from './tables.ts';
 
 export interface Detail {
   /** With `friend_free`. */
@@ -21,23 +23,33 @@ interface Notice {
   detail?: Detail;
 }
 
+const insertNotice = prepared((sql, $: Slots<Subject & { readers: string }>) =>
+  sql.insertInto('notices').values({
+    readers: $('readers'),
+    kind: $('kind'),
+    actorKey: $('actorKey'),
+    momentKey: $('momentKey'),
+    threadKey: $('threadKey'),
+    messageKey: $('messageKey'),
+    detail: $('detail'),
+    createdAt: $('createdAt'),
+  }),
+);
+
 /** Tells members of something, if and only if the change commits. It costs the action one insert. */
 export async function notify(change: Change, notice: Notice): Promise<void> {
   const { to, kind, detail } = notice;
   if (to.length === 0) return;
-  await change.sql
-    .insertInto('notices')
-    .values({
-      readers: JSON.stringify([...new Set(to)]),
-      kind,
-      actorKey: (KINDS[kind].personal && notice.actorKey) ?? null,
-      momentKey: notice.momentKey ?? null,
-      threadKey: kind === 'message' ? (notice.threadKey ?? null) : null,
-      messageKey: notice.messageKey ?? null,
-      detail: detail ? JSON.stringify(detail) : null,
-      createdAt: change.now,
-    })
-    .execute();
+  await insertNotice(change.sql, {
+    readers: JSON.stringify([...new Set(to)]),
+    kind,
+    actorKey: (KINDS[kind].personal && notice.actorKey) ?? null,
+    momentKey: notice.momentKey ?? null,
+    threadKey: kind === 'message' ? (notice.threadKey ?? null) : null,
+    messageKey: notice.messageKey ?? null,
+    detail: detail ? JSON.stringify(detail) : null,
+    createdAt: change.now,
+  });
   change.emit({ type: 'outbox' });
 }
 

@@ -8,7 +8,7 @@ const INBOX_KEPT_MS = 30 * DAY;
 const RECEIPT = { readyMs: 15 * MINUTE, keptMs: DAY };
 
 /** Deletes the tokens that a push's receipt, and not yet its ticket, showed to be dead. */
-export async function readReceipts({ db, clock, push }: Context): Promise<void> {
+export async function readReceipts({ db, clock, push, log }: Context): Promise<void> {
   const now = clock.now();
   await db.write((sql) =>
     sql
@@ -24,7 +24,9 @@ export async function readReceipts({ db, clock, push }: Context): Promise<void> 
     .limit(ROWS_AT_ONCE);
   for (let rows = await ready.execute(); rows.length > 0; rows = await ready.execute()) {
     const tickets = rows.map(({ ticket }) => ticket);
-    const invalid = new Set(await push.invalidTickets?.(tickets));
+    const answer = await push.invalidTickets?.(tickets).catch(() => null);
+    if (answer === null) return log.warn('push receipts not read');
+    const invalid = new Set(answer);
     const dead = rows.filter(({ ticket }) => invalid.has(ticket)).map(({ tokenKey }) => tokenKey);
     const newest = Math.max(...rows.map(({ createdAt }) => createdAt));
     await db.write(async (sql) => {
