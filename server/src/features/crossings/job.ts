@@ -1,10 +1,12 @@
 import { once } from 'node:events';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
+import type { SelectQueryBuilder } from 'kysely';
 import { chunks } from '#core/chunks.ts';
 import { CROSSING_JOB_MS } from '#core/crossings/rules.ts';
 import type { Context } from '#server/context.ts';
 import type { Sql } from '#server/db/database.ts';
+import type { Tables } from '#server/db/tables.ts';
 import { finishRun, startRun, type Run } from '#server/features/presence/rounds.ts';
 import type { Job } from '#server/jobs/job.ts';
 import { finishErasing } from './erase.ts';
@@ -20,21 +22,30 @@ type Runner = Pick<Context, 'db' | 'clock' | 'events'> & Pick<Assignment, 'setti
 const SMALL = { newTracks: 200, tracks: 3000, toSettle: 1000, places: 3000 };
 const HINTS_AT_ONCE = 10_000;
 
+async function exceeds<Table extends keyof Tables>(
+  rows: SelectQueryBuilder<Tables, Table, object>,
+  most: number,
+) {
+  return (
+    (
+      await rows
+        .select(({ lit }) => lit(1).as('found'))
+        .limit(1)
+        .offset(most)
+        .execute()
+    ).length > 0
+  );
+}
+
 async function isSmall(sql: Sql, run: Run) {
-  const tracks = recentTracks(sql, run).select('slot');
-  const beyond = [
-    tracks.limit(1).offset(SMALL.tracks),
-    tracks.where('round', '>', run.examined).limit(1).offset(SMALL.newTracks),
-    sql
-      .selectFrom('recentCrossings')
-      .select('count')
-      .where(dueToSettle(run))
-      .limit(1)
-      .offset(SMALL.toSettle),
-    sql.selectFrom('places').select('key').limit(1).offset(SMALL.places),
-  ];
-  for (const query of beyond) if (await query.executeTakeFirst()) return false;
-  return true;
+  const tracks = recentTracks(sql, run);
+  const newTracks = tracks.where('round', '>', run.examined);
+  return !(
+    (await exceeds(tracks, SMALL.tracks)) ||
+    (await exceeds(newTracks, SMALL.newTracks)) ||
+    (await exceeds(sql.selectFrom('recentCrossings').where(dueToSettle(run)), SMALL.toSettle)) ||
+    ((await exceeds(newTracks, 0)) && (await exceeds(sql.selectFrom('places'), SMALL.places)))
+  );
 }
 
 /** The thread ends with its run, and gives back all of its memory. */

@@ -18,40 +18,38 @@ const START: Position = { day: 2 ** 31 - 1, otherKey: 0 };
 
 type Listing = Position & { viewerKey: number; now: number };
 
-const seenBy = (mine: string, theirs: string, source: string, settled: 0 | 1) =>
-  `select "member${mine}" as "memberKey", "member${theirs}" as "otherKey", "lastDay" as day,
-     "place${mine}" as place, ${settled} as settled from ${source}`;
+const firstPage = raw`order by day desc, "otherKey" desc limit ${raw.lit(PAGE_ROWS)}`;
 
-/** Every row of both tables, once as each of its two members sees it. */
-const crossed = raw.raw<Position & { memberKey: number; place: number }>(`(
-  ${seenBy('A', 'B', '"recentCrossings"', 0)}
-  union all ${seenBy('B', 'A', '"recentPartners" natural join "recentCrossings"', 0)}
-  union all ${seenBy('A', 'B', 'crossings', 1)}
-  union all ${seenBy('B', 'A', 'crossings', 1)}
-)`);
-
+/** The viewer is member A or B, in either table. Each of the four gives a page, and those are merged. */
 const selectCrossings = prepared((sql, $: Slots<Listing>) => {
   const viewer = $('viewerKey');
-  const other = raw.ref<number>('crossed.otherKey');
-  return sql
-    .selectFrom(crossed.as('crossed'))
-    .select(['day', 'otherKey', 'place'])
-    .where('memberKey', '=', viewer)
-    .where(raw<boolean>`(day, "otherKey") < (${$('day')}, ${$('otherKey')})`)
-    .where(
-      raw<boolean>`not exists (
-        select 1 from "recentCrossings" since where settled = 1 and ${isPair('since', viewer, other)}
-      )`,
-    )
-    .where(
-      raw<boolean>`exists (
-        select 1 from members where key = ${other} and (visibility != 'invisible' or "openUntil" > ${$('now')})
-      )`,
-    )
-    .where(reachable(viewer, other))
-    .orderBy('day', 'desc')
-    .orderBy('otherKey', 'desc')
-    .limit(raw.lit(PAGE_ROWS));
+
+  function pageOf(source: string, [mine, theirs]: 'AB' | 'BA') {
+    const other = raw.ref<number>(`pair.member${theirs}`);
+    const hasCrossedSince = raw`exists (select 1 from "recentCrossings" since where ${isPair('since', viewer, other)})`;
+    return raw`select * from (
+      select "lastDay" as day, ${other} as "otherKey", ${raw.ref(`place${mine}`)} as place
+      from ${raw.raw(source)} as pair
+      where ${raw.ref(`member${mine}`)} = ${viewer}
+        and ("lastDay", ${other}) < (${$('day')}, ${$('otherKey')})
+        and not ${source === 'crossings' ? hasCrossedSince : raw`false`}
+        and ${reachable(viewer, other)}
+        and exists (
+          select 1 from members
+          where key = ${other} and (visibility != 'invisible' or "openUntil" > ${$('now')})
+        )
+      ${firstPage}
+    ) as page`;
+  }
+
+  const pages = raw<Position & { place: number }>`(
+    ${pageOf('"recentCrossings"', 'AB')}
+    union all ${pageOf('"recentPartners" natural join "recentCrossings"', 'BA')}
+    union all ${pageOf('crossings', 'AB')}
+    union all ${pageOf('crossings', 'BA')}
+    ${firstPage}
+  )`;
+  return sql.selectFrom(pages.as('pages')).selectAll();
 });
 
 /** The next `PAGE_ROWS` members whom the viewer crossed and may see, each on the day they last did. */
