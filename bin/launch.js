@@ -21,6 +21,7 @@ export async function launch(entry, args, needs) {
     if (!INSTALLED && !process.env.PROXIMITY_NO_INSTALL) await installPackages(needs);
     await become(node, [
       '--disable-warning=ExperimentalWarning',
+      '--expose-gc',
       ...(INSTALLED ? ['--import', new URL('strip-types.js', import.meta.url).href] : []),
       join(ROOT, entry),
       ...args,

@@ -12,6 +12,8 @@ const { args: names } = program
   .addArgument(new Argument('[step...]', 'all by default').choices(STEPS.map(({ name }) => name)))
   .parse();
 
+const namesOf = (list: Step[]) => list.map(({ name }) => name).join(', ');
+
 let steps = STEPS.filter(({ name }) => names.length === 0 || names.includes(name));
 const needed = (need: Need) => steps.some(({ needs }) => needs?.includes(need));
 
@@ -24,7 +26,7 @@ for (const [need, find] of NOT_EVERYWHERE) {
   if (!needed(need) || (await find())) continue;
   if (process.env.CI) program.error(`This machine has no ${need}, and CI leaves nothing out.`);
   const leftOut = steps.filter(({ needs }) => needs?.includes(need));
-  console.log(`Left out, for want of ${need}: ${leftOut.map(({ name }) => name).join(', ')}.`);
+  console.log(`Left out, for want of ${need}: ${namesOf(leftOut)}.`);
   steps = steps.filter((step) => !leftOut.includes(step));
 }
 if (!process.env.PROXIMITY_TEST_DATA) {
@@ -60,23 +62,30 @@ async function run(step: Step) {
   const seconds = Math.round((performance.now() - started) / 1000);
   const verdict = failed > 0 ? 'FAIL' : 'ok  ';
   console.log(`${verdict} ${step.name.padEnd(9)} ${passed} of ${passed + failed} in ${seconds} s`);
+  return failed === 0;
 }
 
 const waiting = STEPS.filter(
   (step) => steps.includes(step) || (step.name === 'web' && needed('web')),
 );
-console.log(`Running ${waiting.map(({ name }) => name).join(', ')}. Logs are in .cache/test.`);
+console.log(`Running ${namesOf(waiting)}. Logs are in .cache/test.`);
 
-let webBuilt: Promise<void> | undefined;
+const needsWeb = ({ needs }: Step) => needs?.includes('web') === true;
+let webBuild: Promise<unknown> | undefined;
+let webBuilt = false;
+
 async function workThrough() {
-  while (waiting.length > 0 && !interruption.signal.aborted) {
-    const index = waiting.findIndex(({ needs }) => !(webBuilt && needs?.includes('web')));
-    const [step] = index < 0 ? [] : waiting.splice(index, 1);
-    if (step?.name === 'web') webBuilt = run(step).finally(() => (webBuilt = undefined));
-    await (step && step.name !== 'web' ? run(step) : webBuilt);
+  while (!interruption.signal.aborted) {
+    if (waiting.every(needsWeb)) await webBuild;
+    const step = waiting.find((next) => webBuilt || !needsWeb(next));
+    if (!step) return;
+    waiting.splice(waiting.indexOf(step), 1);
+    if (step.name === 'web') await (webBuild = run(step).then((ok) => (webBuilt = ok)));
+    else await run(step);
   }
 }
 await Promise.all(Array.from({ length: availableParallelism() }, workThrough));
 
+if (waiting.length > 0) console.log(`Not run: ${namesOf(waiting)}.`);
 console.log(`${total.passed} passed, ${total.failed} failed`);
 process.exitCode = total.failed > 0 || waiting.length > 0 ? 1 : 0;

@@ -3,6 +3,7 @@ import { loadSecret } from '#server/secret.ts';
 import { startServer } from '#server/server.ts';
 import { claimData } from './database.ts';
 import { loadSettings } from './env-file.ts';
+import { releaseMemoryWhenIdle } from './idle-memory.ts';
 import { mailOf, photosOf, smsOf } from './ports.ts';
 import { stopOnSignal } from './stop.ts';
 import { currentWebApp } from './web-app.ts';
@@ -30,6 +31,7 @@ export async function serve() {
   if (settings.DATABASE_URL && !settings.SECRET) {
     log.warn('SECRET is not set, so a sign-in holds only on the nodes that share this DATA_DIR');
   }
+  releaseMemoryWhenIdle();
   stopOnSignal(async () => {
     log.info('Stopping');
     await server.close();
