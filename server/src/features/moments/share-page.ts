@@ -6,6 +6,7 @@ import { momentState } from '#core/moments/lifecycle.ts';
 import { sharePath } from '#core/moments/nearby.ts';
 import { snap } from '#core/presence/grid.ts';
 import type { Context } from '#server/context.ts';
+import { citiesOf } from '#server/features/places/cities/held.ts';
 import { searchCities } from '#server/features/places/cities/search.ts';
 import { html } from '#server/http/html.ts';
 import { pageLanguage, sendPage } from '#server/http/page.ts';
@@ -61,7 +62,7 @@ async function momentPage(ctx: Context, moment: MomentRow, language: Language, o
     timeStyle: 'short',
     timeZone,
   });
-  const [town] = await searchCities('', snap(moment));
+  const [town] = searchCities(await citiesOf(ctx), '', snap(moment));
   const state = momentState(moment, moment.spots, ctx.clock.now());
   const over = (state === 'ended' || state === 'cancelled') && texts[state];
 
