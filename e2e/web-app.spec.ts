@@ -1,5 +1,6 @@
 import { cp, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { startTestDemo } from '#dev/testing/demo.ts';
 import { scratchFolder } from '#dev/testing/scratch.ts';
 import { startWorld } from '#dev/testing/world.ts';
 import { webRoot } from './harness/browser.ts';
@@ -40,6 +41,30 @@ test('the web app can be installed, and then opens any screen with no network', 
   await expect(shown(page, 'Ben')).toBeVisible();
   await page.goto('/settings/location');
   await expect(heading(page, 'Private zones')).toBeVisible();
+});
+
+test("the demo's own script is kept too, from the first visit", async ({ browse }) => {
+  const demo = await startTestDemo({ webRoot, empty: true });
+  try {
+    const page = await (await browse(demo.url, null, WITH_WORKER)).newPage();
+    await page.goto('/welcome');
+    await installed(page);
+    const missing = () =>
+      page.evaluate(async () => {
+        const loaded = performance
+          .getEntriesByType('resource')
+          .filter(({ name }) => name.includes('/demo/'));
+        return (await Promise.all(loaded.map(({ name }) => caches.match(name)))).includes(
+          undefined,
+        );
+      });
+    await expect.poll(missing).toBe(false);
+    await page.context().setOffline(true);
+    await page.reload();
+    await expect(page.getByRole('complementary', { name: 'Demo' })).toBeVisible();
+  } finally {
+    await demo.close();
+  }
 });
 
 test('an app left open hears of a new release, and reloads into it', async ({ browse }) => {

@@ -25,8 +25,7 @@ const screens: RuntimeCaching = {
 
 /** What a server adds to the page, such as the demo's script. Members' data never comes here. */
 const additions: RuntimeCaching = {
-  urlPattern: ({ request, sameOrigin }) =>
-    sameOrigin && ['script', 'style'].includes(request.destination),
+  urlPattern: ({ url, sameOrigin }) => sameOrigin && /\.(js|ts|css)$/.test(url.pathname),
   handler: 'NetworkFirst',
   options: { cacheName: 'additions', expiration: { maxEntries: 40 } },
 };

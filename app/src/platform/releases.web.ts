@@ -7,6 +7,15 @@ async function isOutdated() {
   return !(await page.text()).includes(running);
 }
 
+/** A first worker did not see the page's code load. Asking for it again lets the worker keep it. */
+const handOverCode = () =>
+  Promise.allSettled(
+    performance
+      .getEntriesByType('resource')
+      .filter(({ name }) => name.startsWith(location.origin) && /\.(js|ts|css)$/.test(name))
+      .map(({ name }) => fetch(name).then(({ body }) => body?.cancel())),
+  );
+
 /** Installs the service worker, and looks for a new release at each return to the app. */
 export const followReleases: typeof native.followReleases = (onReady) => {
   if (__DEV__ || !('serviceWorker' in navigator)) return;
@@ -21,6 +30,7 @@ export const followReleases: typeof native.followReleases = (onReady) => {
     workers.ready.then((worker) => worker.update()).catch(offline);
   });
   workers.addEventListener('controllerchange', () => {
+    void handOverCode();
     isOutdated()
       .then((found) => (outdated = found))
       .then(offer, offline);

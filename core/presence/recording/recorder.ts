@@ -24,7 +24,7 @@ interface Parts {
   onChange?: (recording: Recording | null) => void;
 }
 
-export const wantsBackground = (recording: Recording | null, now: number) =>
+const wantsBackground = (recording: Recording | null, now: number) =>
   recording !== null && recording.background && !isInvisible(recording, now);
 
 /** A value cut short counts as missing, so the device asks for home again. */
