@@ -44,7 +44,7 @@ export async function announceFree(change: Change, memberKey: number) {
     detail: { activity: own.activity },
   });
   const around = await freeAround(sql, memberKey, own.dot, now);
-  change.hint([memberKey, ...around.slice(0, FREE.mostListed).map(({ key }) => key)], 'free');
+  change.hint([memberKey, ...around.map(({ key }) => key)], 'free');
 }
 
 export const freeJob: Job = {

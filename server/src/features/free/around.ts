@@ -1,9 +1,15 @@
-import { distance, type Point } from '#core/geo.ts';
+import type { Point } from '#core/geo.ts';
 import { FREE } from '#core/free/rules.ts';
 import { DOT_LIFE_MS } from '#core/presence/dots.ts';
-import { boxAround, rowsOf } from '#core/presence/grid.ts';
 import { reachable } from '#server/access/reachable.ts';
 import type { Sql } from '#server/db/database.ts';
+import { prepared, type Slots } from '#server/db/prepared.ts';
+import {
+  fromCentre,
+  isInRing,
+  nearestDots,
+  type Ring,
+} from '#server/features/presence/dot-search.ts';
 
 /** A member's own Free now, with their dot's snapped point if they show one. */
 export async function ownFree(sql: Sql, memberKey: number, now: number) {
@@ -23,25 +29,34 @@ export async function ownFree(sql: Sql, memberKey: number, now: number) {
   return { ...rest, dot: lat === null || lng === null ? null : { lat, lng } };
 }
 
-/** The other free members near a dot, nearest first. Dots are snapped, so no exact position counts. */
-export async function freeAround(sql: Sql, viewerKey: number, dot: Point, now: number) {
-  const box = boxAround(dot, FREE.radiusM);
-  const found = await sql
-    .selectFrom('freeMembers')
-    .innerJoin('dots', 'dots.memberKey', 'freeMembers.memberKey')
+const freeDots = (sql: Sql) =>
+  sql
+    .selectFrom('dots')
+    .crossJoin('freeMembers')
     .select(['dots.memberKey as key', 'activity', 'until', 'lat', 'lng'])
+    .whereRef('freeMembers.memberKey', '=', 'dots.memberKey');
+
+/** Those of these members who are free, show a dot, and exist for the viewer. */
+export const freeAmong = (sql: Sql, viewerKey: number, keys: number[], now: number) =>
+  freeDots(sql)
+    .where('dots.memberKey', 'in', keys)
     .where('until', '>', now)
     .where('seenAt', '>=', now - DOT_LIFE_MS)
-    .where('gridRow', 'in', rowsOf(box))
-    .where((eb) => {
-      const sides = [eb('lng', '>=', box.west), eb('lng', '<=', box.east)];
-      return box.west <= box.east ? eb.and(sides) : eb.or(sides);
-    })
-    .where('dots.memberKey', '!=', viewerKey)
     .where(reachable(viewerKey, 'freeMembers.memberKey'))
     .execute();
-  return found
-    .map((member) => ({ ...member, metres: distance(dot, member) }))
-    .filter(({ metres }) => metres <= FREE.radiusM)
-    .sort((a, b) => a.metres - b.metres || a.key - b.key);
-}
+
+const selectFree = prepared((sql, $: Slots<Ring>) =>
+  freeDots(sql)
+    .where('until', '>', $('now'))
+    .where(isInRing($))
+    .where(reachable($('viewerKey'), 'freeMembers.memberKey'))
+    .orderBy(fromCentre($))
+    .orderBy('dots.memberKey')
+    .limit($('most')),
+);
+
+/** The nearest other free members, nearest first. Dots are snapped, so no exact position counts. */
+export const freeAround = (sql: Sql, viewerKey: number, dot: Point, now: number) =>
+  nearestDots({ ...dot, viewerKey, now, most: FREE.mostListed, radiusM: FREE.radiusM }, (ring) =>
+    selectFree(sql, ring),
+  );

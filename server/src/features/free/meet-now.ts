@@ -1,6 +1,6 @@
 import { refusal } from '#core/contract/errors.ts';
 import { FREE, MEET_NOW } from '#core/free/rules.ts';
-import { wrapLongitude } from '#core/geo.ts';
+import { distance, wrapLongitude } from '#core/geo.ts';
 import { SPOTS } from '#core/moments/capacity.ts';
 import type { Venue } from '#core/moments/contract.ts';
 import { CUSTOMS } from '#core/moments/customs.ts';
@@ -16,15 +16,14 @@ import { openMoment } from '#server/features/moments/hosting.ts';
 import { locate } from '#server/features/moments/plan.ts';
 import { titleFor, venuesNear } from '#server/features/moments/suggestions.ts';
 import { lockPair } from '#server/features/people/pairs.ts';
-import { freeAround, ownFree } from './around.ts';
+import { freeAmong } from './around.ts';
 import { meetingsOf } from './meetings.ts';
 
-/** The two must be in each other's list. They meet for what the invited one is free for. */
+/** The two must be free and near each other. They meet for what the invited one is free for. */
 async function requireFreePair(sql: Sql, senderKey: number, guestKey: number, now: number) {
-  const dot = (await ownFree(sql, senderKey, now))?.dot;
-  const guest =
-    dot && (await freeAround(sql, senderKey, dot, now)).find(({ key }) => key === guestKey);
-  if (!guest) throw refusal('not_free');
+  const both = await freeAmong(sql, senderKey, [senderKey, guestKey], now);
+  const [dot, guest] = both[0]?.key === senderKey ? both : both.reverse();
+  if (!dot || !guest || distance(dot, guest) > FREE.radiusM) throw refusal('not_free');
   const halfway = {
     lat: (dot.lat + guest.lat) / 2,
     lng: wrapLongitude(dot.lng + wrapLongitude(guest.lng - dot.lng) / 2),

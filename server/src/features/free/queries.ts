@@ -1,5 +1,4 @@
 import type { FreeNow } from '#core/free/contract.ts';
-import { FREE } from '#core/free/rules.ts';
 import { toInstant } from '#core/time.ts';
 import { loadPeople } from '#server/access/people.ts';
 import type { Context } from '#server/context.ts';
@@ -13,10 +12,7 @@ export async function listFree(ctx: Context, viewerKey: number): Promise<FreeNow
   const mine = own ? { activity: own.activity, until: toInstant(own.until) } : null;
   if (!own?.dot) return { items: [], next: null, mine, located: false };
 
-  const nearest = (await freeAround(ctx.db.read, viewerKey, own.dot, now)).slice(
-    0,
-    FREE.mostListed,
-  );
+  const nearest = await freeAround(ctx.db.read, viewerKey, own.dot, now);
   const people = await loadPeople(
     ctx,
     viewerKey,
