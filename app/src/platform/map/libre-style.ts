@@ -93,15 +93,14 @@ const names = (colors: Colors): LayerSpecification[] => [
   ...placeLayers(colors, { id: 'places', source: 'places', minzoom: 12 }),
   {
     id: 'ring-names',
-    source: 'rings',
+    source: 'ringNames',
     type: 'symbol',
     minzoom: 11,
     layout: {
       'text-field': ['get', 'label'],
       'text-font': FONT.strong,
       'text-size': 11,
-      'symbol-placement': 'line',
-      'symbol-spacing': 400,
+      'text-variable-anchor': ['center', 'right', 'left', 'top-right', 'top-left'],
     },
     paint: lettering(colors, colors.teal),
   },
@@ -131,6 +130,7 @@ export function mapStyle(
     sources: {
       ...(streets && { streets }),
       rings: source(rings, (ring) => [outline(circle(ring)), ring]),
+      ringNames: source(rings, (ring) => [dot(offset(ring.centre, -ring.radiusM, 0)), ring]),
       areas: source(areas, (area) => [outline(area.outline), { color: colors[area.color] }]),
       places: source(places, (place) => [dot(place), place]),
       markers: source(markers, ({ point, standing = false }) => [dot(point), { standing }]),
