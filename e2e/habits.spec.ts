@@ -63,8 +63,11 @@ test('back, forward and reload keep their meaning, and the side rail works from 
   await isOn('Blocked people', '/settings/blocked');
   await page.goBack();
   await isOn('Settings', '/settings');
+  await button(page, 'Sign out').click();
+  await expect(sheet(page)).toBeVisible();
   await page.goBack();
   await isOn('Chats', '/chats');
+  await expect(sheet(page)).toBeHidden();
   await page.goForward();
   await link(page, 'Blocked people').click();
   await tab(page, 'Crossings').click();

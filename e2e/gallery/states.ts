@@ -75,7 +75,7 @@ export const STATES: Record<string, Record<string, State>> = {
     'moment-new': { path: '/moments/new' },
     'moment-place': {
       path: '/moments/new',
-      steps: ['moments.form.place', ['places.place.search', 'jardin']],
+      steps: ['places.place.choose', ['places.place.search', 'jardin']],
     },
     'moment-open': { path: '/moments/:open' },
     'moment-first-join': { path: '/moments/:open', as: 'alone', steps: ['moments.actions.join'] },

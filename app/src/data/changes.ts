@@ -3,7 +3,7 @@ import { refresh } from './cache';
 
 /** The paths whose answers each kind of change can alter. A person shows up in all of them. */
 const AFFECTED: Record<Hint['kind'], string[]> = {
-  me: ['/me', '/free', '/map', '/crossings'],
+  me: ['/me', '/free', '/map'],
   crossing: ['/crossings', '/people', '/history', '/free', '/requests', '/map'],
   person: ['/'],
   request: ['/requests', '/people', '/moments', '/free'],

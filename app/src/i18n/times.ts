@@ -4,7 +4,8 @@ import { currentLanguage, i18n } from './i18n';
 /** Epoch milliseconds, or an ISO instant as the API gives it. */
 type Instant = number | string;
 
-const LOCALES = { en: 'en-GB', fr: 'fr-FR' };
+/** Both put the day first and use the 24-hour clock. */
+export const currentLocale = () => ({ en: 'en-GB', fr: 'fr-FR' })[currentLanguage()];
 
 const STYLES = {
   clock: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
@@ -25,8 +26,9 @@ function makeFormat(locale: string, options: Intl.DateTimeFormatOptions, timeZon
 }
 
 function format(style: keyof typeof STYLES, at: Instant, timeZone?: string) {
-  const locale = LOCALES[currentLanguage()];
-  const key = `${locale} ${style} ${timeZone}`;
+  const locale = currentLocale();
+  // A format keeps the zone that the device had when it was made, and phones travel.
+  const key = `${locale} ${style} ${timeZone ?? new Date().getTimezoneOffset()}`;
   const made = formats.get(key) ?? makeFormat(locale, STYLES[style], timeZone);
   formats.set(key, made);
   return made.format(new Date(at));

@@ -9,6 +9,9 @@ export const setPageLanguage = (_language: string) => {};
 export const focusScreen = (_screen: unknown) => {};
 export const outOfReach: ViewStyle = {};
 
+/** A phone's back button reaches a modal by itself. */
+export const onBrowserBack = (_listener: () => void) => () => {};
+
 /** Colours what lies behind the screens, which shows during transitions. */
 export function setPageColors(colors: { paper: string; teal: string }) {
   void setBackgroundColorAsync(colors.paper);

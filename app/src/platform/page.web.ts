@@ -20,6 +20,11 @@ export function focusScreen(screen: HTMLElement | null) {
 /** Unlike `display: none`, this keeps a tab's layout and scroll position for its return. */
 export const outOfReach = { contentVisibility: 'hidden' };
 
+export function onBrowserBack(listener: () => void) {
+  addEventListener('popstate', listener);
+  return () => removeEventListener('popstate', listener);
+}
+
 export const setPageColors: typeof native.setPageColors = ({ paper, teal }) => {
   document.documentElement.style.setProperty('--paper', paper);
   document.documentElement.style.setProperty('--teal', teal);

@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAvoidingView } from '@/platform/keyboard';
+import { onBrowserBack } from '@/platform/page';
 import { IconButton } from './IconButton';
 import { Appear } from './motion';
 import { Text } from './Text';
@@ -30,6 +31,7 @@ export function SheetFrame(props: SheetFrameProps & { above?: ReactNode }) {
   const styles = useStyles();
   const wide = useWide();
   const insets = useSafeAreaInsets();
+  useEffect(() => onBrowserBack(onClose), [onClose]);
   return (
     <Modal
       transparent

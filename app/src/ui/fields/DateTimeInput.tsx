@@ -1,8 +1,8 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
-import { clockTime, dayOf, fullDate } from '@/i18n/times';
+import { clockTime, currentLocale, dayOf, fullDate } from '@/i18n/times';
 import { Text } from '../Text';
 import { Touch } from '../Touch';
 import { Field, useBoxStyles, type ValueProps } from './Field';
@@ -18,47 +18,50 @@ export interface DateTimeInputProps extends ValueProps<string> {
 
 export function DateTimeInput(props: DateTimeInputProps) {
   const { mode, min, max, distant, value, onChange, ...field } = props;
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const styles = useBoxStyles();
-  const [open, setOpen] = useState(false);
-  // iOS draws the picker under the field; Android opens a dialog.
+  // iOS draws the picker under the field. Android's dialog would start over at each new element.
   const inline = Platform.OS === 'ios';
+  const [opened, setOpened] = useState<ReactElement>();
 
   const toDate = (text: string) =>
     new Date(mode === 'date' ? `${text}T12:00` : `2001-01-15T${text}`);
   const chosen = mode === 'date' && value ? fullDate(value) : value;
   const shown = chosen || t(`common.choose.${mode}`);
+  const picker = () => (
+    <DateTimePicker
+      testID={`${mode}-picker`}
+      mode={mode}
+      display={inline || distant ? 'spinner' : 'default'}
+      locale={currentLocale()}
+      is24Hour
+      value={value ? toDate(value) : new Date()}
+      minimumDate={min ? toDate(min) : undefined}
+      maximumDate={max ? toDate(max) : undefined}
+      onDismiss={() => setOpened(undefined)}
+      onValueChange={(_event, date) => {
+        if (!inline) setOpened(undefined);
+        onChange((mode === 'date' ? dayOf : clockTime)(date.getTime()));
+      }}
+    />
+  );
+
+  function choose() {
+    Keyboard.dismiss();
+    setOpened(opened ? undefined : picker());
+  }
+
   return (
     <Field {...field}>
       <Touch
         aria-label={field.label}
         aria-valuetext={shown}
-        aria-expanded={open}
         style={[styles.box, !!field.error && styles.invalid]}
-        onPress={() => {
-          Keyboard.dismiss();
-          setOpen(!open);
-        }}
+        onPress={choose}
       >
         <Text color={chosen ? 'ink' : 'muted'}>{shown}</Text>
       </Touch>
-      {open && (
-        <DateTimePicker
-          testID={`${mode}-picker`}
-          mode={mode}
-          display={inline || distant ? 'spinner' : 'default'}
-          locale={i18n.language}
-          is24Hour
-          value={value ? toDate(value) : new Date()}
-          minimumDate={min ? toDate(min) : undefined}
-          maximumDate={max ? toDate(max) : undefined}
-          onDismiss={() => setOpen(false)}
-          onValueChange={(_event, date) => {
-            setOpen(inline);
-            onChange((mode === 'date' ? dayOf : clockTime)(date.getTime()));
-          }}
-        />
-      )}
+      {opened && (inline ? picker() : opened)}
     </Field>
   );
 }
