@@ -1,3 +1,4 @@
+import { freeze } from 'immer';
 import type { Message } from '#core/chat/contract.ts';
 import type { ChannelEvent } from '#core/chat/socket.ts';
 import type { Conversation, ConversationState, Transport, Unsubscribe } from '#core/clients.ts';
@@ -40,7 +41,8 @@ function follow(threadId: string, parts: ConversationParts, show: (s: Conversati
 
   function add(incoming: readonly Message[], held = state.get().messages, hasEarlier?: boolean) {
     state.update((draft) => {
-      draft.messages = merge(held ?? [], incoming);
+      // Already frozen, so that immer does not look into every message again.
+      draft.messages = freeze(merge(held ?? [], incoming));
       draft.hasEarlier = hasEarlier ?? draft.hasEarlier;
       draft.error = undefined;
     });

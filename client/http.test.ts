@@ -26,12 +26,15 @@ test('a POST is never sent twice, and fails as offline until the server answers 
   expect(online.get()).toBe(true);
 });
 
-test('a call that gets no answer times out after 10 s', async () => {
+test.each([
+  ['no answer', () => new Promise(() => undefined)],
+  ['half an answer', () => Promise.resolve(new Response(new ReadableStream()))],
+])('a call that gets %s times out after 10 s', async (_, stall) => {
   using timers = mock.timers;
   timers.enable({ apis: ['setTimeout'] });
   const { call } = clientOn(() => {
     setImmediate(() => timers.tick(10 * SECOND));
-    return new Promise(() => undefined);
+    return stall();
   });
   await expect(call('POST /auth/code', codeRequest)).rejects.toMatchObject({ code: 'timeout' });
 });

@@ -60,8 +60,9 @@ export function createHttp(credentials: Credentials, options: ClientOptions) {
     const path = pattern.replace(/:(\w+)/g, (_, name: string) =>
       encodeURIComponent(params?.[name] ?? ''),
     );
-    const send = withNetworkErrors(file?.onProgress ? fetchWithProgress(file) : plainFetch);
-    const response = await ky(`${baseUrl}/api${path}`, {
+    const send: Fetch = file?.onProgress ? fetchWithProgress(file) : plainFetch;
+    let answer: unknown;
+    await ky(`${baseUrl}/api${path}`, {
       method,
       searchParams: query,
       headers: { ...headersFor(credential), ...(file && { 'Content-Type': file.type }) },
@@ -70,13 +71,15 @@ export function createHttp(credentials: Credentials, options: ClientOptions) {
       retry: RETRY,
       timeout: false,
       totalTimeout: file ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
-      fetch: async (...outgoing) => {
-        const answer = await send(...outgoing);
-        noteAnswer(answer);
-        return answer;
-      },
+      fetch: withNetworkErrors(async (...outgoing) => {
+        const response = await send(...outgoing);
+        noteAnswer(response);
+        // Read here, so that a body that stalls or breaks off is timed out and retried too.
+        if (response.ok) answer = await readBody(response);
+        return response;
+      }),
     });
-    return readBody(response);
+    return answer;
   }
 
   async function call(route: string, input: Input = {}) {

@@ -48,6 +48,11 @@ test('markup stays text, an address is a link, and a long text is kept but not s
   const links = message(page, text).getByRole('link');
   await expect(links).toHaveAttribute('href', 'https://example.org/menu');
   await expect(links).toHaveAttribute('rel', /noreferrer/);
+  await page.context().route('https://example.org/**', (route) => route.abort());
+  const [opened] = await Promise.all([page.context().waitForEvent('page'), links.click()]);
+  await opened.close();
+  await expect(sheet(page)).toBeHidden();
+
   await button(page, /^Options for the message/).press('Enter');
   await button(sheet(page), 'Copy text').click();
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(text);

@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type NativeScrollEvent } from 'react-native';
+import { Platform, View, type NativeScrollEvent } from 'react-native';
 import type { ThreadDetail } from '#core/chat/contract.ts';
 import { ListCell } from '@/platform/ListCell';
 import { Button } from '@/ui/Button';
@@ -52,7 +52,9 @@ export function MessageList({ thread, entries, myId, loadEarlier, onOptions }: P
         data={entries}
         CellRendererComponent={ListCell}
         keyExtractor={({ id }) => id}
-        getItemType={({ senderId }) => (senderId === myId ? 'own' : 'other')}
+        // Each earlier page makes the list draw its rows twice, which a browser does in one task.
+        drawDistance={Platform.select({ web: 100 })}
+        maxItemsInRecyclePool={2}
         renderItem={({ item, index }) => (
           <MessageRow
             thread={thread}

@@ -132,6 +132,13 @@ describe('limits', () => {
     },
   );
 
+  test('a flood of frames closes the socket', async () => {
+    const opened = await openSocket(world.url, await world.member());
+    for (let n = 0; n < 2000; n++)
+      opened.send({ type: 'subscribe', channel: `thread:${randomUUID()}` });
+    await closesAs('too_many_frames', opened);
+  });
+
   test('a socket that does not read is cut off instead of filling the memory', async () => {
     const { ann } = await directChat(world);
     const { socket, closed, hints } = await ann.listen();
