@@ -1,5 +1,5 @@
 import type { Point } from '../../geo.ts';
-import { cellsWithin } from '../grid.ts';
+import { cellsWithin, snap } from '../grid.ts';
 
 const ZONE_REACH_M = 50;
 const NEAR_HOME_M = 500;
@@ -20,6 +20,15 @@ export const zoneAround = (point: Point, kind: Zone['kind']): Zone => ({
 export function isPrivate(zones: Zone[], point: Point, accuracyM = 0): boolean {
   const possible = cellsWithin(point, accuracyM);
   return zones.some(({ cells }) => cells.some((cell) => possible.includes(cell)));
+}
+
+/**
+ * The point that the map and the lists ask the server about: the middle of a grid cell or, so that
+ * a zone's cells never leave the phone, the nearest hundredth of a degree (about a kilometre).
+ */
+export function askedPoint(zones: Zone[], point: Point): Point {
+  if (!isPrivate(zones, point)) return snap(point);
+  return { lat: Number(point.lat.toFixed(2)), lng: Number(point.lng.toFixed(2)) };
 }
 
 export function isNearHome(zones: Zone[], point: Point): boolean {

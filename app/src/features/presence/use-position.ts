@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { Point } from '#core/geo.ts';
-import { snap } from '#core/presence/grid.ts';
+import { askedPoint } from '#core/presence/recording/zones.ts';
 import { useMe } from '@/data/me';
 import { useWatched } from '@/data/online';
 import { services } from '@/data/services';
@@ -23,8 +23,10 @@ export function usePosition(): { point: Point | null; source: 'device' | 'city' 
   return { point: useSteady(here ?? homeCity), source: here ? 'device' : homeCity && 'city' };
 }
 
-/** The point to ask the server about: the centre of the member's grid cell. */
-export function useBrowsePoint(): Point | null {
-  const { point } = usePosition();
-  return useSteady(point && snap(point));
+/** What the server may know of the member's position, or of a point that they look at. */
+export function useBrowsePoint(lookingAt?: Point): Point | null {
+  const own = usePosition().point;
+  const zones = useDevice(({ recording }) => recording?.zones);
+  const point = lookingAt ?? own;
+  return useSteady(point && askedPoint(zones ?? [], point));
 }
