@@ -1,17 +1,11 @@
 import { ApiError, type Failure } from '../api-error.ts';
 import { authErrors } from '../auth/contract.ts';
 import { chatErrors } from '../chat/contract.ts';
-import { crossingsErrors } from '../crossings/contract.ts';
 import { freeErrors } from '../free/contract.ts';
-import { historyErrors } from '../history/contract.ts';
 import { moderationErrors } from '../moderation/contract.ts';
 import { momentsErrors } from '../moments/contract.ts';
-import { notificationsErrors } from '../notifications/contract.ts';
 import { peopleErrors } from '../people/contract.ts';
-import { placesErrors } from '../places/contract.ts';
-import { presenceErrors } from '../presence/contract.ts';
 import { profileErrors } from '../profile/contract.ts';
-import { requestsErrors } from '../requests/contract.ts';
 import type { ErrorTable } from './route.ts';
 
 const commonErrors = {
@@ -36,16 +30,10 @@ export const errors = {
   ...commonErrors,
   ...authErrors,
   ...profileErrors,
-  ...presenceErrors,
-  ...crossingsErrors,
   ...peopleErrors,
-  ...requestsErrors,
   ...momentsErrors,
   ...freeErrors,
   ...chatErrors,
-  ...historyErrors,
-  ...placesErrors,
-  ...notificationsErrors,
   ...moderationErrors,
 };
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { day, list, paged } from '../contract/fields.ts';
-import type { ErrorTable, RouteTable } from '../contract/route.ts';
+import type { RouteTable } from '../contract/route.ts';
 import { person } from '../people/contract.ts';
 import { CROSSING_PLACES } from './rules.ts';
 
@@ -21,5 +21,3 @@ export const crossingsRoutes = {
     response: list(crossing),
   },
 } satisfies RouteTable;
-
-export const crossingsErrors = {} satisfies ErrorTable;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { day, list, paged } from '../contract/fields.ts';
-import type { ErrorTable, RouteTable } from '../contract/route.ts';
+import type { RouteTable } from '../contract/route.ts';
 import { moment } from '../moments/contract.ts';
 import { person } from '../people/contract.ts';
 
@@ -18,5 +18,3 @@ export const historyRoutes = {
     response: list(entry),
   },
 } satisfies RouteTable;
-
-export const historyErrors = {} satisfies ErrorTable;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { id, instant, list, paged } from '../contract/fields.ts';
-import type { ErrorTable, RouteTable } from '../contract/route.ts';
+import type { RouteTable } from '../contract/route.ts';
 import { LIMITS } from '../limits.ts';
 import { KIND_NAMES, TOPICS } from './kinds.ts';
 
@@ -60,5 +60,3 @@ export const notificationsRoutes = {
   },
   'DELETE /me/push-token': { summary: 'Stop pushing to this device', access: 'signedIn' },
 } satisfies RouteTable;
-
-export const notificationsErrors = {} satisfies ErrorTable;

@@ -32,13 +32,15 @@ export type PersonDetail = z.infer<typeof personDetail>;
 const blocked = z.object({
   /** The block's own id. A block made through a Moment must not give the member's. */
   id,
-  /** The name or initial that the blocker knew at the time. */
+  /** The name or initial that the blocker knew at the time, or "?". */
   label: z.string(),
   day,
   /** Coming Moments that both had joined before the block. */
   sharedMoments: z.array(z.object({ id, title: z.string() })),
 });
 export type Blocked = z.infer<typeof blocked>;
+
+const blocking = { access: 'member', params: byId, response: blocked } as const;
 
 export const peopleRoutes = {
   'GET /people/:id': {
@@ -65,17 +67,11 @@ export const peopleRoutes = {
     access: 'member',
     params: byId,
   },
-  'PUT /people/:id/block': {
-    summary: 'Block a member, silently and both ways',
-    access: 'member',
-    params: byId,
-    response: blocked,
-  },
-  'PUT /moments/:id/block': {
-    summary: "Block a Moment's host",
-    access: 'member',
-    params: byId,
-    response: blocked,
+  'PUT /people/:id/block': { summary: 'Block a member, silently and both ways', ...blocking },
+  'PUT /moments/:id/block': { summary: "Block a Moment's host", ...blocking },
+  'PUT /messages/:id/block': {
+    summary: "Block a message's sender, even one who is out of sight",
+    ...blocking,
   },
   'DELETE /people/:id/block': { summary: 'Unblock a member', access: 'member', params: byId },
   'GET /blocks': {

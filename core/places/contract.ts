@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { lat, lng, list, queryPoint, text } from '../contract/fields.ts';
-import type { ErrorTable, RouteTable } from '../contract/route.ts';
+import type { RouteTable } from '../contract/route.ts';
 import { LIMITS } from '../limits.ts';
 import { PLACE_CATEGORIES } from './categories.ts';
 
@@ -66,5 +66,3 @@ export const placesRoutes = {
     response: basemap,
   },
 } satisfies RouteTable;
-
-export const placesErrors = {} satisfies ErrorTable;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { id, instant, lat, lng, queryPoint } from '../contract/fields.ts';
-import type { ErrorTable, RouteTable } from '../contract/route.ts';
+import type { RouteTable } from '../contract/route.ts';
 import { LIMITS } from '../limits.ts';
 import { moment } from '../moments/contract.ts';
 import { me } from '../profile/contract.ts';
@@ -52,5 +52,3 @@ export const presenceRoutes = {
     response: z.object({ people: z.array(dot), moments: z.array(moment) }),
   },
 } satisfies RouteTable;
-
-export const presenceErrors = {} satisfies ErrorTable;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { byId, id, list, paged } from '../contract/fields.ts';
-import type { ErrorTable, RouteTable } from '../contract/route.ts';
+import type { RouteTable } from '../contract/route.ts';
 import { moment } from '../moments/contract.ts';
 import { person } from '../people/contract.ts';
 
@@ -28,5 +28,3 @@ export const requestsRoutes = {
   },
   'POST /requests/:id/decline': { summary: 'Decline a request', access: 'member', params: byId },
 } satisfies RouteTable;
-
-export const requestsErrors = {} satisfies ErrorTable;

@@ -11,7 +11,7 @@ import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { toast } from '@/ui/toast';
 import { ReportSheet } from './ReportSheet';
-import { blockerOf, type Subject } from './subject';
+import { blockBehind, type Subject } from './subject';
 
 interface Props {
   subject: Subject;
@@ -26,7 +26,6 @@ function Steps({ subject, onClose, onBlocked, children }: Props) {
   const { t } = useTranslation();
   const [step, setStep] = useState<'menu' | 'report' | 'reported' | 'block'>('menu');
   const name = subject.name ?? t('moderation.thisMember');
-  const blocker = blockerOf(subject);
 
   async function showShared({ id, title }: { id: string; title: string }) {
     const look = await confirm({
@@ -39,7 +38,7 @@ function Steps({ subject, onClose, onBlocked, children }: Props) {
   }
 
   async function block() {
-    const [shared] = (await blocker?.())?.sharedMoments ?? [];
+    const [shared] = (await blockBehind(subject)).sharedMoments;
     onClose();
     onBlocked?.();
     toast(t('moderation.block.done', { name }));
@@ -59,14 +58,12 @@ function Steps({ subject, onClose, onBlocked, children }: Props) {
             title={t('moderation.report.action')}
             onPress={() => setStep('report')}
           />
-          {blocker && (
-            <Row
-              icon={Ban}
-              tone="danger"
-              title={t('moderation.block.action')}
-              onPress={() => setStep('block')}
-            />
-          )}
+          <Row
+            icon={Ban}
+            tone="danger"
+            title={t('moderation.block.action')}
+            onPress={() => setStep('block')}
+          />
         </Card>
       </Sheet>
     );
@@ -79,13 +76,11 @@ function Steps({ subject, onClose, onBlocked, children }: Props) {
       onClose={onClose}
     >
       {reported && <Text>{t('moderation.report.thanks')}</Text>}
-      {blocker && (
-        <>
-          {reported && <Text variant="strong">{t('moderation.block.also', { name })}</Text>}
-          <Text color="muted">{t('moderation.block.what')}</Text>
-          <Button kind="danger" label={t('moderation.block.action')} onPress={block} />
-        </>
-      )}
+
+      {reported && <Text variant="strong">{t('moderation.block.also', { name })}</Text>}
+      <Text color="muted">{t('moderation.block.what')}</Text>
+      <Button kind="danger" label={t('moderation.block.action')} onPress={block} />
+
       <Button
         kind="quiet"
         label={reported ? t('moderation.report.done') : t('common.cancel')}

@@ -67,6 +67,15 @@ test('a block by either side does not stop a report', async () => {
   expect((await report(bob, 'people', ann.id)).evidence).toEqual({ name: 'Ann' });
 });
 
+test('a guest who writes and then leaves can still be blocked', async () => {
+  const { ann, bob, momentId: id } = await groupChat(world);
+  const message = await bob.say('Rude');
+  await bob.call('POST /moments/:id/leave', { params: { id } });
+  expect(await ann.bodies()).toEqual(['Rude']);
+  await ann.call('PUT /messages/:id/block', { params: { id: message.id } });
+  expect(await ann.bodies()).toEqual([]);
+});
+
 test('a suspension signs out, hides, cancels Moments and says why; reinstating undoes it; both are logged', async () => {
   const { host, ann, momentId: id } = await groupChat(world);
   const seeHost = async () => (await ann.fetch(`/api/people/${host.id}`)).status;

@@ -5,10 +5,11 @@ import type { Blocked } from '#core/people/contract.ts';
 import { nameOf } from '#core/people/names.ts';
 import { toDay } from '#core/time.ts';
 import { loadGlimpses } from '#server/access/glimpses.ts';
-import { memberKeyOf, requirePerson } from '#server/access/people.ts';
+import { loadPeople, memberKeyOf, requirePerson } from '#server/access/people.ts';
 import type { Viewer } from '#server/access/viewer.ts';
 import type { Context } from '#server/context.ts';
 import { transact } from '#server/events/change.ts';
+import { messageEvidence } from '#server/features/chat/messages.ts';
 import { momentEvidence, separateInMoments } from '#server/features/moments/safety.ts';
 import { openCursor, PAGE_ROWS, toPage } from '#server/http/paging.ts';
 import { disconnect } from './connections.ts';
@@ -60,7 +61,7 @@ const block = (ctx: Context, blockerKey: number, blockedKey: number, label: stri
         createdAt: change.now,
       })
       .onConflict((conflict) =>
-        conflict.columns(['blockerKey', 'blockedKey']).doUpdateSet({ label }),
+        conflict.columns(['blockerKey', 'blockedKey']).doUpdateSet({ blockerKey }),
       )
       .returningAll()
       .executeTakeFirstOrThrow();
@@ -87,6 +88,12 @@ export async function blockHost(ctx: Context, viewer: Viewer, momentId: string) 
   const [host] = await loadGlimpses(ctx, viewer.key, [hostKey]);
   if (!host) throw refusal('not_found');
   return shape(ctx, await block(ctx, viewer.key, host[0], host[1].firstName));
+}
+
+export async function blockSender(ctx: Context, viewer: Viewer, messageId: string) {
+  const { senderKey } = await messageEvidence(ctx, viewer, messageId);
+  const sender = (await loadPeople(ctx, viewer.key, [senderKey])).get(senderKey);
+  return shape(ctx, await block(ctx, viewer.key, senderKey, sender ? nameOf(sender) : '?'));
 }
 
 /** Restores no Connection. Undoing a block that is not there is no error. */

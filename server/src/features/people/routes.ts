@@ -1,6 +1,13 @@
 import type { peopleRoutes } from '#core/people/contract.ts';
 import type { Handlers } from '#server/http/handler.ts';
-import { blockHost, blockPerson, listBlocks, unblock, unblockPerson } from './blocks.ts';
+import {
+  blockHost,
+  blockPerson,
+  blockSender,
+  listBlocks,
+  unblock,
+  unblockPerson,
+} from './blocks.ts';
 import { listConnections, removeConnection } from './connections.ts';
 import { loadPerson } from './queries.ts';
 import { requestUnlock, withdrawUnlock } from './unlocks.ts';
@@ -16,6 +23,7 @@ export const handlers: Handlers<typeof peopleRoutes> = {
     removeConnection(ctx, viewer, params.id),
   'PUT /people/:id/block': (ctx, { viewer, params }) => blockPerson(ctx, viewer, params.id),
   'PUT /moments/:id/block': (ctx, { viewer, params }) => blockHost(ctx, viewer, params.id),
+  'PUT /messages/:id/block': (ctx, { viewer, params }) => blockSender(ctx, viewer, params.id),
   'DELETE /people/:id/block': (ctx, { viewer, params }) => unblockPerson(ctx, viewer, params.id),
   'GET /blocks': (ctx, { viewer, query }) => listBlocks(ctx, viewer, query.cursor),
   'DELETE /blocks/:id': (ctx, { viewer, params }) => unblock(ctx, viewer, params),
