@@ -28,7 +28,6 @@ const city = z.object({
   lat,
   lng,
 });
-export type City = z.infer<typeof city>;
 
 const basemap = z.discriminatedUnion('kind', [
   /** Imported streets. `tiles` is a path on this server, with `{z}/{x}/{y}` in it. */

@@ -8,7 +8,7 @@ import { useNow } from '@/data/now';
 import { useRead } from '@/data/read';
 import { ringsAround } from '@/features/places/distances';
 import { PARIS, TownMap } from '@/features/places/TownMap';
-import { usePosition } from '@/features/presence/use-position';
+import { useBrowsePoint, usePosition } from '@/features/presence/use-position';
 import { ZOOMS } from '@/platform/map/types';
 import { Loaded } from '@/ui/Loaded';
 import { Screen } from '@/ui/Screen';
@@ -39,7 +39,8 @@ export function MapScreen() {
   const home = point ?? PARIS;
   const own = source === 'device' ? point : null;
   const view = useCamera(home);
-  const { camera, around } = view;
+  const { camera } = view;
+  const around = useBrowsePoint(view.around) ?? view.around;
   const read = useRead(
     'GET /map',
     { query: around },
