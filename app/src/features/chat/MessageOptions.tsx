@@ -40,9 +40,9 @@ export function MessageOptions({ thread, entry, own, onClose }: Props) {
   const copyRow = <Row icon={Copy} title={t('chat.options.copy')} onPress={copy} />;
   if (!own && entry.senderId !== null) {
     const sender = senderOf(thread, entry);
-    const from = sender && { name: nameOf(sender), personId: sender.id };
+    const name = sender && nameOf(sender);
     return (
-      <SafetySheet subject={{ kind: 'message', id: entry.id, ...from }} onClose={onClose}>
+      <SafetySheet subject={{ kind: 'message', id: entry.id, name }} onClose={onClose}>
         {copyRow}
       </SafetySheet>
     );
