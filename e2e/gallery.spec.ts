@@ -1,5 +1,5 @@
 // Photographs every screen and state into screenshots/, and checks each with axe and for clipped text.
-// Each state gets one look in turn; with SCREENSHOTS=all it gets all twelve.
+// The twelve looks take turns. SCREENSHOTS=all gives each state all of them; `fr-dark-320`, that one.
 import { globSync } from 'node:fs';
 import { MINUTE } from '#core/time.ts';
 import { PARIS } from '#dev/testing/world.ts';
@@ -10,7 +10,7 @@ import { STATES } from './gallery/states.ts';
 import { seedTown } from './gallery/town.ts';
 import { expect, test } from './harness/test.ts';
 
-const everyLook = process.env.SCREENSHOTS === 'all';
+const { SCREENSHOTS } = process.env;
 
 const LANGUAGES = { en: { texts: en, locale: 'en-GB' }, fr: { texts: fr, locale: 'fr-FR' } };
 const PHONE = { width: 390, height: 844 };
@@ -23,7 +23,11 @@ const LOOKS = ['light', 'dark'].flatMap((colorScheme) =>
 
 const allStates = Object.values(STATES).flatMap(Object.values);
 
-const looksOf = (state) => (everyLook ? LOOKS : [LOOKS[allStates.indexOf(state) % LOOKS.length]]);
+const isAskedFor = ({ language, colorScheme, viewport }) =>
+  ['all', `${language}-${colorScheme}-${viewport.width}`].includes(SCREENSHOTS);
+
+const looksOf = (state) =>
+  SCREENSHOTS ? LOOKS.filter(isAskedFor) : [LOOKS[allStates.indexOf(state) % LOOKS.length]];
 
 /** One page serves many states, since a new one costs as much as the checks. */
 async function reset(page, { onboardingStep }) {
@@ -70,7 +74,7 @@ async function reach(page, state, ids, texts) {
 
 for (const [group, states] of Object.entries(STATES)) {
   test(`the screens for ${group} are accessible and unclipped`, async ({ world, browse }) => {
-    test.setTimeout((everyLook ? 20 : 5) * MINUTE);
+    test.setTimeout((SCREENSHOTS ? 20 : 5) * MINUTE);
     const { viewers, ids } = await seedTown(world);
     const pages = {};
     const faults = [];
@@ -110,6 +114,7 @@ for (const [group, states] of Object.entries(STATES)) {
         await page.goto('about:blank');
       }
     }
+    expect(pages, 'pages opened').not.toEqual({});
     expect(faults).toEqual([]);
   });
 }

@@ -7,7 +7,7 @@ await currentWebApp();
 const { status } = spawnSync(
   process.execPath,
   ['node_modules/@playwright/test/cli.js', 'test', 'gallery.spec', ...process.argv.slice(2)],
-  { stdio: 'inherit', env: { ...process.env, SCREENSHOTS: 'all' } },
+  { stdio: 'inherit', env: { SCREENSHOTS: 'all', ...process.env } },
 );
 console.log('The pictures are in screenshots/.');
 process.exitCode = status ?? 1;

@@ -4,7 +4,7 @@ import { LIMITS } from '#core/limits.ts';
 import { birthDateProblem } from '#core/profile/age.ts';
 import type { About, HomeCity, Me } from '#core/profile/contract.ts';
 import { INTERESTS } from '#core/profile/interests.ts';
-import { fitsLength } from '#core/text.ts';
+import { fitsLength, showsSomething } from '#core/text.ts';
 import { services } from '@/data/services';
 
 const text = (most: number) =>
@@ -16,7 +16,7 @@ const text = (most: number) =>
 const choices = <Name extends string>(names: readonly Name[], most: number) =>
   array(string().oneOf(names).defined()).max(most, 'too_many').defined();
 
-const firstName = text(LIMITS.text.firstName).required('required');
+const firstName = text(LIMITS.text.firstName).test('shown', 'required', showsSomething);
 
 /** What a newcomer must give before anything else. */
 export const identitySchema = object({

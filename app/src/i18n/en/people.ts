@@ -49,6 +49,8 @@ export const people = {
     done: 'Connection removed',
   },
   errors: {
+    invisible_sender:
+      'Nobody can see a request from you while you’re Invisible. Go Discreet first.',
     no_crossing: 'You can send a request once you’ve crossed paths.',
     unlock_too_soon: 'You asked this person not long ago. You can ask again later.',
   },

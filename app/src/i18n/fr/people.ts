@@ -52,6 +52,8 @@ export const people: Translation<typeof english> = {
     done: 'Contact retiré',
   },
   errors: {
+    invisible_sender:
+      'En mode Invisible, personne ne verrait votre demande. Passez d’abord en mode Discret.',
     no_crossing: 'Vous pourrez envoyer une demande après un premier croisement.',
     unlock_too_soon: 'Vous avez déjà fait une demande récemment. Réessayez plus tard.',
   },
