@@ -30,6 +30,8 @@ export const RATES = {
   moments: { most: 20, perMs: DAY },
   joins: { most: 50, perMs: DAY },
   meetNow: { most: 10, perMs: DAY },
+  /** Blocking has no limit. Undoing has, since each round can tell who is behind a profile. */
+  unblocks: { most: 20, perMs: DAY },
   reports: { most: 20, perMs: DAY },
   mapSquares: { most: 200, perMs: DAY },
   photos: { most: 60, perMs: DAY },

@@ -85,5 +85,6 @@ export const peopleRoutes = {
 
 export const peopleErrors = {
   no_crossing: [403, 'You can send a request once you have crossed paths.'],
+  invisible_sender: [409, 'Nobody can see a request from you while you are Invisible.'],
   unlock_too_soon: [409, 'You asked this person not long ago. You can ask again later.'],
 } satisfies ErrorTable;

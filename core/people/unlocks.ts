@@ -17,7 +17,7 @@ export const hasExpired = ({ createdAt }: SentUnlock, now: number) =>
 
 /** A request as its sender sees it. Whether it was declined plays no part. */
 export function senderView(request: SentUnlock | undefined, now: number) {
-  if (!request || request.withdrawnAt !== null) return 'none';
-  if (!hasExpired(request, now)) return 'sent';
+  if (!request) return 'none';
+  if (!hasExpired(request, now)) return request.withdrawnAt === null ? 'sent' : 'none';
   return now < mayAskAgainAt(request) ? 'waiting' : 'none';
 }

@@ -34,6 +34,7 @@ const selectMembers = prepared((sql, $: Slots<{ viewer: number; keys: number[] }
         where mine."memberKey" = ${viewer}
           and theirs."momentKey" = mine."momentKey" and theirs."memberKey" = other.key
           and m.key = theirs."momentKey"
+          and (m."cancelledAt" is null or (mine.state = 'accepted' and theirs.state = 'accepted'))
       )`.as('momentTie'),
       raw<number | null>`(select d."seenAt" from dots d where d."memberKey" = other.key)`.as(
         'seenAt',

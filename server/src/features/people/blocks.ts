@@ -8,6 +8,7 @@ import { loadGlimpses } from '#server/access/glimpses.ts';
 import { loadPeople, memberKeyOf, requirePerson } from '#server/access/people.ts';
 import type { Viewer } from '#server/access/viewer.ts';
 import type { Context } from '#server/context.ts';
+import { spend } from '#server/db/rate-limits.ts';
 import { transact } from '#server/events/change.ts';
 import { messageEvidence } from '#server/features/chat/messages.ts';
 import { momentEvidence, separateInMoments } from '#server/features/moments/safety.ts';
@@ -102,12 +103,14 @@ export const unblock = (
   viewer: Viewer,
   which: { id: string } | { blockedKey: number },
 ) =>
-  transact(ctx, async ({ sql, hint }) => {
-    await sql
+  transact(ctx, async (change) => {
+    const undone = await change.sql
       .deleteFrom('blocks')
       .where((eb) => eb.and({ ...which, blockerKey: viewer.key }))
-      .execute();
-    hint([viewer.key], 'person');
+      .returning('key')
+      .executeTakeFirst();
+    if (undone) await spend(change, 'unblocks', viewer.key);
+    change.hint([viewer.key], 'person');
   });
 
 export async function unblockPerson(ctx: Context, viewer: Viewer, id: string) {

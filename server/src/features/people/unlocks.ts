@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { refusal } from '#core/contract/errors.ts';
 import { hasExpired, senderView, UNLOCK_LIFE_MS, UNLOCK_WAIT_MS } from '#core/people/unlocks.ts';
+import { currentVisibility } from '#core/presence/visibility.ts';
 import { requirePerson } from '#server/access/people.ts';
 import { reachable } from '#server/access/reachable.ts';
 import type { Viewer } from '#server/access/viewer.ts';
@@ -49,9 +50,8 @@ async function ask(change: Change, fromKey: number, toKey: number) {
   await spend(change, 'unlockRequests', fromKey);
   // Withdrawing and asking again neither rings twice nor gets round a decline.
   const resumed = mine && !hasExpired(mine, now);
-  const declinedAt =
-    mine?.declinedAt && now < mine.declinedAt + UNLOCK_WAIT_MS ? mine.declinedAt : null;
-  const request = { createdAt: resumed ? mine.createdAt : now, declinedAt, withdrawnAt: null };
+  const { createdAt, declinedAt } = resumed ? mine : { createdAt: now, declinedAt: null };
+  const request = { createdAt, declinedAt, withdrawnAt: null };
   await sql
     .insertInto('unlockRequests')
     .values({ id: randomUUID(), fromKey, toKey, ...request })
@@ -68,6 +68,7 @@ export async function requestUnlock(ctx: Context, viewer: Viewer, id: string) {
   if (key === viewer.key) throw refusal('forbidden');
   if (person.connected) return 'accepted';
   if (person.crossings === 0) throw refusal('no_crossing');
+  if (currentVisibility(viewer, ctx.clock.now()) === 'invisible') throw refusal('invisible_sender');
   return transact(ctx, (change) => ask(change, viewer.key, key));
 }
 
