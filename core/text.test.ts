@@ -10,5 +10,10 @@ test('a pile of accents on one letter does not fit', () => {
 });
 
 test('an initial is one whole character', () => {
-  expect(['e\u0301lise', '👩‍🔬 Ada', 'ßo'].map(initialOf)).toEqual(['E\u0301', '👩‍🔬', 'S']);
+  expect(['e\u0301lise', '👩‍🔬 Ada', 'ßo', '\u200eyan'].map(initialOf)).toEqual([
+    'E\u0301',
+    '👩‍🔬',
+    'S',
+    'Y',
+  ]);
 });

@@ -1,19 +1,27 @@
 import { z } from 'zod';
-import { fitsLength } from '../text.ts';
+import { fitsLength, showsSomething } from '../text.ts';
 
 export const id = z.guid().toLowerCase();
 export const byId = z.object({ id });
 
+const WITH_OR_WITHOUT_SECONDS = [null, z.TimePrecision.Minute].map(
+  (precision) => z.regexes.datetime({ offset: true, precision }).source,
+);
 /** Years 1000 to 2999: an offset can push year 9999 past what the format can write. */
-export const instant = z.iso.datetime({ offset: true }).regex(/^[12]/, 'out_of_range');
+export const instant = z
+  .string()
+  .regex(
+    new RegExp(`^(?=[12])(?:${WITH_OR_WITHOUT_SECONDS.join('|')})`),
+    'must be an ISO 8601 instant with its offset',
+  )
+  .meta({ format: 'date-time' });
 export const day = z.iso.date();
 
 export const lat = z.number().min(-90).max(90);
 export const lng = z.number().min(-180).max(180);
 
-/** A number in a query string. An empty value is missing, not zero. */
 export const queryNumber = (range: z.ZodNumber) =>
-  z.preprocess((value: number | string) => (value === '' ? undefined : Number(value)), range);
+  z.preprocess((value: number | string) => Number(value), range);
 export const queryPoint = z.object({ lat: queryNumber(lat), lng: queryNumber(lng) });
 
 /** PostgreSQL stores no NUL, and half a surrogate pair would not come back as it was sent. */
@@ -28,7 +36,8 @@ export const text = (most: number) =>
     .refine((value) => fitsLength(value, most), 'too_long')
     .meta({ description: `At most ${most} characters.` });
 
-export const requiredText = (most: number) => text(most).min(1, 'required');
+export const requiredText = (most: number) =>
+  text(most).min(1, 'required').refine(showsSomething, 'required');
 
 export const paged = z.object({ cursor: z.string().max(512).optional() });
 

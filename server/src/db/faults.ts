@@ -8,6 +8,10 @@ export const isDiskFull = (error: unknown) =>
 /** PostgreSQL refuses a number too large for its column, such as one from another list's cursor. */
 export const isOutOfRange = (error: unknown) => errorCode(error) === '22003';
 
+/** What the row refers to, such as a member or a sign-in, was deleted while the request ran. */
+export const isOrphan = (error: unknown) =>
+  ['23503', 'SQLITE_CONSTRAINT_FOREIGNKEY'].includes(errorCode(error));
+
 const OUTAGE_CODES = /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|SQLITE_(BUSY|IOERR)|08|53|57P)/;
 /** The pg driver gives these no code. */
 const OUTAGE_MESSAGES = /Connection terminated|connection error|timeout exceeded/;

@@ -48,6 +48,16 @@ test('a request that names JSON but has nothing to say is served', async () => {
   expect(answer.status).toBe(204);
 });
 
+test('an empty query value is one left out, and an instant may have no seconds', async () => {
+  const member = await world.member();
+  expect((await member.fetch('/api/moments?lat=1&lng=1&activity=&day=')).status).toBe(200);
+  expect((await member.fetch('/api/moments?lat=&lng=1')).status).toBe(400);
+  const body = { mode: 'open', until: '2027-03-01T12:00+02:00' };
+  expect((await member.call('PUT /me/visibility', { body })).openUntil).toBe(
+    '2027-03-01T10:00:00.000Z',
+  );
+});
+
 test('a cursor that the server did not make is refused', async () => {
   const member = await world.member();
   await expect(

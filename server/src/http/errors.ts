@@ -2,7 +2,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { Logger } from 'pino';
 import { ApiError } from '#core/api-error.ts';
 import { refusal } from '#core/contract/errors.ts';
-import { isDiskFull, isOutage, isOutOfRange } from '#server/db/faults.ts';
+import { isDiskFull, isOrphan, isOutage, isOutOfRange } from '#server/db/faults.ts';
 
 const OUTAGE_RETRY_SECONDS = 5;
 
@@ -13,7 +13,7 @@ function explain(error: FastifyError, request: FastifyRequest): ApiError {
     return refusal('too_large', { limit: 'bodyBytes', message });
   }
   if (status === 415) return refusal('unsupported_type');
-  if (status === 403 || status === 404) return refusal('not_found');
+  if (status === 403 || status === 404 || isOrphan(error)) return refusal('not_found');
   if (status < 500) return refusal('invalid', { message: 'The request could not be read.' });
   if (isOutOfRange(error)) return refusal('out_of_range');
   if (isDiskFull(error)) return refusal('storage_full');

@@ -34,10 +34,15 @@ function lazily(schema: z.ZodType) {
   return () => (compiled ??= z.compile(schema));
 }
 
-export const validatorCompiler: FastifySchemaCompiler<z.ZodType> = ({ schema }) => {
+/** `?day=` says no more than leaving `day` out. */
+const withoutBlanks = (query: object) =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
+export const validatorCompiler: FastifySchemaCompiler<z.ZodType> = ({ schema, httpPart }) => {
   const compiled = lazily(schema);
-  return (data: unknown) => {
-    const result = compiled().safeParse(data ?? {});
+  return (data: object | null) => {
+    const given = data ?? {};
+    const result = compiled().safeParse(httpPart === 'querystring' ? withoutBlanks(given) : given);
     return result.success ? { value: result.data } : { error: invalid(result.error) };
   };
 };

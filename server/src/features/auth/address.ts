@@ -1,4 +1,5 @@
 import { createHmac } from 'node:crypto';
+import { domainToASCII } from 'node:url';
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { z } from 'zod';
 import { fieldRefusal } from '#core/contract/errors.ts';
@@ -9,7 +10,10 @@ const emailAddress = z.email({ pattern: z.regexes.html5Email }).regex(/@.+\./);
 export const isEmail = (address: string) => address.includes('@');
 
 export function readEmail(typed: string): string {
-  const email = typed.trim().toLowerCase();
+  const email = typed
+    .trim()
+    .toLowerCase()
+    .replace(/(?<=@)[^\s@/?#\\]+$/, domainToASCII);
   if (!emailAddress.safeParse(email).success) throw fieldRefusal('email', 'invalid_email');
   return email;
 }

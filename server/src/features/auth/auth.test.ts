@@ -30,6 +30,11 @@ test('an address is trimmed and case-folded, and a pasted code may hold spaces',
   expect(again.memberId).toBe(first.memberId);
 });
 
+test('a domain may hold accents', async () => {
+  await ask({ email: 'a@München.de' });
+  expect(world.outbox.sent.mail.at(-1).to).toBe('a@xn--mnchen-3ya.de');
+});
+
 test('a phone number signs in however it is spelled', async () => {
   const ids = new Set();
   for (const phone of ['06 12 34 56 78', '+33 (0)6.12.34.56.78', '0033612345678']) {

@@ -46,6 +46,7 @@ test('each bad field is refused by name, and nothing is saved', async () => {
       { firstName: 'required', bio: 'too_long' },
     ],
     [{ bio: 'a\0b' }, { bio: 'invalid' }],
+    [{ firstName: '\u200b\u3164' }, { firstName: 'required' }],
     [{ bio: 'fuck off' }, { bio: 'offensive' }],
     [{ interests: Array(9).fill('chess') }, { interests: 'too_many' }],
   ]) {
