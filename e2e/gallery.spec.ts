@@ -35,7 +35,7 @@ async function reset(page, { onboardingStep }) {
   await page.goto('/healthz');
   await page.evaluate((step) => {
     for (const key of Object.keys(localStorage))
-      if (key !== 'session') localStorage.removeItem(key);
+      if (!['session', 'recording'].includes(key)) localStorage.removeItem(key);
     localStorage.setItem('kept', JSON.stringify({ 'onboarding-step': step }));
   }, onboardingStep);
 }

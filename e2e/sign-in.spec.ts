@@ -1,3 +1,4 @@
+import { plainPhoto } from '#dev/testing/members.ts';
 import { button, heading, shown } from './harness/locators.ts';
 import { expect, test } from './harness/test.ts';
 
@@ -38,12 +39,58 @@ test('a link leads through sign-in, and a reload on the way, back to its screen'
   ]);
 });
 
-test('a phone number signs in where the server sends SMS', async ({ world, open }) => {
+test('a newcomer signs up by phone, and all that they choose on the way is saved', async ({
+  world,
+  open,
+}) => {
   const page = await open(null, '/');
   await button(page, 'Use a phone number instead').click();
   await askForCode(page, '+33 6 12 34 56 78', 'Phone number');
   await field(page, 'Code').fill(world.outbox.codeSentTo('+33612345678'));
-  await expect(field(page, 'First name')).toBeVisible();
+
+  await field(page, 'First name').fill('Zoë');
+  await field(page, 'Birth date').fill('1994-11-05');
+  await button(page, 'Continue').click();
+  await expect(page.getByRole('alert')).toHaveText('Accept the terms to continue.');
+  await page.getByRole('checkbox', { name: 'I accept' }).check();
+  await button(page, 'Continue').click();
+
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, 'Add a photo').click(),
+  ]);
+  await chooser.setFiles({
+    name: 'me.jpg',
+    mimeType: 'image/jpeg',
+    buffer: Buffer.from(await plainPhoto()),
+  });
+  await expect(button(page, /^Main photo/)).toBeVisible();
+  // The server now counts them as onboarded, but the steps go on.
+  await page.reload();
+  await button(page, 'Continue').click();
+
+  await page.getByRole('checkbox', { name: 'Hiking' }).check();
+  await page.getByRole('checkbox', { name: 'Spanish' }).check();
+  await button(page, /^Home city/).click();
+  await page.getByLabel('Search cities').fill('lyon');
+  await button(page, /^Lyon/).first().click();
+  await page.getByRole('switch', { name: 'new in town' }).check();
+  await button(page, 'Continue').click();
+  await button(page, 'Not now').click();
+  await expect(page.getByRole('radio', { name: 'Discreet' })).toBeChecked();
+  await page.getByRole('radio', { name: 'Invisible' }).check();
+  await button(page, 'Open the map').click();
+
+  await expect(page.getByRole('tab', { name: 'Map', selected: true })).toBeVisible();
+  expect(await (await page.request.get('/api/me')).json()).toMatchObject({
+    firstName: 'Zoë',
+    interests: ['hiking'],
+    languages: ['es'],
+    homeCity: { name: 'Lyon' },
+    newInTown: true,
+    visibility: 'invisible',
+    termsAcceptedAt: expect.any(String),
+  });
 });
 
 test('a server that stays silent for 10 seconds gets a retry button', async ({ open }) => {

@@ -36,7 +36,7 @@ export function Row(props: RowProps) {
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.lines}>
-        <View style={styles.firstLine}>
+        <View style={[styles.firstLine, !!titleLines && { flexWrap: 'nowrap' }]}>
           <Text
             variant="strong"
             color={tone === 'danger' ? 'danger' : 'ink'}
@@ -46,7 +46,7 @@ export function Row(props: RowProps) {
             {title}
           </Text>
           {!!aside && (
-            <Text variant="small" color="muted">
+            <Text variant="small" color="muted" style={{ flexShrink: 0 }}>
               {aside}
             </Text>
           )}

@@ -10,7 +10,7 @@ export const auth: Translation<typeof english> = {
     label: 'Adresse e-mail',
     example: 'vous@exemple.fr',
     instead: 'Utiliser plutôt un e-mail',
-    check: 'Consultez vos e-mails',
+    check: 'Ouvrez votre boîte mail',
   },
   phone: {
     label: 'Numéro de téléphone',
