@@ -44,7 +44,8 @@ async function chooseMode(page, mode) {
 }
 
 async function expectOnMap(page, name, count) {
-  await page.goto('/');
+  await goToTab(page, 'Map');
+  await pressInBar(page, '+5 min');
   await button(page, 'Show as a list').click();
   await expect(link(sheet(page), /away|Close by/).first()).toBeVisible();
   await expect(row(sheet(page), name)).toHaveCount(count);

@@ -34,10 +34,20 @@ body > #root {
 
 #demo-tools {
   flex: 1 1 720px;
+  min-width: 0;
+}
+
+#demo-tools div {
+  display: flex;
+  gap: 4px;
+  overflow-x: auto;
+  scrollbar-width: thin;
+  scrollbar-color: #4d566b transparent;
 }
 
 /* A 30-point pill inside a 44-point target. */
 #demo-bar button {
+  flex: none;
   position: relative;
   isolation: isolate;
   min-width: 44px;

@@ -1,7 +1,7 @@
 import type { DemoTab } from '@/data/demo-tab';
 import { askDemo, callDemo } from './dev-api.ts';
 import { memberReady, tabStorage } from './members.ts';
-import { online, pinged, tabFetch, TabSocket } from './network.ts';
+import { online, tabFetch, TabSocket } from './network.ts';
 import { arrive, position } from './position.ts';
 import { readClock, skipped } from './time.ts';
 import { drawBar, showFailure } from './view.ts';
@@ -16,9 +16,6 @@ globalThis.proximityDemo = {
   codeSentTo: async (to) => (await askDemo<{ code: string | null }>('code', { to })).code,
   samplePhoto: async () => (await callDemo('face')).blob(),
 } satisfies DemoTab;
-
-// A visitor should not have to wait five minutes for a first crossing.
-pinged.subscribe(() => callDemo('jobs', {}));
 
 drawBar();
 Promise.all([readClock(), memberReady.then(arrive).then(skipped.fire)]).catch(showFailure);

@@ -1,15 +1,14 @@
-import { signal, tabValue } from './tab-value.ts';
+import { callDemo } from './dev-api.ts';
+import { tabValue } from './tab-value.ts';
 
 /** False while the bar has cut this tab off. */
 export const online = tabValue('online', true);
 
-/** Fires when the server has taken this tab's pings. */
-export const pinged = signal();
-
 export const tabFetch: typeof fetch = async (input, init) => {
   if (!online.get()) throw new TypeError('Failed to fetch');
   const response = await fetch(input, init);
-  if (response.ok && response.url.endsWith('/api/pings')) await pinged.fire();
+  // A visitor should not have to wait five minutes for a crossing. If this fails, they do.
+  if (response.url.endsWith('/api/pings')) callDemo('jobs', {}).catch(() => undefined);
   return response;
 };
 

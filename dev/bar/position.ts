@@ -19,6 +19,7 @@ export function readPoint(text: string | null | undefined): Point | null {
 /** Moves this tab's member, and the town with them when they go far. */
 export async function moveTo(point: Point) {
   await Promise.all([position.set(point), callDemo('visitor', { ...point, language: language() })]);
+  await callDemo('jobs', {});
 }
 
 const askBrowser = () =>

@@ -22,7 +22,6 @@ export async function readClock() {
 async function catchUp() {
   await Promise.all([readClock(), skipped.fire()]);
   await position.set(position.get());
-  await skipped.fire();
 }
 
 /** The other tabs that have yet to ping at the new time. */

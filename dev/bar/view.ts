@@ -31,7 +31,12 @@ const clock = element('time', {});
 const fold = element('button', { onclick: () => void unfolded.set(!unfolded.get()) }, name, clock);
 const skipGroup = element('div', { role: 'group' }, ...skips.map(toolButton));
 const status = element('p', { ariaLive: 'polite' });
-const drawer = element('div', { id: 'demo-tools' }, ...tools.map(toolButton), status);
+const drawer = element(
+  'div',
+  { id: 'demo-tools' },
+  element('div', {}, ...tools.map(toolButton)),
+  status,
+);
 const bar = element('aside', { id: 'demo-bar' }, fold, skipGroup, drawer);
 
 function render() {

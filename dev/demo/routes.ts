@@ -70,10 +70,7 @@ export function addDemoRoutes(api: FastifyInstance, { key, clock, outbox, runnin
       }),
   );
 
-  post('/jobs', z.object({}), async (_body, { server, town }) => {
-    await town?.step();
-    await server.jobs.runAll();
-  });
+  post('/jobs', z.object({}), (_body, { server }) => server.jobs.runAll());
 
   post('/code', z.object({ to: z.string() }), async ({ to }) => ({
     code: outbox.codeSentTo(to) ?? null,

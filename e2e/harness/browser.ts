@@ -6,6 +6,16 @@ import { findChromium } from '#dev/testing/programs.ts';
 
 export const webRoot = resolve(process.env.WEB_ROOT ?? 'dist/web');
 
+const UNWANTED_FEATURES = [
+  // Each context would spend most of a second drawing an address bar that nobody sees.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's own, of which these bear on navigating and closing.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'PaintHolding',
+];
+
 export const launchOptions = async (): Promise<LaunchOptions> => ({
   executablePath: await findChromium(),
   args: [
@@ -14,6 +24,7 @@ export const launchOptions = async (): Promise<LaunchOptions> => ({
     '--no-proxy-server',
     // The map needs WebGL, with or without a graphics card.
     '--enable-unsafe-swiftshader',
+    `--disable-features=${UNWANTED_FEATURES.join()}`,
   ],
 });
 

@@ -228,7 +228,7 @@ export const moments = {
     too_many_waiting: 'Too many people are already waiting for this Moment.',
     spots_taken: 'More people than this already have a spot.',
     host_cannot_leave: 'Hand the Moment over or cancel it.',
-    meet_now_private: 'A “Meet now” can’t be made public or handed over.',
+    meet_now_private: 'A “Meet now” stays between the two of you.',
     stay_in_touch_closed: 'Stay in touch opens an hour after the end, for 72 hours.',
   },
 } as const;

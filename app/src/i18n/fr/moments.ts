@@ -239,7 +239,7 @@ export const moments: Translation<typeof english> = {
     too_many_waiting: 'Trop de personnes attendent déjà pour ce Moment.',
     spots_taken: 'Il y a déjà plus de participants que cela.',
     host_cannot_leave: 'Passez la main ou annulez le Moment.',
-    meet_now_private: 'Une rencontre improvisée ne peut être ni rendue publique ni confiée.',
+    meet_now_private: 'Une rencontre improvisée reste entre vous deux.',
     stay_in_touch_closed:
       'On peut garder le contact à partir d’une heure après la fin, pendant 72 heures.',
   },

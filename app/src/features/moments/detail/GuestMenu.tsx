@@ -36,14 +36,12 @@ export function GuestMenu({ moment, guest }: { moment: Moment; guest: Person }) 
       />
       <Sheet open={open} title={name} onClose={() => setOpen(false)}>
         <Card flush>
-          {!moment.meetNow && (
-            <Row
-              icon={Crown}
-              title={offered ? t('moments.handover.takeBack') : t('moments.handover.offer')}
-              subtitle={t('moments.handover.offerText', { name })}
-              onPress={toggleOffer}
-            />
-          )}
+          <Row
+            icon={Crown}
+            title={offered ? t('moments.handover.takeBack') : t('moments.handover.offer')}
+            subtitle={t('moments.handover.offerText', { name })}
+            onPress={toggleOffer}
+          />
           <Row
             icon={UserMinus}
             tone="danger"

@@ -16,6 +16,9 @@ import { InvitePicker } from './InvitePicker';
 
 type Guest = Extract<Moment['participants'][number], { id: string }>;
 
+const choosesGuests = ({ hosting, meetNow, state }: Moment) =>
+  hosting && !meetNow && !isOver(state);
+
 function Participant({ moment, guest }: { moment: Moment; guest: Guest }) {
   const { t } = useTranslation();
   const self = guest.id === useMe().id;
@@ -26,7 +29,7 @@ function Participant({ moment, guest }: { moment: Moment; guest: Guest }) {
     guest.said && t(`moments.guests.said.${guest.said}`),
     moment.offeredTo === guest.id && t('moments.handover.asked'),
   ];
-  const managed = moment.hosting && !self && !isOver(moment.state);
+  const managed = !self && choosesGuests(moment);
   return (
     <Stack row gap="none" style={managed && { paddingRight: space.sm }}>
       <Stack grow>
@@ -78,7 +81,7 @@ export function Participants({ moment }: { moment: Moment }) {
           {known.map((guest) => (
             <Participant key={guest.id} moment={moment} guest={guest} />
           ))}
-          {moment.hosting && !over && <InvitePicker moment={moment} />}
+          {choosesGuests(moment) && <InvitePicker moment={moment} />}
         </Card>
       ) : (
         <Initials moment={moment} />
