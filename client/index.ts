@@ -1,4 +1,4 @@
-import type { Clients } from '#core/clients.ts';
+import type { Clients, DataClient } from '#core/clients.ts';
 import { createAuth } from './auth.ts';
 import { createChannels } from './channels.ts';
 import { createChat } from './chat.ts';
@@ -19,24 +19,26 @@ export function createClients(given: ClientOptions): Clients & { close: () => vo
   const chat = createChat({ call, subscribe, auth, storage, randomBytes });
   online.subscribe(() => online.get() && chat.flush());
 
+  const data: DataClient = {
+    call,
+    subscribe,
+    now,
+    online,
+    outbox: chat.outbox,
+    conversation: chat.conversation,
+    photoSource: (url) =>
+      url.startsWith('/')
+        ? { uri: baseUrl + url, headers: headersFor(credentials.held()) }
+        : { uri: url },
+    setActive(active) {
+      setActive(active);
+      if (active) chat.flush();
+    },
+  };
+
   return {
     auth,
-    data: {
-      call,
-      subscribe,
-      now,
-      online,
-      outbox: chat.outbox,
-      conversation: chat.conversation,
-      photoSource: (url) =>
-        url.startsWith('/')
-          ? { uri: baseUrl + url, headers: headersFor(credentials.held()) }
-          : { uri: url },
-      setActive(active) {
-        setActive(active);
-        if (active) chat.flush();
-      },
-    },
+    data,
     places: {
       async search(q, near, signal) {
         const query = { q, lat: near?.lat, lng: near?.lng };

@@ -66,8 +66,9 @@ test("a Moment's chat has its place and time, one-tap news, and a way to block",
   world,
   open,
 }) => {
-  const { host, ann, bob, threadId } = await groupChat(world);
+  const { host, ann, bob, threadId, momentId } = await groupChat(world);
   await bob.say('Something rude');
+  await bob.call('POST /moments/:id/leave', { params: { id: momentId } });
   const page = await open(ann, `/chats/${threadId}`);
   await expect(shown(page, 'Today 11:00 · Corner Café')).toBeVisible();
 

@@ -42,7 +42,11 @@ export function MessageOptions({ thread, entry, own, onClose }: Props) {
     const sender = senderOf(thread, entry);
     const name = sender && nameOf(sender);
     return (
-      <SafetySheet subject={{ kind: 'message', id: entry.id, name }} onClose={onClose}>
+      <SafetySheet
+        subject={{ kind: 'message', id: entry.id, name }}
+        onClose={onClose}
+        onBlocked={() => void services.data.conversation(thread.id).reload()}
+      >
         {copyRow}
       </SafetySheet>
     );
