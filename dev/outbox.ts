@@ -51,5 +51,3 @@ export function recordedOutbox({ onCode, onPush }: Listeners = {}) {
   };
   return { sent, ports, codeSentTo: (address: string) => codes.get(address) };
 }
-
-export type RecordedOutbox = ReturnType<typeof recordedOutbox>;

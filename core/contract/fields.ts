@@ -20,7 +20,7 @@ export const day = z.iso.date();
 export const lat = z.number().min(-90).max(90);
 export const lng = z.number().min(-180).max(180);
 
-export const queryNumber = (range: z.ZodNumber) =>
+const queryNumber = (range: z.ZodNumber) =>
   z.preprocess((value: number | string) => Number(value), range);
 export const queryPoint = z.object({ lat: queryNumber(lat), lng: queryNumber(lng) });
 

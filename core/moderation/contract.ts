@@ -44,7 +44,6 @@ const logEntry = z.object({
   reportId: id,
   at: instant,
 });
-export type LogEntry = z.infer<typeof logEntry>;
 
 const reporting = {
   access: 'member',

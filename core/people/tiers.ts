@@ -1,7 +1,7 @@
 import type { About } from '../profile/contract.ts';
 
-export const TIERS = [0, 1, 3, 5] as const;
-export type Tier = (typeof TIERS)[number];
+const TIERS = [0, 1, 3, 5] as const;
+type Tier = (typeof TIERS)[number];
 
 /** What ties a viewer to another member whom they can reach. */
 export interface Relationship {
@@ -33,7 +33,7 @@ const REVEALED_AT: Record<keyof About, Tier> = {
 };
 const FIELDS = Object.keys(REVEALED_AT) as (keyof About)[];
 
-export const tierFor = (crossings: number): Tier => TIERS.findLast((at) => crossings >= at) ?? 0;
+const tierFor = (crossings: number): Tier => TIERS.findLast((at) => crossings >= at) ?? 0;
 
 /** The next tier that crossings alone can earn. */
 export const nextTier = (crossings: number) => TIERS.find((at) => at > crossings);

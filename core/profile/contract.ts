@@ -26,7 +26,6 @@ const homeCity = z.object({ name: requiredText(LIMITS.text.placeName), lat, lng 
 export type HomeCity = z.infer<typeof homeCity>;
 
 const ownPhoto = z.object({ id, url: z.string() });
-export type OwnPhoto = z.infer<typeof ownPhoto>;
 
 export const me = about.extend({
   id,
