@@ -14,8 +14,8 @@ const COLUMNS = 4096;
 const MOST_REACH = (COLUMNS / 4) << COLUMN_BITS;
 const columnOf = (lng: number) => (lng >> COLUMN_BITS) & (COLUMNS - 1);
 
+/** Close stays are judged in batches of about this size, while they are still in the cache. */
 const BATCH = 4096;
-const MATCH_MS = MATCH.ms;
 
 interface Search {
   pings: PackedPings;
@@ -52,7 +52,7 @@ function judge(search: Search, count: number, bandLat: number) {
       (stays.lng(one) - stays.lng(other)) | 0,
       cosine,
     );
-    const inTime = (stays.time(one) - stays.time(other) + MATCH_MS) >>> 0 <= 2 * MATCH_MS;
+    const inTime = Math.abs((stays.time(one) - stays.time(other)) | 0) <= MATCH.ms;
     if (!inTime && isLone(stays, one) && isLone(stays, other)) continue;
     if ((inTime && square < near) || haveMatch(search, one, other)) pairs.add(a, b);
   }

@@ -13,4 +13,3 @@ export const CROSSING_JOB_MS = 5 * MINUTE;
 
 /** The database holds a place's position in this list, so add only at its end. */
 export const CROSSING_PLACES = ['street', 'cafe', 'gym', 'other', 'home_area'] as const;
-export type CrossingPlace = (typeof CROSSING_PLACES)[number];

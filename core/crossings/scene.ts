@@ -63,21 +63,22 @@ export interface Match {
 /** Every ping that could match a new one, member by member. */
 export class Scene {
   readonly pings: PackedPings;
-  readonly period: Period;
+  /** When a match with a new ping can be. */
+  readonly newMatches: Period;
   readonly lastKey: number;
   readonly #starts: Int32Array;
 
   /** `parts` hold, earliest first, all pings up to `SCENE_MARGIN_MS` from the period of the new ones. */
   constructor(parts: PackedPings[], news: Period, lastKey: number) {
-    this.period = widen(news, MATCH.ms);
+    this.newMatches = { from: news.from, to: news.to + MATCH.ms };
     this.lastKey = lastKey;
     this.pings = keepMatchable(mergeByMember(parts, widen(news, SCENE_MARGIN_MS), lastKey), news);
-    this.#starts = startsByMember([this.pings], this.period, lastKey);
+    this.#starts = startsByMember([this.pings], widen(news, MATCH.ms), lastKey);
   }
 
-  /** Two members' earliest match at or after one time, and before another. */
+  /** Two members' earliest match at or after one time, and before another, if a new one could be. */
   earliestMatch(memberA: number, memberB: number, from: number, before: number): Match | undefined {
-    if (from > this.period.to || before <= this.period.from) return undefined;
+    if (from > this.newMatches.to || before <= this.newMatches.from) return undefined;
     const { pings } = this;
     const starts = this.#starts;
     let earliest: Match | undefined;

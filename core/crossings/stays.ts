@@ -16,9 +16,16 @@ const bandOf = (lat: number) => (lat >> BAND_BITS) + EQUATOR;
 export const latitudeOf = (band: number) =>
   Math.max(-90, ((band - EQUATOR) << BAND_BITS) / UNITS_PER_DEGREE);
 
-const [LAT, LNG, REACH, TIME, MEMBER, IS_NEW, FIRST_PING, LAST_PING, FIELDS] = [
-  0, 1, 2, 3, 4, 5, 6, 7, 8,
-];
+// The fields of a stay.
+const LAT = 0;
+const LNG = 1;
+const REACH = 2;
+const TIME = 3;
+const MEMBER = 4;
+const IS_NEW = 5;
+const FIRST_PING = 6;
+const LAST_PING = 7;
+const FIELDS = 8;
 
 /** Where each band starts, with room for every ping to be a stay of its own. */
 function bandStarts(pings: PackedPings) {
@@ -63,7 +70,8 @@ export class Stays {
     for (; first > 0 && pings.memberKey(first - 1) === member; first--) {
       const earlier = pings.lat(first - 1);
       const square = flatSquare(earlier - lat, pings.lng(first - 1) - lng, cosineAt(lat));
-      if (square >= surelyNearAt(lat) || pings.round(first - 1) > examined !== isNew) break;
+      const earlierIsNew = pings.round(first - 1) > examined;
+      if (square >= surelyNearAt(lat) || earlierIsNew !== isNew) break;
       south = Math.min(south, earlier);
       north = Math.max(north, earlier);
       farthest = Math.max(farthest, square);

@@ -1,4 +1,5 @@
 import { CROSSING_GAP_MS } from './rules.ts';
+import type { Period } from './scene.ts';
 
 /** A pair's count, and the times of their last two crossings. */
 export interface Tally {
@@ -22,3 +23,9 @@ export function recount<Match extends { at: number }>(
   const next = earliestMatch(lastAt + CROSSING_GAP_MS, Infinity);
   return next && { count: count + 1, lastAt: next.at, previousAt: lastAt, match: next };
 }
+
+/** The last crossings that no match of a period could move or follow. */
+export const unchangedBy = ({ from, to }: Period): Period => ({
+  from: to - CROSSING_GAP_MS + 1,
+  to: from,
+});

@@ -11,7 +11,7 @@ const ping = z.object({
   lat,
   lng,
   recordedAt: instant,
-  accuracy: z.number().min(0).nullish().meta({ description: 'In metres.' }),
+  accuracy: z.number().nullish().meta({ description: 'In metres.' }),
   nearHome: z.boolean().optional().meta({ description: 'Within 500 m of the home zone.' }),
   simulated: z.boolean().optional().meta({
     description: 'In the demo alone, lifts the limits on accuracy, spacing and speed.',

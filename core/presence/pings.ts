@@ -29,7 +29,7 @@ export interface Ping extends Point {
 }
 
 export interface OfferedPing extends Ping {
-  /** In metres. */
+  /** In metres. iOS gives an invalid fix a negative one. */
   accuracy?: number | null;
   /** A position that was set and not measured: accuracy, spacing and speed say nothing of it. */
   simulated?: boolean;
@@ -46,7 +46,8 @@ export function pingRefusal(ping: OfferedPing, stored: Ping[], now: number): Pin
   if (now - ping.recordedAt > PING_RULES.maxAgeMs) return 'too_old';
   if (ping.recordedAt - now > PING_RULES.maxAheadMs) return 'in_future';
   if (ping.simulated) return null;
-  if ((ping.accuracy ?? 0) > PING_RULES.worstAccuracyM) return 'inaccurate';
+  const accuracy = ping.accuracy ?? 0;
+  if (accuracy < 0 || accuracy > PING_RULES.worstAccuracyM) return 'inaccurate';
   if (stored.some((other) => apartMs(ping, other) < PING_RULES.spacingMs)) return 'too_soon';
   return stored.some((other) => isTooFast(ping, other)) ? 'too_fast' : null;
 }

@@ -31,7 +31,7 @@ export async function examine(db: Database, run: Run): Promise<Findings> {
     const friends = await applyTies(db.read, pairs);
     categoryAt ??= await loadCategoryLookup(db.read);
     await recordCrossings(db, { scene, pairs, categoryAt, hasCrossed });
-    meetups.push(await detectMeetups(db.read, friends, scene.period));
+    meetups.push(await detectMeetups(db.read, friends, scene.newMatches));
   }
 
   for (const slots of await planScenes(db.read, run)) await examineScene(slots);

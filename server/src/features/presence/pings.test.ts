@@ -33,6 +33,11 @@ test('each ping is refused alone, with its reason, and the rest are stored exact
   );
 });
 
+test('a fix that the phone marks invalid does not cost the batch its good pings', async () => {
+  const ana = await world.member();
+  expect(await reasons(ana, ping(-MINUTE), ping(0, 0, { accuracy: -1 }))).toEqual(['inaccurate']);
+});
+
 test('a late ping is judged against the stored ones on both sides of it', async () => {
   const ana = await world.member();
   await upload(ana, ping(0), ping(-HOUR));

@@ -9,7 +9,7 @@ import { prepared, type Slots } from '#server/db/prepared.ts';
  * Pings are filed by slot of time, then by member. So an upload writes a row or two, while the
  * crossing job and the purge each read one stretch of the table, with no index to keep up.
  */
-export const SLOT_MS = 10 * MINUTE;
+const SLOT_MS = 10 * MINUTE;
 
 export const slotOf = (at: number) => Math.floor(at / SLOT_MS);
 export const slotsBetween = (from: number, to: number) => upTo(slotOf(from), slotOf(to));
