@@ -12,8 +12,11 @@ export type Acceptance = (typeof ACCEPTANCES)[number];
 export const AUDIENCES = ['public', 'invite'] as const;
 export type Audience = (typeof AUDIENCES)[number];
 
-/** The host's last word on a member: an invitation welcomes, a decline or a removal bars. */
-export const STANDINGS = ['welcome', 'barred'] as const;
+/**
+ * The host's last word on a member: an invitation welcomes, and a decline or a removal bars. Moving
+ * an invite-only Moment shuts those barred out, so that they no longer see it.
+ */
+export const STANDINGS = ['welcome', 'barred', 'shut_out'] as const;
 export type Standing = (typeof STANDINGS)[number];
 
 export interface Door {
@@ -28,7 +31,7 @@ export function admission(door: Door, standing: Standing | null | undefined) {
   const welcome = standing === 'welcome';
   const direct = welcome || door.acceptance === 'auto';
   if (isOver(door.state)) return 'moment_over';
-  if (standing === 'barred' || (door.audience === 'invite' && !welcome)) return 'not_invited';
+  if (!welcome && (standing || door.audience === 'invite')) return 'not_invited';
   if (door.state === 'started' && !direct) return 'moment_started';
   if (door.spotsLeft <= 0) return 'moment_full';
   return direct ? 'accepted' : 'requested';

@@ -18,6 +18,7 @@ export class MomentModel {
   line: number[] = [];
   /** `true` once invited, `false` once turned away. */
   readonly wanted = new Map<number, boolean>();
+  readonly #shutOut = new Set<number>();
 
   constructor(now: number) {
     this.now = now;
@@ -47,10 +48,12 @@ export class MomentModel {
   #hosts = (who: number) => who === this.host && !this.#over;
   #direct = (who: number) => this.acceptance === 'auto' || this.wanted.get(who) === true;
 
-  sees = (who: number) => this.audience === 'public' || this.states.has(who);
+  sees = (who: number) =>
+    this.audience === 'public' || (this.states.has(who) && !this.#shutOut.has(who));
 
   #set(who: number, state: string) {
     this.states.set(who, state);
+    this.#shutOut.delete(who);
     if (!this.#is(who, 'requested', 'waitlisted'))
       this.line = this.line.filter((one) => one !== who);
     else if (!this.line.includes(who)) this.line.push(who);
@@ -83,7 +86,7 @@ export class MomentModel {
   }
 
   leave(who: number) {
-    if (who === this.host || !this.sees(who)) return false;
+    if (who === this.host || this.#over || !this.sees(who)) return false;
     if (this.#is(who, 'invited')) this.#set(who, 'declined');
     else if (this.#is(who, 'accepted', 'requested', 'waitlisted')) this.#set(who, 'left');
     return true;
@@ -117,9 +120,10 @@ export class MomentModel {
   postpone(who: number) {
     if (!this.#hosts(who) || this.state === 'started') return false;
     this.startsAt += HOUR;
-    for (const [guest, wanted] of this.wanted) {
-      if (!wanted && this.audience === 'invite' && this.wanted.delete(guest))
-        this.states.delete(guest);
+    for (const guest of this.audience === 'invite' ? this.states.keys() : []) {
+      if (this.wanted.get(guest) || !this.#is(guest, 'declined', 'left', 'removed')) continue;
+      this.wanted.set(guest, false);
+      this.#shutOut.add(guest);
     }
     return true;
   }

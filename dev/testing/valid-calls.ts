@@ -118,6 +118,10 @@ const SET_UP: Partial<Record<RouteKey, SetUp>> = {
   },
   'PUT /people/:id/block': crossed,
   'PUT /moments/:id/block': strangersMoment,
+  async 'PUT /messages/:id/block'({ world, me }) {
+    const other = await world.member();
+    return { id: (await say(other, (await world.connect(me, other)).threadId, 'Hello')).id };
+  },
   'DELETE /people/:id/block': async (stage) => (await blocked(stage)).person,
   'DELETE /blocks/:id': async (stage) => (await blocked(stage)).block,
   'POST /requests/:id/accept': joinRequest,

@@ -10,7 +10,7 @@ const ACQUAINTED: Who = ['tier0', 'tier1', ...NAMED];
 export const BROWSERS: Who = [...ACQUAINTED, 'stranger', 'invisible', 'moderator'];
 /** They keep their direct thread, closed and with no profile. */
 const CUT_OFF: Who = ['blocking', 'blocked', 'suspended', 'deleted'];
-/** They keep the cancelled Moment in which they had a spot, with no host. */
+/** They keep the cancelled Moments that they counted on, with no host. */
 const BEREFT: Who = ['suspended', 'deleted'];
 const MEMBERS: Who = [...BROWSERS, ...CUT_OFF];
 const SIGNED_IN: Who = [...MEMBERS, 'notOnboarded'];
@@ -20,13 +20,17 @@ type ByThing = Partial<Record<Thing, Who>>;
 
 const SEE_MOMENT: ByThing = {
   publicMoment: [...BROWSERS, ...BEREFT],
-  privateMoment: ['connected'],
+  privateMoment: ['connected', ...BEREFT],
 };
 const REACH_HOST: ByThing = { publicMoment: BROWSERS, privateMoment: ['connected'] };
 const HOST_ONLY: ByThing = { publicMoment: NOBODY, privateMoment: NOBODY };
 const READ_THREAD: ByThing = {
   directThread: ['connected', ...CUT_OFF],
   groupThread: ['guest', ...BEREFT],
+};
+const KNOW_SENDER: ByThing = {
+  directMessage: ['connected', 'blocking', 'blocked', 'suspended'],
+  groupMessage: ['guest'],
 };
 
 /** Who may learn that each of the canary's things exists. To anyone else it must look missing. */
@@ -106,10 +110,7 @@ export const EXPECTATIONS: Record<RouteKey, Expectation> = {
   'PUT /threads/:id/read': READ_THREAD,
   'PUT /threads/:id/messages/:messageId': { directThread: ['connected'], groupThread: ['guest'] },
   'POST /people/:id/report': { profile: [...ACQUAINTED, 'blocking'] },
-  'POST /messages/:id/report': {
-    directMessage: ['connected', 'blocking', 'blocked', 'suspended'],
-    groupMessage: ['guest'],
-  },
+  'POST /messages/:id/report': KNOW_SENDER,
   'POST /moments/:id/report': REACH_HOST,
   'POST /people/:id/unlock': { profile: [...CROSSED, 'connected'] },
   'DELETE /people/:id/unlock': { profile: ACQUAINTED },
@@ -136,7 +137,8 @@ export const EXPECTATIONS: Record<RouteKey, Expectation> = {
   'DELETE /people/:id/connection': { profile: ['connected'], undo: true },
   'PUT /people/:id/block': { profile: [...ACQUAINTED, 'blocking'], undo: true },
   'PUT /moments/:id/block': { ...REACH_HOST, reveals: ['firstName'], undo: true },
-  'POST /moments/:id/leave': { ...SEE_MOMENT, undo: true },
+  'PUT /messages/:id/block': { ...KNOW_SENDER, undo: true },
+  'POST /moments/:id/leave': { ...REACH_HOST, undo: true },
   'POST /free/:id/meet': { profile: ['tier0'] },
 
   'POST /auth/code': anyone,

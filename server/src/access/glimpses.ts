@@ -7,26 +7,56 @@ import { reachable } from './reachable.ts';
 
 /** What a public Moment draws on to show its host and guests to someone browsing. It has no id. */
 export interface Glimpse {
-  firstName: string;
   initial: string;
+  /** Only of a host whom the viewer can reach. */
+  firstName?: string;
 }
 
-const selectGlimpses = prepared((sql, $: Slots<{ viewer: number; keys: number[] }>) =>
-  sql
-    .selectFrom('members')
-    .select(['key', 'about'])
-    .where($.includes('keys', 'members.key'))
-    .where(reachable($('viewer'), 'members.key')),
+const selectGlimpses = prepared(
+  (sql, $: Slots<{ viewer: number; keys: number[]; hosts: number[] }>) =>
+    sql
+      .selectFrom('members')
+      .select((eb) => [
+        'key',
+        'about',
+        eb
+          .and([$.includes('hosts', 'members.key'), reachable($('viewer'), 'members.key')])
+          .as('named'),
+      ])
+      .where($.includes('keys', 'members.key')),
 );
 
-export async function loadGlimpses({ db }: Pick<Context, 'db'>, viewer: number, among: Keys) {
-  const keys = distinct(among);
-  const rows = keys.length === 0 ? [] : await selectGlimpses(db.read, { viewer, keys });
+/** Initials ignore blocks: a gap among them would show a blocked member where the blocker will be. */
+export async function loadSeated(
+  { db }: Pick<Context, 'db'>,
+  viewer: number,
+  seated: Keys,
+  hosts: Keys,
+) {
+  const keys = distinct(seated);
+  const rows =
+    keys.length === 0
+      ? []
+      : await selectGlimpses(db.read, { viewer, keys, hosts: distinct(hosts) });
   return new Map(
-    rows.map(({ key, about }): [number, Glimpse] => {
+    rows.map(({ key, about, named }): [number, Glimpse] => {
       const { firstName } = readAbout(about);
-      return [key, { firstName, initial: initialOf(firstName) }];
+      return [key, { initial: initialOf(firstName), firstName: named ? firstName : undefined }];
     }),
+  );
+}
+
+/** The names of the hosts whom the viewer can reach. */
+export async function loadGlimpses(
+  ctx: Pick<Context, 'db'>,
+  viewer: number,
+  hosts: (number | null)[],
+) {
+  const glimpses = await loadSeated(ctx, viewer, hosts, hosts);
+  return new Map(
+    [...glimpses].flatMap(([key, { firstName }]) =>
+      firstName ? [[key, { firstName }] as const] : [],
+    ),
   );
 }
 

@@ -83,6 +83,10 @@ test('"Meet now" shows its sender at tier 3, and accepting reveals the guest and
   expect(distance(moment, CENTRE)).toBeLessThan(1000);
   expect([(await meet(ana, ben)).id, (await meet(ben, ana)).id]).toEqual([moment.id, moment.id]);
 
+  await refused(
+    ana.call('PATCH /moments/:id', { params: moment, body: { placeName: 'Answer me' } }),
+    'forbidden',
+  );
   const [request] = await inbox(ben);
   expect(request).toMatchObject({
     person: { tier: 3, firstName: 'Ana' },

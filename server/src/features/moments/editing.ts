@@ -1,4 +1,4 @@
-import { fieldRefusal } from '#core/contract/errors.ts';
+import { fieldRefusal, refusal } from '#core/contract/errors.ts';
 import type { MomentDraft } from '#core/moments/contract.ts';
 import { INVOLVED } from '#core/moments/lifecycle.ts';
 import { chatClosesAt } from '#core/moments/timing.ts';
@@ -28,12 +28,12 @@ async function announceMove(roster: Roster, before: MomentRow) {
     for (const row of roster.all('accepted'))
       await roster.write({ ...row, said: null, metAt: null });
   }
-  // Whoever was turned away keeps a private Moment in their list, but not its new time and place.
+  // Whoever is not wanted keeps a private Moment in their list, but not its new time and place.
   if (moment.audience === 'public') return;
-  await change.sql
-    .deleteFrom('participations')
-    .where((eb) => eb.and({ momentKey: moment.key, standing: 'barred' }))
-    .execute();
+  for (const row of roster.all('declined', 'left', 'removed')) {
+    if (row.standing === null || row.standing === 'barred')
+      await roster.write({ ...row, standing: 'shut_out' });
+  }
 }
 
 export async function editMoment(
@@ -48,6 +48,8 @@ export async function editMoment(
     const { change, moment } = roster;
     const before = { ...moment };
     assertHosting(roster, hostKey);
+    // Each edit would be one more push, of any text, to a stranger who has agreed to nothing.
+    if (moment.meetNow && roster.guests('accepted').length === 0) throw refusal('forbidden');
     if (moment.meetNow && asked.audience === 'public')
       throw fieldRefusal('audience', 'meet_now_private');
     if ((asked.spots ?? moment.spots) < roster.all('accepted').length) {

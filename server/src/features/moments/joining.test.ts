@@ -162,3 +162,12 @@ test("a block takes a guest out of the other's Moment, and hides fellow guests w
   expect(await names(host)).toEqual(['Hugo', 'Ana', 'Ben']);
   await refused(see(cleo, moment), 'not_found');
 });
+
+test('someone who withdrew does not follow a Moment that turns private and moves', async () => {
+  const moment = await hostMoment(world, host, { acceptance: 'manual' }, [ana]);
+  await ana.call('POST /moments/:id/leave', moment);
+  await host.call('PATCH /moments/:id', { ...moment, body: { audience: 'invite' } });
+  expect(await see(ana, moment)).toMatchObject({ myState: 'left' });
+  await host.call('PATCH /moments/:id', { ...moment, body: { placeName: 'Elsewhere' } });
+  await refused(see(ana, moment), 'not_found');
+});

@@ -38,6 +38,8 @@ export const joinWaitlist = (roster: Roster, memberKey: number) => enter(roster,
 
 export async function leave(roster: Roster, memberKey: number) {
   if (roster.moment.hostKey === memberKey) throw refusal('host_cannot_leave');
+  // Whoever was there stays on the list, where the others can still report them.
+  assertNotOver(roster);
   const mine = roster.of(memberKey);
   if (!mine || !isInvolved(participationState(mine.state, roster.moment, roster.change.now)))
     return;

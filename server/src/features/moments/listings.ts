@@ -11,7 +11,7 @@ import { publicPoint } from './visible.ts';
  */
 export function listingsOf(moment: MomentRow, now: number) {
   const { key: momentKey, startsAt, activity, day, language } = moment;
-  // Nobody can ask to join once it has started.
+  // A manual Moment takes no requests once it has started.
   const until = moment.acceptance === 'auto' ? moment.endsAt : startsAt;
   if (moment.audience !== 'public' || moment.cancelledAt !== null || until <= now) return [];
   const point = publicPoint(moment);

@@ -1,17 +1,10 @@
 import { refusal } from '#core/contract/errors.ts';
 import type { Moment } from '#core/moments/contract.ts';
-import { loadGlimpses } from '#server/access/glimpses.ts';
+import { loadSeated } from '#server/access/glimpses.ts';
 import { distinct, type Keys } from '#server/access/keys.ts';
 import { loadPeople } from '#server/access/people.ts';
 import type { Context } from '#server/context.ts';
-import {
-  selectActedOn,
-  selectById,
-  selectByKeys,
-  selectOthers,
-  selectOwn,
-  type FoundMoment,
-} from './queries.ts';
+import { selectById, selectByKeys, selectOthers, selectOwn, type FoundMoment } from './queries.ts';
 import { forBrowser, forParticipant, seatedIn, type Part } from './shape.ts';
 
 async function loadParts(ctx: Context, viewerKey: number, rows: FoundMoment[]) {
@@ -36,7 +29,8 @@ async function loadParts(ctx: Context, viewerKey: number, rows: FoundMoment[]) {
 export async function shapeMoments(ctx: Context, viewerKey: number, rows: FoundMoment[]) {
   const now = ctx.clock.now();
   const seated = rows.map(seatedIn);
-  const glimpses = await loadGlimpses(ctx, viewerKey, seated.flat());
+  const hosts = rows.map(({ hostKey }) => hostKey);
+  const glimpses = await loadSeated(ctx, viewerKey, seated.flat(), hosts);
   const parts = await loadParts(
     ctx,
     viewerKey,
@@ -60,15 +54,9 @@ export async function loadMoments(ctx: Context, viewerKey: number, among: Keys) 
   return shapeMoments(ctx, viewerKey, rows);
 }
 
-const loadOne =
-  (select: typeof selectById) => async (ctx: Context, viewerKey: number, id: string) => {
-    const rows = await select(ctx.db.read, { viewerKey, id, now: ctx.clock.now() });
-    const [moment] = (await shapeMoments(ctx, viewerKey, rows)).values();
-    if (!moment) throw refusal('not_found');
-    return moment;
-  };
-
-export const loadMoment = loadOne(selectById);
-
-/** Only to answer an action that has just passed the gate: leaving a Moment may hide it from then on. */
-export const loadActedOn = loadOne(selectActedOn);
+export async function loadMoment(ctx: Context, viewerKey: number, id: string) {
+  const rows = await selectById(ctx.db.read, { viewerKey, id, now: ctx.clock.now() });
+  const [moment] = (await shapeMoments(ctx, viewerKey, rows)).values();
+  if (!moment) throw refusal('not_found');
+  return moment;
+}

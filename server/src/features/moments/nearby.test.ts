@@ -178,3 +178,10 @@ test('the share page previews a public Moment in both languages, with no person 
   const [hidden, missing] = [await open('en'), await fetch(`${world.url}/m/nothing`)];
   expect([hidden.status, await hidden.text()]).toEqual([404, await missing.text()]);
 });
+
+test('a block leaves no gap among the initials, which would show where the blocker will be', async () => {
+  const moment = await hostMoment(world, host, town, [ana]);
+  const before = await see(ben, moment);
+  await ana.call('PUT /moments/:id/block', await hostMoment(world, ben, town));
+  expect(await see(ben, moment)).toEqual(before);
+});

@@ -22,23 +22,19 @@ export const momentColumns = (viewer: Expression<number>) => [
   )`.as('hasPart'),
 ];
 
-const anyMoments = (sql: Sql, $: Slots<Viewing>) =>
-  sql.selectFrom('moments').select(momentColumns($('viewerKey')));
-
 const visibleMoments = (sql: Sql, $: Slots<Viewing>) =>
-  anyMoments(sql, $).where(momentVisibleTo($('viewerKey'), $('now')));
+  sql
+    .selectFrom('moments')
+    .select(momentColumns($('viewerKey')))
+    .where(momentVisibleTo($('viewerKey'), $('now')));
 
 export const selectByKeys = prepared((sql, $: Slots<Viewing & { keys: number[] }>) =>
   visibleMoments(sql, $).where($.includes('keys', 'moments.key')),
 );
 
-const byId = (among: typeof anyMoments) =>
-  prepared((sql, $: Slots<Viewing & { id: string }>) =>
-    among(sql, $).where('moments.id', '=', $('id')),
-  );
-
-export const selectById = byId(visibleMoments);
-export const selectActedOn = byId(anyMoments);
+export const selectById = prepared((sql, $: Slots<Viewing & { id: string }>) =>
+  visibleMoments(sql, $).where('moments.id', '=', $('id')),
+);
 
 export type FoundMoment = Awaited<ReturnType<typeof selectById>>[number];
 

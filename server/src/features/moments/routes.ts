@@ -13,7 +13,7 @@ import { invite, removeGuest } from './guests.ts';
 import { acceptHandover, dropHandover, offerHandover } from './handover.ts';
 import { cancel, createMoment, hostAgain } from './hosting.ts';
 import { join, joinWaitlist, leave, say } from './joining.ts';
-import { loadActedOn, loadMoment } from './load.ts';
+import { loadMoment } from './load.ts';
 import { listMine, listPrompts } from './mine.ts';
 import { listNearby } from './nearby.ts';
 import { originOf } from './share-page.ts';
@@ -23,7 +23,7 @@ import { requireMoment } from './visible.ts';
 
 async function act(ctx: Context, call: { viewer: Viewer; params: { id: string } }, action: Action) {
   await actOn(ctx, call.viewer.key, call.params.id, action);
-  return loadActedOn(ctx, call.viewer.key, call.params.id);
+  return loadMoment(ctx, call.viewer.key, call.params.id);
 }
 
 export const handlers: Handlers<typeof momentsRoutes> = {

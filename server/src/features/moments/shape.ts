@@ -50,7 +50,7 @@ export function forBrowser(
     language: row.language,
     meetNow: row.meetNow === 1,
     state: momentState(row, spotsLeft, now),
-    host: host
+    host: host?.firstName
       ? { firstName: host.firstName, photoUrl: `/api/moments/${row.id}/host-photo` }
       : null,
     participants: seated

@@ -1,6 +1,7 @@
-import { sql as raw, type Expression, type SqlBool } from 'kysely';
+import { sql as raw, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import { refusal } from '#core/contract/errors.ts';
 import type { Point } from '#core/geo.ts';
+import { INVOLVED } from '#core/moments/lifecycle.ts';
 import { TIMING } from '#core/moments/timing.ts';
 import { snap } from '#core/presence/grid.ts';
 import { reachable } from '#server/access/reachable.ts';
@@ -9,22 +10,25 @@ import type { MomentRow } from './tables.ts';
 
 /**
  * The one condition for whether a row of `moments` exists for a viewer, who may be a key or a
- * column. Those accepted always see it. Anyone else must be able to reach its host, and either have
+ * column. Those involved always see it. Anyone else must be able to reach its host, and either have
  * had a part in it, or find it public and not long over.
  */
 export function momentVisibleTo(
   viewer: number | string | Expression<number>,
   now: number | Expression<number>,
 ) {
-  const myState = raw`(
-    select own.state from participations own
-    where own."momentKey" = moments.key
+  const hasPart = (which: RawBuilder<unknown>) => raw`exists (
+    select 1 from participations own
+    where own."momentKey" = moments.key and ${which}
       and own."memberKey" = ${typeof viewer === 'string' ? raw.ref(viewer) : viewer}
   )`;
+  const involved = hasPart(
+    raw`own.state in (${raw.join(INVOLVED.map((state) => raw.lit(state)))})`,
+  );
+  const hadPart = hasPart(raw`coalesce(own.standing, '') != 'shut_out'`);
   const onShow = raw`moments.audience = 'public' and moments."endsAt" + ${raw.lit(TIMING.chatAfterEndMs)} > ${now}`;
   return raw<SqlBool>`(
-    (((${onShow}) or ${myState} is not null) and ${reachable(viewer, 'moments.hostKey')})
-    or coalesce(${myState}, '') = 'accepted'
+    (((${onShow}) or ${hadPart}) and ${reachable(viewer, 'moments.hostKey')}) or ${involved}
   )`;
 }
 
