@@ -7,5 +7,7 @@ export interface Job {
   everyMs: number;
   /** Also run as soon as this event is published. */
   wakeOn?: ServerEvent['type'];
+  /** It calls another service, which may hang. */
+  callsOutside?: boolean;
   run(ctx: Context): Promise<void>;
 }

@@ -7,6 +7,9 @@ import { runLeased } from './lease.ts';
 /** A woken job waits this long, so that a rush of events makes one run. */
 const GATHER_MS = 100;
 
+/** So that nothing slow holds up a notification, and a service that hangs holds up no other job. */
+const hasOwnLane = (job: Job) => Boolean(job.wakeOn ?? job.callsOutside);
+
 export interface Scheduler {
   /** Runs every job that is due, then those that events wake, until none is left. */
   runDue(): Promise<void>;
@@ -53,10 +56,9 @@ export async function startScheduler(ctx: Context, jobs: Job[]): Promise<Schedul
     if (failures[0]) throw failures[0];
   }
 
-  // A job that events wake has a lane of its own, so that nothing slow holds up a notification.
   const groups = [
-    jobs.filter((job) => !job.wakeOn),
-    ...jobs.filter((job) => job.wakeOn).map((job) => [job]),
+    jobs.filter((job) => !hasOwnLane(job)),
+    ...jobs.filter(hasOwnLane).map((job) => [job]),
   ];
   const lanes = groups.map((group) => lane(() => runInOrder(group)));
   const report = (err: unknown) => ctx.log.error({ err }, 'job failed');

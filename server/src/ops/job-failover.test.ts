@@ -49,3 +49,17 @@ test("a job stays with its node until that node's lease runs out, and then fails
     expect(second).toHaveBeenCalledTimes(1);
   });
 });
+
+test('a job that hangs on another service holds up no other', async () => {
+  const answer = Promise.withResolvers();
+  const [hanging, next] = [jest.fn(() => answer.promise), jest.fn(async () => {})];
+  const scheduler = await startScheduler(world.ctx, [
+    { name: 'hanging', everyMs: PERIOD, callsOutside: true, run: hanging },
+    { name: 'next', everyMs: PERIOD, run: next },
+  ]);
+  await using _stop = { [Symbol.asyncDispose]: scheduler.stop };
+  using _release = { [Symbol.dispose]: answer.resolve };
+
+  await eventually(() => expect(next).toHaveBeenCalled());
+  await eventually(() => expect(hanging).toHaveBeenCalled());
+});

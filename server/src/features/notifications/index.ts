@@ -15,7 +15,7 @@ export const notifications: Feature = {
     { name: 'deliver-notices', everyMs: MINUTE, wakeOn: 'outbox', run: deliverNotices },
     { name: 'send-pushes', everyMs: 10 * SECOND, wakeOn: 'push', run: sendPushes },
     { name: 'send-mail', everyMs: 10 * SECOND, wakeOn: 'mail', run: sendMail },
-    { name: 'read-push-receipts', everyMs: MINUTE, run: readReceipts },
+    { name: 'read-push-receipts', everyMs: MINUTE, callsOutside: true, run: readReceipts },
     { name: 'purge-inboxes', everyMs: HOUR, run: purgeInboxes },
   ],
   exportData: async (ctx, viewer) => ({

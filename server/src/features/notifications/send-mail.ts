@@ -1,5 +1,6 @@
 import { DAY } from '#core/time.ts';
 import type { Context } from '#server/context.ts';
+import { errorCode } from '#server/db/faults.ts';
 import { nextTryAt } from './retry.ts';
 
 const GIVE_UP_MS = 5 * DAY;
@@ -20,7 +21,7 @@ export async function sendMail(ctx: Context): Promise<void> {
     const { key, to, subject, text, createdAt } = mail;
     const outcome = await ctx.mail.send({ to, subject, text }).catch((error: unknown) => {
       // A mail server's message may quote the address.
-      ctx.log.warn({ cause: (error as { code?: string }).code }, 'mail not sent');
+      ctx.log.warn({ cause: errorCode(error) }, 'mail not sent');
       return 'failed';
     });
     const now = ctx.clock.now();

@@ -92,6 +92,7 @@ export async function discardFiles(change: Change, ctx: Context, names: string[]
 export const sweepStrayFiles: Job = {
   name: 'sweep-files',
   everyMs: 10 * MINUTE,
+  callsOutside: true,
   async run(ctx) {
     const due = await transact(ctx, ({ sql, now }) =>
       sql
