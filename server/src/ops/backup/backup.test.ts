@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { crc32 } from 'node:zlib';
 import Sqlite from 'better-sqlite3';
 import { fillSampleTown } from '#dev/testing/sample-town.ts';
-import { useWorld } from '#dev/testing/world.ts';
+import { startWorld, useWorld } from '#dev/testing/world.ts';
 import { migrations } from '#server/db/migrations/index.ts';
 import { restoreBackup } from './restore.ts';
 import { LEFT_OUT, saveBackup } from './save.ts';
@@ -103,4 +103,21 @@ test('a backup is private, replaces no file, and leaves none behind when it fail
     'is down',
   );
   expect(String(await readdir(file('.')))).not.toContain('failed');
+});
+
+test('a photo deleted while the backup runs is restored as neither a row nor a file', async () => {
+  const rows = await rowsOf(source, 'photos');
+  const { id, blurredId } = JSON.parse(rows[0]);
+  const store = source.ctx.photos;
+  const photos = { get: async (name) => (name === `${id}.jpg` ? null : store.get(name)) };
+  const saved = await saveBackup({ ...townOf(source), photos }, file('raced'));
+  expect(saved.missingFiles).toBe(3);
+
+  const restored = await startWorld();
+  await using _close = { [Symbol.asyncDispose]: restored.close };
+  await restored.server.jobs.stop();
+  await restoreBackup(townOf(restored), file('raced'));
+  expect(await rowsOf(restored, 'photos')).toEqual(rows.slice(1));
+  expect(await store.get(`${blurredId}.jpg`)).not.toBeNull();
+  expect(await restored.ctx.photos.get(`${blurredId}.jpg`)).toBeNull();
 });

@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { existsSync, statSync } from 'node:fs';
 import { mkdir, rename, writeFile } from 'node:fs/promises';
 import { CompiledQuery, sql as raw } from 'kysely';
+import { chunks } from '#core/chunks.ts';
 import type { Database, Engine, Sql } from '#server/db/database.ts';
 import { migrate } from '#server/db/migrate.ts';
 import { migrations } from '#server/db/migrations/index.ts';
@@ -13,19 +14,17 @@ import { decodePage, MANIFEST, pageName, PHOTOS, type Manifest } from './format.
 import { migrationsNamed, tablesOf } from './schema.ts';
 import { eachPhoto, type Town } from './town.ts';
 
-const ROWS_PER_INSERT = 500;
-
 /** The placeholders are plain text: a query builder would spend longer on them than the database. */
 async function insertPage(sql: Sql, engine: Engine, table: string, page: Buffer) {
   const { columns, rows } = decodePage(page);
   const names = raw.join(columns.map((column) => raw.id(column)));
   const insert = raw`insert into ${raw.id(table)} (${names}) values`.compile(sql).sql;
   const { placeholder } = DIALECTS[engine];
-  while (rows.length > 0) {
+  for (const chunk of chunks(rows)) {
     const values: unknown[] = [];
-    const tuples = rows
-      .splice(0, ROWS_PER_INSERT)
-      .map((row) => `(${row.map((value) => placeholder(values.push(value))).join()})`);
+    const tuples = chunk.map(
+      (row) => `(${row.map((value) => placeholder(values.push(value))).join()})`,
+    );
     await sql.executeQuery(CompiledQuery.raw(`${insert} ${tuples.join()}`, values));
   }
 }

@@ -3,24 +3,17 @@ import { existsSync } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 import { sql as raw } from 'kysely';
 import type { Database, Sql } from '#server/db/database.ts';
-import type { Tables } from '#server/db/tables.ts';
-import { filesOfPhoto, photoFile } from '#server/features/profile/photo-files.ts';
 import { OperatorError } from '#server/operator-error.ts';
 import { loadSecret } from '#server/secret.ts';
 import { createArchive, type NewArchive } from './archive.ts';
 import { DIALECTS } from './engines.ts';
-import { encodePage, MANIFEST, pageName, PHOTOS, type Manifest } from './format.ts';
+import { encodePage, MANIFEST, pageName, type Manifest } from './format.ts';
+import { FILES_OF, savePhotos, type PhotoPage } from './save-photos.ts';
 import { migrationsNamed, tablesOf } from './schema.ts';
-import { eachPhoto, type Town } from './town.ts';
+import type { Town } from './town.ts';
 
 /** Where members have been or have looked, and codes that expire in minutes. */
 export const LEFT_OUT = ['tracks', 'pingRounds', 'dots', 'mapSquares', 'challenges'];
-
-/** The tables whose rows keep files in the photo store. */
-const FILES_OF: Record<string, (row: never) => string[]> = {
-  photos: (photo: Tables['photos']) => Object.values(filesOfPhoto(photo)),
-  reportPhotos: ({ id }: Tables['reportPhotos']) => [photoFile(id)],
-};
 
 async function appliedMigrations(sql: Sql, { engine }: Database) {
   const others = engine === 'sqlite' ? raw`union select name from crossed.migrations` : raw``;
@@ -34,7 +27,7 @@ const saveTables = ({ db, progress }: Town, archive: NewArchive) =>
     await dialect.freeze(sql);
     const migrations = await appliedMigrations(sql, db);
     const tables: Manifest['tables'] = {};
-    const photoFiles: string[] = [];
+    const photoPages: PhotoPage[] = [];
     let members = 0;
 
     for (const table of await tablesOf(migrationsNamed(migrations, 'database'))) {
@@ -42,29 +35,24 @@ const saveTables = ({ db, progress }: Town, archive: NewArchive) =>
       if (LEFT_OUT.includes(name)) continue;
       let pages = 0;
       for await (const rows of dialect.pages(sql, table)) {
-        archive.add(pageName(name, pages++), encodePage(rows));
+        const page = pageName(name, pages++);
+        // These wait for their files, which are copied once the snapshot has been let go.
+        if (FILES_OF[name]) photoPages.push({ name: page, rows, filesOf: FILES_OF[name] });
+        else archive.add(page, encodePage(rows));
         progress(`Saving ${name}, page ${pages}`);
         if (name === 'members') members += rows.length;
-        if (FILES_OF[name]) photoFiles.push(...(rows as never[]).flatMap(FILES_OF[name]));
       }
       const last = table.counted ? await dialect.lastKey(sql, name) : undefined;
       tables[name] = { pages, lastKey: last?.rows[0]?.key ?? null };
     }
-    return { migrations, tables, photoFiles, members };
+    return { migrations, tables, photoPages, members };
   });
 
 async function saveTo(town: Town, file: string) {
   using archive = createArchive(file);
   const createdAt = new Date().toISOString();
-  const { migrations, tables, photoFiles, members } = await saveTables(town, archive);
-
-  let saved = 0;
-  await eachPhoto(photoFiles.values(), async (name) => {
-    const bytes = await town.photos.get(name);
-    if (!bytes) return;
-    archive.add(PHOTOS + name, bytes);
-    town.progress(`Saving photo files: ${++saved} of ${photoFiles.length}`);
-  });
+  const { migrations, tables, photoPages, members } = await saveTables(town, archive);
+  const counts = await savePhotos(town, archive, photoPages);
 
   const secret = loadSecret(town.settings);
   const manifest: Manifest = {
@@ -76,7 +64,7 @@ async function saveTo(town: Town, file: string) {
   };
   archive.add(MANIFEST, Buffer.from(JSON.stringify(manifest)));
   archive.commit();
-  return { members, photoFiles: saved, missingFiles: photoFiles.length - saved };
+  return { members, ...counts };
 }
 
 /** Saves one instant of a town that may be running. The file appears only once it is whole. */
