@@ -25,7 +25,7 @@ export const profile = {
     },
     photo: {
       title: 'Put a face to it',
-      text: 'One photo is enough. It stays blurred for people you’ve only just crossed.',
+      text: 'One photo is enough. You can add more later.',
       missing: 'Add one photo to continue.',
     },
     about: {

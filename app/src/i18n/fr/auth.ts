@@ -15,7 +15,7 @@ export const auth: Translation<typeof english> = {
   phone: {
     label: 'Numéro de téléphone',
     example: '+33 6 39 98 12 34',
-    instead: 'Utiliser plutôt un téléphone',
+    instead: 'Utiliser plutôt un numéro',
     check: 'Consultez vos SMS',
   },
   getCode: 'Recevoir un code',

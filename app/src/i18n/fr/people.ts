@@ -28,7 +28,7 @@ export const people: Translation<typeof english> = {
     tier3: 'Prénom, photo nette et centres d’intérêt',
     tier5: 'Sa présentation',
     all: 'Toutes les photos, l’âge exact et les messages',
-    after: 'Après vous être croisés {{times}} fois',
+    after: 'Après {{times}} croisements',
     mutual: 'Quand vous dites oui tous les deux',
     onlyUnlockLeft: 'Entrez en contact pour voir la suite',
     shown: 'Dévoilé',

@@ -28,7 +28,7 @@ export const profile: Translation<typeof english> = {
     },
     photo: {
       title: 'Ajoutez votre visage',
-      text: 'Une photo suffit. Elle reste floue pour les personnes que vous venez de croiser.',
+      text: 'Une photo suffit. Vous pourrez en ajouter plus tard.',
       missing: 'Ajoutez une photo pour continuer.',
     },
     about: {
