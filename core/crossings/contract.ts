@@ -15,7 +15,7 @@ export type Crossing = z.infer<typeof crossing>;
 
 export const crossingsRoutes = {
   'GET /crossings': {
-    summary: 'The people crossed, latest day first. The order within a day says nothing of time',
+    summary: 'The people crossed, most recent first',
     access: 'member',
     query: paged,
     response: list(crossing),

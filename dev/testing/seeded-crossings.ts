@@ -26,7 +26,7 @@ async function withoutIndexes(sql: Sql, table: string, fill: RawBuilder<unknown>
 
 interface Past {
   members: number;
-  /** Pairs per member over a year, and over the last day. */
+  /** Pairs per member over a year, and over the last two days. */
   settled: number;
   recent: number;
   now: number;
@@ -38,7 +38,7 @@ export async function seedCrossings(db: Database, { members, settled, recent, no
       select a, b, 1 + b % 5, ${raw.lit(Math.floor(now / DAY) - 2)} - (a + b * 7) % 365, 0, 0
       from ${pairsOf(members, settled, 0)}`;
     await (db.engine === 'sqlite' ? withoutIndexes(sql, 'crossings', year) : year.execute(sql));
-    const at = raw`(${raw.lit(now - 6 * HOUR)} - (a + b) % 18 * ${raw.lit(HOUR)})`;
+    const at = raw`(${raw.lit(now - 6 * HOUR)} - (a + b) % 42 * ${raw.lit(HOUR)})`;
     await raw`insert into "recentCrossings"
       select a, b, 1, ${at} / ${raw.lit(DAY)}, 0, 0, ${at}, 0 from ${pairsOf(members, recent, 1)}`.execute(
       sql,

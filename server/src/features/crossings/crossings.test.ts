@@ -78,7 +78,7 @@ test('a late match moves the last crossing earlier, and the next one with it', a
   expect(await countOf(ana)).toBe(2);
 });
 
-test('a crossing’s time is forgotten within two days, and the count goes on', async () => {
+test('a crossing’s time is soon forgotten, and the count goes on', async () => {
   const rowsIn = (table) => world.ctx.db.read.selectFrom(table).selectAll().execute();
   const timed = async () => [
     ...(await rowsIn('recentCrossings')),
@@ -89,7 +89,7 @@ test('a crossing’s time is forgotten within two days, and the count goes on', 
     const [listed, ...others] = await listOf(ana);
     expect([listed.count, others]).toEqual([count, []]);
     expect(await timed()).not.toEqual([]);
-    for (let step = 0; step < 6; step++) await world.advance(7 * HOUR);
+    for (let step = 0; step < 8; step++) await world.advance(8 * HOUR);
     expect(await timed()).toEqual([]);
     expect(await listOf(ana)).toEqual([listed]);
   }
@@ -131,16 +131,21 @@ test('members parted by a block make no crossing, and no hint says that the othe
   expect(await countOf(ana)).toBe(1);
 });
 
-test('the list runs from the latest day, and its order within a day does not follow the time', async () => {
+test('the list runs from the most recent, and tells no order within five minutes', async () => {
   const [cleo, dan] = [await world.member(), await world.member()];
-  const orderAfter = async (...crossed) => {
-    for (const other of crossed) await world.cross(ana, other, 1, spot);
-    await world.advance(DAY - crossed.length * (3 * HOUR + 5 * MINUTE));
+  const orderAfter = async (apartMs, ...crossed) => {
+    await world.advance(4 * HOUR - (world.clock.now() % HOUR));
+    for (const [turn, other] of crossed.entries()) {
+      await Promise.all([ana, other].map((member) => member.ping(offset(spot, turn * 500, 0))));
+      await world.advance(apartMs);
+    }
+    await world.advance(5 * MINUTE);
     return (await listOf(ana)).map(({ person }) => person.id);
   };
-  const order = await orderAfter(ben, cleo, dan);
-  expect(await orderAfter(cleo, dan, ben)).toEqual(order);
-  expect(await orderAfter(cleo)).toEqual([cleo.id, ...order.filter((id) => id !== cleo.id)]);
+  expect(await orderAfter(5 * MINUTE, cleo, dan, ben)).toEqual([ben.id, dan.id, cleo.id]);
+  expect(await orderAfter(MINUTE, cleo, dan, ben)).toEqual(
+    await orderAfter(MINUTE, ben, dan, cleo),
+  );
 });
 
 test('Connections who stay together for 20 minutes have one meetup that day, and strangers none', async () => {
@@ -162,7 +167,7 @@ test('deleting an account erases its crossings at once, old and new', async () =
   const rows = async () =>
     (await Promise.all(['crossings', 'recentCrossings', 'recentPartners'].map(rowsIn))).flat();
   await met();
-  await world.advance(DAY);
+  await world.advance(2 * DAY);
   await world.advance(DAY);
   await met();
   expect(await rows()).toHaveLength(3);

@@ -65,6 +65,19 @@ test('a large run goes to a worker thread, and a long list pages through each pe
   expect([listed.length, new Set(listed.map(({ person }) => person.id)).size]).toEqual([76, 76]);
 });
 
+test('pages run on from recent crossings into the settled ones of the same day', async () => {
+  await queueOf(41, 0);
+  await runAfter(5 * MINUTE);
+  await world.ctx.db.writeCrossings(async (sql) => {
+    const { lastDay } = await sql.selectFrom('recentCrossings').selectAll().executeTakeFirst();
+    const pair = { memberA: 1, count: 1, lastDay, placeA: 0, placeB: 0 };
+    const rows = Array.from({ length: 40 }, (_, index) => ({ ...pair, memberB: 32 + index }));
+    await sql.insertInto('crossings').values(rows).execute();
+  });
+  const listed = await everyItem((cursor) => listCrossings(world.ctx, 1, cursor));
+  expect([listed.length, new Set(listed.map(({ person }) => person.id)).size]).toEqual([70, 70]);
+});
+
 test('a few late pings among many old ones find their matches, in the next cell too', async () => {
   await queueOf(190, 7);
   const lateAt = world.clock.now();

@@ -1,13 +1,15 @@
 import type { ExpressionBuilder } from 'kysely';
-import { CROSSING_GAP_MS } from '#core/crossings/rules.ts';
 import { PING_RULES } from '#core/presence/pings.ts';
-import { DAY, HOUR } from '#core/time.ts';
+import { DAY } from '#core/time.ts';
 import type { Database } from '#server/db/database.ts';
 import type { Tables } from '#server/db/tables.ts';
 import type { Run } from '#server/features/presence/rounds.ts';
 
-/** After this, no ping yet to be examined can move a crossing or fall within 3 hours of it. */
-const FINAL_AFTER_MS = CROSSING_GAP_MS + PING_RULES.maxAgeMs + HOUR;
+/**
+ * A crossing keeps its time as long as its pings do, which orders the list. It must in any case outlast
+ * the 3 hours to the next crossing and the 2 hours that a ping may be late.
+ */
+const TIMED_FOR_MS = PING_RULES.keptMs;
 
 /** Members take turns by key, round the clock, so the big table is rewritten once a day in all. */
 function turns({ examinedAt, now, lastKey }: Run): [first: number, last: number][] {
@@ -23,7 +25,7 @@ function turns({ examinedAt, now, lastKey }: Run): [first: number, last: number]
 export const dueToSettle = (run: Run) => (eb: ExpressionBuilder<Tables, 'recentCrossings'>) =>
   eb
     .or(turns(run).map(([first, last]) => eb.between('memberA', first, last)))
-    .and('lastAt', '<', run.examinedAt - FINAL_AFTER_MS);
+    .and('lastAt', '<', run.examinedAt - TIMED_FOR_MS);
 
 const KEPT = ['memberA', 'memberB', 'count', 'lastDay', 'placeA', 'placeB'] as const;
 
