@@ -21,6 +21,7 @@ export const test = base.extend<{ demoUrl: string; visitor: Page }>({
 
 /** Presses a button of the bar, unfolding it if need be, and waits for its work to end. */
 export async function pressInBar(page: Page, name: string) {
+  await page.bringToFront();
   const bar = page.getByRole('complementary', { name: 'Demo' });
   const fold = button(bar, /^Demo/);
   const folded = !(await button(bar, name).isVisible());

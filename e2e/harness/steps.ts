@@ -3,6 +3,8 @@ import { button, heading, link, radio, sheet, tab } from './locators.ts';
 
 /** Goes back until the tabs show, and opens one. */
 export async function goToTab(page: Page, name: string) {
+  // A browser tab that is behind another draws once a second, and each click waits for two frames.
+  await page.bringToFront();
   const back = button(page, 'Back');
   await expect(async () => {
     if (await back.isVisible()) await back.click();

@@ -1,5 +1,5 @@
 import { useEffect, type RefObject } from 'react';
-import { View } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 import type * as native from './ListCell';
 
 const SETTLE_MS = 200;
@@ -22,9 +22,10 @@ function sortCells(list: Element) {
  * FlashList reuses cells in any order and places them by style, but the Tab key and screen readers
  * follow the page's order. This puts that right whenever scrolling pauses.
  */
-export const ListCell: typeof native.ListCell = ({ index, ref, ...view }) => {
+export const ListCell: typeof native.ListCell = ({ index, ref, onLayout, ...view }) => {
+  const cellRef = ref as unknown as RefObject<Element | null>;
   useEffect(() => {
-    const cell = (ref as unknown as RefObject<Element | null>).current;
+    const cell = cellRef.current;
     const list = cell?.parentElement;
     if (!list) return;
     indexes.set(cell, index);
@@ -33,6 +34,13 @@ export const ListCell: typeof native.ListCell = ({ index, ref, ...view }) => {
       list,
       setTimeout(() => sortCells(list), SETTLE_MS),
     );
-  }, [index, ref]);
-  return <View ref={ref} {...view} />;
+  }, [index, cellRef]);
+
+  // react-native-web reports a layout on a timer, and FlashList throws if that row has gone since.
+  function reportLayout(event: LayoutChangeEvent) {
+    const cell = cellRef.current;
+    if (cell && (indexes.get(cell) ?? index) === index) onLayout?.(event);
+  }
+
+  return <View ref={ref} {...view} onLayout={reportLayout} />;
 };

@@ -1,13 +1,11 @@
-import { hash, timingSafeEqual } from 'node:crypto';
 import type { FastifyInstance } from 'fastify';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import { refusal } from '#core/contract/errors.ts';
 import { SECOND } from '#core/time.ts';
 import type { Context } from '#server/context.ts';
+import { isSameSecret } from '#server/same-secret.ts';
 
 const OUTBOX_TABLES = ['notices', 'pushQueue', 'mailQueue'] as const;
-
-const digest = (text: string) => hash('sha256', text, 'buffer');
 
 function measureTraffic(app: FastifyInstance, registry: Registry) {
   const latency = new Histogram({
@@ -69,10 +67,9 @@ export function mountMetrics(app: FastifyInstance, ctx: Context, token: string) 
   collectDefaultMetrics({ register: registry });
   measureTraffic(app, registry);
   const refreshBacklog = measureBacklog(ctx, registry);
-  const expected = digest(`Bearer ${token}`);
 
   app.get('/metrics', async ({ headers }, reply) => {
-    if (!timingSafeEqual(digest(headers.authorization ?? ''), expected)) throw refusal('not_found');
+    if (!isSameSecret(headers.authorization ?? '', `Bearer ${token}`)) throw refusal('not_found');
     // While the database is down, the other figures still tell what members are going through.
     await refreshBacklog().catch((err: unknown) => ctx.log.warn({ err }, 'No backlog metrics'));
     return reply.type(registry.contentType).send(await registry.metrics());

@@ -70,7 +70,6 @@ function Tags({ moment }: { moment: Moment }) {
 }
 
 function Detail({ moment }: { moment: Moment }) {
-  const { t } = useTranslation();
   const { title } = useMomentWords(moment);
   return (
     <Screen
