@@ -7,8 +7,13 @@ export const secretFile = (dataDir: string) => join(dataDir, 'secret');
 
 export const newSecret = () => randomBytes(32).toString('base64url');
 
+type Sources = Pick<Settings, 'SECRET' | 'DATA_DIR'>;
+
+export const hasSecret = ({ SECRET, DATA_DIR }: Sources) =>
+  SECRET !== undefined || existsSync(secretFile(DATA_DIR));
+
 /** The `SECRET` setting, or else the one kept in the data folder, which the first start makes. */
-export function loadSecret({ SECRET, DATA_DIR }: Pick<Settings, 'SECRET' | 'DATA_DIR'>): string {
+export function loadSecret({ SECRET, DATA_DIR }: Sources): string {
   if (SECRET) return SECRET;
   const file = secretFile(DATA_DIR);
   const kept = existsSync(file) && readFileSync(file, 'utf8').trim();

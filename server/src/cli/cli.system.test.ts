@@ -34,6 +34,15 @@ test("the demo and a real town refuse each other's folder and database", async (
   await expect(machine.serve({ PORT: new URL(town.url).port })).rejects.toThrow('set PORT');
 });
 
+test("a second node starts only with the town's secret", async () => {
+  await using machine = await startMachine({ postgres: process.env.TEST_DATABASE_URL });
+  await Promise.all([machine.serve(), machine.serve()]);
+
+  await expect(machine.serve({ DATA_DIR: 'other' })).rejects.toThrow('Set SECRET');
+  const SECRET = await readFile(join(machine.folder, 'data/secret'), 'utf8');
+  await machine.serve({ DATA_DIR: 'other', SECRET });
+});
+
 test('init writes private settings that doctor accepts, and never overwrites them', async () => {
   await using machine = await startMachine({ env: { SMTP_URL: undefined, MAIL_FROM: undefined } });
   const file = join(machine.folder, '.env');

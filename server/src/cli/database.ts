@@ -4,6 +4,7 @@ import type { Database } from '#server/db/database.ts';
 import { migrate } from '#server/db/migrate.ts';
 import { openDatabase } from '#server/db/open.ts';
 import { OperatorError } from '#server/operator-error.ts';
+import { loadSecret } from '#server/secret.ts';
 import type { Settings } from '#server/settings.ts';
 
 export async function withDatabase<T>(settings: Settings, work: (db: Database) => Promise<T>) {
@@ -18,7 +19,7 @@ export async function withDatabase<T>(settings: Settings, work: (db: Database) =
 
 /**
  * Marks the data folder and the database as the demo's or a real town's, and refuses the other's:
- * the demo shows anyone's sign-in code and moves the clock.
+ * the demo shows anyone's sign-in code and moves the clock. The first to claim makes the secret.
  */
 export async function claimData(settings: Settings, purpose: 'demo' | 'serve') {
   function check(marked: string | undefined, what: string, setting: string) {
@@ -36,14 +37,16 @@ export async function claimData(settings: Settings, purpose: 'demo' | 'serve') {
   await withDatabase(settings, async ({ read, write }) => {
     const databases = await read.selectFrom('purpose').select('name').executeTakeFirst();
     check(databases?.name, 'This database', settings.DATABASE_URL ? 'DATABASE_URL' : 'DATA_DIR');
-    if (databases) return;
-    await write((sql) =>
-      sql
+    await write(async (sql) => {
+      const first = await sql
         .insertInto('purpose')
         .values({ name: purpose })
         .onConflict((conflict) => conflict.doNothing())
-        .execute(),
-    );
+        .returning('name')
+        .executeTakeFirst();
+      // Before the commit, so that a node starting alongside in the same folder finds the secret.
+      if (first) loadSecret(settings);
+    });
   });
   if (!folders) await writeFile(mark, purpose);
 }

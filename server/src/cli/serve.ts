@@ -1,8 +1,9 @@
 import { createPushSender } from '#server/adapters/push.ts';
-import { loadSecret } from '#server/secret.ts';
+import { OperatorError } from '#server/operator-error.ts';
+import { hasSecret, loadSecret } from '#server/secret.ts';
 import { startServer } from '#server/server.ts';
 import { claimData } from './database.ts';
-import { loadSettings } from './env-file.ts';
+import { ENV_FILE, loadSettings } from './env-file.ts';
 import { releaseMemoryWhenIdle } from './idle-memory.ts';
 import { mailOf, photosOf, smsOf } from './ports.ts';
 import { stopOnSignal } from './stop.ts';
@@ -12,6 +13,11 @@ export async function serve() {
   const settings = loadSettings();
   const mail = mailOf(settings);
   await claimData(settings, 'serve');
+  if (settings.DATABASE_URL && !hasSecret(settings)) {
+    throw new OperatorError(
+      `This town has a secret already, and every node needs the same one. Set SECRET to it: it is in the first node's ${ENV_FILE}, or in the file "secret" of its DATA_DIR. A new SECRET signs everyone out.`,
+    );
+  }
 
   const push = createPushSender({
     secret: loadSecret(settings),
@@ -27,9 +33,6 @@ export async function serve() {
   const { log } = server.ctx;
   if (!settings.PUBLIC_URL?.startsWith('https:')) {
     log.warn('PUBLIC_URL is not an https address, and browsers give no location without HTTPS');
-  }
-  if (settings.DATABASE_URL && !settings.SECRET) {
-    log.warn('SECRET is not set, so a sign-in holds only on the nodes that share this DATA_DIR');
   }
   releaseMemoryWhenIdle();
   stopOnSignal(async () => {
