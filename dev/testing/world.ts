@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createClients } from '#client/index.ts';
 import { offset, type Point } from '#core/geo.ts';
+import { PARIS } from '#core/places/paris.ts';
 import { HOUR, MINUTE, toInstant } from '#core/time.ts';
 import { movableClock } from '#dev/clock.ts';
 import { recordedOutbox } from '#dev/outbox.ts';
@@ -17,7 +18,7 @@ import { readSettings, type Environment, type Settings } from '#server/settings.
 import { createDatabase } from './database.ts';
 import { signUp, type MemberOptions } from './members.ts';
 
-export const PARIS: Point = { lat: 48.8566, lng: 2.3522 };
+export { PARIS };
 
 export interface WorldOptions extends ServerOptions {
   /** Where the clock stands until it is moved. By default, a Monday morning. */

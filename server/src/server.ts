@@ -9,6 +9,7 @@ import { features } from './features/index.ts';
 import { mountApi } from './http/api.ts';
 import { createApp } from './http/app.ts';
 import { mountOpenApi } from './http/openapi.ts';
+import { mountTypeface } from './http/page.ts';
 import { mountWebApp, type WebApp } from './http/web-app.ts';
 import { startScheduler, type Scheduler } from './jobs/scheduler.ts';
 import { deriveKeys } from './keyring.ts';
@@ -55,6 +56,7 @@ export async function startServer(
     await mountOpenApi(app);
     await mountApi(app, ctx, features);
     for (const part of [...features, options]) await part.mount?.(app, ctx);
+    mountTypeface(app);
     await mountWebApp(app, options);
     const url = await app.listen({ port: settings.PORT, host: settings.HOST });
     return { url, ctx, app, jobs, close: () => opened.disposeAsync() };

@@ -1,3 +1,9 @@
+@font-face {
+  font-family: Figtree;
+  font-weight: 300 900;
+  font-display: swap;
+  src: url(/figtree.woff2);
+}
 :root {
   color-scheme: light dark;
   --paper: #fbf7f1;
@@ -37,9 +43,20 @@ body {
   overflow-wrap: anywhere;
 }
 header a {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  min-height: 44px;
   font-weight: 700;
   font-size: 1.25rem;
   text-decoration: none;
+}
+header a::before {
+  content: '';
+  width: 36px;
+  height: 36px;
+  border-radius: 10px;
+  background: url(/icons/192.png) center / cover;
 }
 main {
   margin: 20px 0;
@@ -70,7 +87,7 @@ footer {
   font-size: 0.9375rem;
 }
 footer a {
-  padding: 12px 0;
+  padding: 10px 0;
   color: var(--soft);
 }
 label {

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import Negotiator from 'negotiator';
 import { LANGUAGES, type Language } from '#core/languages.ts';
 import type { Context } from '#server/context.ts';
@@ -8,6 +8,15 @@ import { html, Html } from './html.ts';
 const style = new Html(
   `<style>${readFileSync(new URL('page.css', import.meta.url), 'utf8')}</style>`,
 );
+
+const TYPEFACE = '@fontsource-variable/figtree/files/figtree-latin-wght-normal.woff2';
+
+export function mountTypeface(app: FastifyInstance) {
+  const bytes = readFileSync(new URL(import.meta.resolve(TYPEFACE)));
+  app.get('/figtree.woff2', (_request, reply) =>
+    reply.type('font/woff2').header('cache-control', 'public, max-age=604800').send(bytes),
+  );
+}
 
 const FOOTER = {
   '/legal/terms': { en: 'Terms', fr: 'Conditions' },
