@@ -3,8 +3,6 @@ import { callDemo } from './dev-api.ts';
 import { tabValue } from './tab-value.ts';
 import { language } from './texts.ts';
 
-const PARIS: Point = { lat: 48.8566, lng: 2.3522 };
-
 /** How long the app waits for the browser's answer before it starts in Paris. */
 const PATIENCE_MS = 2000;
 
@@ -22,6 +20,9 @@ export async function moveTo(point: Point) {
   await callDemo('jobs', {});
 }
 
+const pointInPage = (name: string) =>
+  readPoint(document.querySelector<HTMLMetaElement>(`meta[name="demo-${name}"]`)?.content);
+
 const askBrowser = () =>
   new Promise<Point | null>((resolve) => {
     navigator.geolocation.getCurrentPosition(
@@ -33,15 +34,15 @@ const askBrowser = () =>
 
 /** Starts where the tab was, else in the imported town, else where the browser says, else in Paris. */
 export async function arrive() {
-  const town = document.querySelector<HTMLMetaElement>('meta[name="demo-town"]')?.content;
-  const known = position.get() ?? readPoint(town);
+  const known = position.get() ?? pointInPage('town');
   if (known) return moveTo(known);
 
-  const impatience = setTimeout(() => void moveTo(PARIS), PATIENCE_MS);
+  const fallback = pointInPage('fallback')!;
+  const impatience = setTimeout(() => void moveTo(fallback), PATIENCE_MS);
   const told = await askBrowser();
   clearTimeout(impatience);
   const current = position.get();
-  if (current === null || (told && current === PARIS)) await moveTo(told ?? PARIS);
+  if (current === null || (told && current === fallback)) await moveTo(told ?? fallback);
 }
 
 /** The middle of the map that is on screen. */

@@ -3,13 +3,17 @@ import { stripTypeScriptTypes } from 'node:module';
 import { join } from 'node:path';
 import type { FastifyInstance } from 'fastify';
 import type { Point } from '#core/geo.ts';
+import { PARIS } from '#core/places/paris.ts';
 
 const FOLDER = join(import.meta.dirname, '../bar');
+
+const pointTag = (name: string, { lat, lng }: Point) =>
+  `<meta name="demo-${name}" content="${lat},${lng}">`;
 
 /** What the demo adds to the app's page. A module in the head runs before the app's own script. */
 export const barMarkup = (town?: Point) =>
   [
-    town && `<meta name="demo-town" content="${town.lat},${town.lng}">`,
+    town ? pointTag('town', town) : pointTag('fallback', PARIS),
     '<link rel="stylesheet" href="/demo/bar.css">',
     '<script type="module" src="/demo/index.ts"></script>',
   ].join('');

@@ -39,7 +39,7 @@ export function FreeMemberCard({
     <Card flush>
       <PersonRow
         person={person}
-        title={`${name}, ${person.age ?? person.ageBand}`}
+        title={`${name} · ${person.age ?? person.ageBand}`}
         subtitle={t('free.activityUntil', {
           activity: t(`moments.activities.${activity}`),
           time: clockTime(until),

@@ -1,7 +1,7 @@
 import Eye from 'lucide-react-native/icons/eye';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { FREE } from '#core/free/rules.ts';
 import type { Activity } from '#core/moments/activities.ts';
 import { MINUTE } from '#core/time.ts';
@@ -42,27 +42,24 @@ export function FreePicker() {
         <Banner icon={Eye} text={t('free.makesOpen', { duration: duration(minutes * MINUTE) })} />
       </Section>
       <Section title={t('free.whatFor')}>
-        <Stack row wrap gap="sm" align="stretch">
+        <Stack row wrap gap="none" align="stretch" style={styles.grid}>
           {activities.map(({ value, label, icon }) => (
-            <Touch
-              key={value}
-              onPress={() => start(value)}
-              style={styles.tile}
-              activeStyle={styles.active}
-            >
-              {(busy) => (
-                <>
-                  {busy ? (
-                    <ActivityIndicator aria-hidden color={colors.amber} style={styles.spinner} />
-                  ) : (
-                    <Icon icon={icon} color="amber" size={ICON} />
-                  )}
-                  <Text variant="label" center>
-                    {label}
-                  </Text>
-                </>
-              )}
-            </Touch>
+            <View key={value} style={styles.cell}>
+              <Touch onPress={() => start(value)} style={styles.tile} activeStyle={styles.active}>
+                {(busy) => (
+                  <>
+                    {busy ? (
+                      <ActivityIndicator aria-hidden color={colors.amber} style={styles.spinner} />
+                    ) : (
+                      <Icon icon={icon} color="amber" size={ICON} />
+                    )}
+                    <Text variant="label" center>
+                      {label}
+                    </Text>
+                  </>
+                )}
+              </Touch>
+            </View>
           ))}
         </Stack>
       </Section>
@@ -71,9 +68,9 @@ export function FreePicker() {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  grid: { margin: -space.xs },
+  cell: { minWidth: '33.3%', padding: space.xs },
   tile: {
-    flexGrow: 1,
-    minWidth: '30%',
     alignItems: 'center',
     gap: space.sm,
     paddingVertical: space.lg,

@@ -32,7 +32,15 @@ function Entry({ entry: { kind, person, moment } }: { entry: HistoryEntry }) {
       />
     );
   }
-  return person && <PersonRow person={person} subtitle={subtitle} trailing={false} />;
+  if (!person) return null;
+  const count = kind === 'crossing' && t('crossings.count', { count: person.crossings });
+  return (
+    <PersonRow
+      person={person}
+      subtitle={count ? `${subtitle} · ${count}` : subtitle}
+      trailing={false}
+    />
+  );
 }
 
 export function HistoryScreen() {

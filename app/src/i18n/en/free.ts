@@ -11,7 +11,7 @@ export const free = {
   nearby_one: '{{count}} person is free nearby',
   nearby_other: '{{count}} people are free nearby',
   reveals:
-    '“Meet now” suggests a public place between you, and shows them your first name, photo and interests. Accepting one shows your first name and photo. Declining is silent.',
+    'Inviting shows your first name, photo and interests. Accepting shows your first name and photo.',
   nobody: 'Nobody else is free just now',
   nobodyText: 'Anyone who becomes free within 2\u00a0km appears here, and sees you too.',
   unlocated: 'Waiting for your position',

@@ -126,7 +126,6 @@ export const moments = {
     join: 'Request to join',
     atOnce: 'You get a spot straight away.',
     hostDecides: 'The host answers each request.',
-    joined: 'You have a spot.',
     accept: 'Accept the invitation',
     waitlist: 'Join the waitlist',
     withdraw: 'Withdraw my request',

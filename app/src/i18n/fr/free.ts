@@ -14,7 +14,7 @@ export const free: Translation<typeof english> = {
   nearby_one: '{{count}} personne libre à proximité',
   nearby_other: '{{count}} personnes libres à proximité',
   reveals:
-    '«\u00a0Se retrouver\u00a0» propose un lieu public entre vous et montre votre prénom, votre photo et vos centres d’intérêt. Accepter montre votre prénom et votre photo. Un refus reste secret.',
+    'Inviter montre votre prénom, votre photo et vos centres d’intérêt. Accepter montre votre prénom et votre photo.',
   nobody: 'Personne d’autre n’est libre pour l’instant',
   nobodyText: 'Toute personne qui se libère à moins de 2\u00a0km apparaît ici, et vous voit aussi.',
   unlocated: 'En attente de votre position',
@@ -23,7 +23,7 @@ export const free: Translation<typeof english> = {
   meetWith: 'Se retrouver\u00a0: {{name}}',
   meeting: {
     sent: 'Invitation envoyée',
-    received: 'Propose de vous y retrouver',
+    received: 'Propose de vous retrouver',
     accepted: 'C’est convenu',
   },
   place: {

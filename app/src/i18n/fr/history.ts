@@ -12,7 +12,7 @@ export const history: Translation<typeof english> = {
     crossing: 'Croisements',
   },
   kinds: {
-    crossing: 'Croisement',
+    crossing: 'Chemins croisés',
     moment: 'Participation',
     meetup: 'Rencontre',
     connection: 'Nouveau contact',

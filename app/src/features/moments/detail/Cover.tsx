@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Moment } from '#core/moments/contract.ts';
@@ -14,7 +15,7 @@ const EMBLEM = 64;
 const RINGS = [104, 176, 256, 344];
 
 /** The Moment as a poster on the notice board. It fades once the Moment is over. */
-export function Cover({ moment }: { moment: Moment }) {
+export function Cover({ moment, children }: { moment: Moment; children: ReactNode }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -56,6 +57,7 @@ export function Cover({ moment }: { moment: Moment }) {
           </Text>
         </Stack>
       )}
+      {children}
     </View>
   );
 }

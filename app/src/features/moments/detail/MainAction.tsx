@@ -13,7 +13,6 @@ import { Button } from '@/ui/Button';
 import { goBack } from '@/ui/go-back';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-import { toast } from '@/ui/toast';
 import { sayHere } from '../participation';
 import { useFirstTime } from '../use-first-time';
 
@@ -26,9 +25,7 @@ export function MainAction({ moment }: { moment: Moment }) {
   const arriving = !moment.attended && !isOver(moment.state) && canSayHere(span, now);
 
   const ask = (how: 'join' | 'waitlist') => async () => {
-    if (!(await firstTime.agreed())) return;
-    const { myState } = await act(`POST /moments/:id/${how}`, input);
-    if (myState === 'accepted') toast(t('moments.actions.joined'));
+    if (await firstTime.agreed()) await act(`POST /moments/:id/${how}`, input);
   };
   const leave = () => act('POST /moments/:id/leave', input);
 

@@ -31,13 +31,14 @@ function HeaderActions({ moment }: { moment: Moment }) {
   const { t } = useTranslation();
   const [safety, setSafety] = useState(false);
   const { id, hosting } = moment;
+  const unanswered = moment.meetNow && moment.participants.length < 2;
   const coming = !isOver(moment.state);
   return (
     <>
       {coming && moment.audience === 'public' && (
         <IconButton icon={Share} label={t('moments.share')} onPress={() => shareLink(moment)} />
       )}
-      {coming && hosting && (
+      {coming && hosting && !unanswered && (
         <IconButton icon={Pencil} label={t('moments.form.edit')} href={`/moments/${id}/edit`} />
       )}
       {!hosting && (
@@ -79,9 +80,10 @@ function Detail({ moment }: { moment: Moment }) {
       actions={<HeaderActions moment={moment} />}
       footer={mainAction(moment) !== 'none' && <MainAction moment={moment} />}
     >
-      <Stack>
-        <Cover moment={moment} />
-        <Tags moment={moment} />
+      <Stack aria-live="polite">
+        <Cover moment={moment}>
+          <Tags moment={moment} />
+        </Cover>
         <Notices moment={moment} />
       </Stack>
       <Waiting moment={moment} state="requested" />
