@@ -26,7 +26,7 @@ export function makeStyles<const Sheet extends Styles>(describe: (theme: Theme) 
   const sheets = new Map<Theme, Sheet>();
   return function useStyles(): Sheet {
     const theme = useTheme();
-    const sheet = sheets.get(theme) ?? (StyleSheet.create(describe(theme)) as Sheet);
+    const sheet = sheets.get(theme) ?? StyleSheet.create(describe(theme));
     sheets.set(theme, sheet);
     return sheet;
   };
