@@ -31,7 +31,11 @@ export function IconButton({ icon, label, kind = 'plain', badge = 0, ...press }:
       style={[
         styles.button,
         ground && { backgroundColor: colors[ground] },
-        kind === 'floating' && { boxShadow: shadow.floating },
+        kind === 'floating' && {
+          boxShadow: shadow.floating,
+          borderWidth: 1,
+          borderColor: colors.line,
+        },
       ]}
     >
       {(busy) => (

@@ -25,6 +25,7 @@ export const CrossingRow = memo(function CrossingRow({ crossing, viewerInterests
     <PersonRow
       person={person}
       title={`${nameOf(person)} · ${person.age ?? person.ageBand}`}
+      titleLines={2}
       aside={capitalize(dayName(lastDay, now))}
       subtitle={`${t('crossings.count', { count })} · ${t(`crossings.places.${placeCategory}`)}`}
       trailing={false}

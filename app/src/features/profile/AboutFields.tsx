@@ -13,6 +13,7 @@ export function AboutFields({ control }: { control: Control<ProfileValues> }) {
   const homeCity = useField({ control, name: 'homeCity' });
   return (
     <>
+      <CityPicker label={t('profile.fields.homeCity')} {...homeCity} />
       <ChipsField
         control={control}
         name="interests"
@@ -41,7 +42,6 @@ export function AboutFields({ control }: { control: Control<ProfileValues> }) {
           label: t(`profile.languages.${value}`),
         }))}
       />
-      <CityPicker label={t('profile.fields.homeCity')} {...homeCity} />
       <SwitchField
         control={control}
         name="newInTown"
