@@ -22,7 +22,7 @@ function newPlace(ctx: Context, { lat, lng }: Partial<MomentDraft>) {
 }
 
 async function announceMove(roster: Roster, before: MomentRow) {
-  const { change, moment } = roster;
+  const { moment } = roster;
   await roster.tell(roster.guests(...INVOLVED), 'moment_changed');
   if (moment.startsAt !== before.startsAt) {
     for (const row of roster.all('accepted'))
