@@ -10,7 +10,7 @@ import { deletePhotos } from '#server/features/profile/photos.ts';
 import type { Body } from '#server/http/handler.ts';
 import type { Mail } from '#server/ports/mail.ts';
 import { findCase } from './queries.ts';
-import { forgetDeleted } from './reports.ts';
+import { forgetDeleted } from './forget.ts';
 import { texts } from './texts.ts';
 
 type Decision = Body<'POST /moderation/reports/:id/actions'>;

@@ -8,8 +8,9 @@ import type { Change } from '#server/events/change.ts';
 import { hashAddress, isEmail } from '#server/features/auth/address.ts';
 import { queueMail } from '#server/features/notifications/notify.ts';
 import { lockMember } from '#server/features/profile/members.ts';
-import { discardFiles, photoFile, storeFiles } from '#server/features/profile/photo-files.ts';
+import { photoFile } from '#server/features/profile/photo-files.ts';
 import { photosOf } from '#server/features/profile/queries.ts';
+import { storeFiles } from '#server/features/profile/stray-files.ts';
 import type { Body } from '#server/http/handler.ts';
 import type { Reported } from './evidence.ts';
 import { texts } from './texts.ts';
@@ -83,38 +84,4 @@ export async function fileReport(
     }
     await mailModerators(change, ctx, reason, address);
   });
-}
-
-/**
- * Erases what decided reports hold of a member who is being deleted or, given one report, of its
- * members who already were. An open report keeps its evidence.
- */
-export async function forgetDeleted(
-  change: Change,
-  ctx: Context,
-  which: { memberKey: number } | { key: number },
-) {
-  const decided = (side: 'reporterKey' | 'targetKey') => {
-    const reports = change.sql.updateTable('reports').where('state', '!=', 'open');
-    return 'key' in which
-      ? reports.where('key', '=', which.key).where(side, 'is', null)
-      : reports.where(side, '=', which.memberKey);
-  };
-  await decided('reporterKey').set({ note: '' }).execute();
-  const emptied = await decided('targetKey')
-    .set({ note: '', evidence: '{}', targetAddress: null })
-    .returning('key')
-    .execute();
-  for (const { key } of emptied) {
-    const copies = await change.sql
-      .deleteFrom('reportPhotos')
-      .where('reportKey', '=', key)
-      .returning('id')
-      .execute();
-    await discardFiles(
-      change,
-      ctx,
-      copies.map(({ id }) => photoFile(id)),
-    );
-  }
 }

@@ -1,12 +1,20 @@
-import { HOUR, MINUTE, SECOND } from '#core/time.ts';
+import { DAY, HOUR, MINUTE, SECOND } from '#core/time.ts';
+import type { Context } from '#server/context.ts';
 import type { Feature } from '#server/feature.ts';
-import { listDevices, readSettings } from './devices.ts';
+import { deleteBelow } from '#server/jobs/purge.ts';
+import { listDevices } from './devices.ts';
 import { deliverNotices } from './fan-out.ts';
 import { wholeInbox } from './inbox.ts';
+import { readReceipts } from './receipts.ts';
 import { handlers } from './routes.ts';
 import { sendMail } from './send-mail.ts';
 import { sendPushes } from './send-pushes.ts';
-import { purgeInboxes, readReceipts } from './tidy.ts';
+import { notificationSettings } from './topics.ts';
+
+const INBOX_KEPT_MS = 30 * DAY;
+
+const purgeInboxes = (ctx: Context) =>
+  deleteBelow(ctx, 'notifications', 'createdAt', ctx.clock.now() - INBOX_KEPT_MS);
 
 export const notifications: Feature = {
   handlers,
@@ -21,7 +29,7 @@ export const notifications: Feature = {
   exportData: async (ctx, viewer) => ({
     'notifications.json': {
       inbox: await wholeInbox(ctx, viewer),
-      muted: (await readSettings(ctx, viewer)).muted,
+      muted: (await notificationSettings(ctx, viewer)).muted,
       devices: await listDevices(ctx, viewer),
     },
   }),

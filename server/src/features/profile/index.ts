@@ -1,8 +1,9 @@
 import type { Feature } from '#server/feature.ts';
-import { readPhoto, sweepStrayFiles } from './photo-files.ts';
+import { readPhoto } from './photo-files.ts';
 import { deletePhotos } from './photos.ts';
 import { loadMe } from './queries.ts';
 import { handlers } from './routes.ts';
+import { sweepStrayFiles } from './stray-files.ts';
 
 export const profile: Feature = {
   handlers,

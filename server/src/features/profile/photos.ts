@@ -7,9 +7,10 @@ import type { Context } from '#server/context.ts';
 import { spend } from '#server/db/rate-limits.ts';
 import { transact, type Change } from '#server/events/change.ts';
 import { lockMember, profileChanged } from './members.ts';
-import { discardFiles, filesOfPhoto, storeFiles } from './photo-files.ts';
+import { filesOfPhoto } from './photo-files.ts';
 import { renderPhoto } from './pictures.ts';
 import { photosOf } from './queries.ts';
+import { discardFiles, storeFiles } from './stray-files.ts';
 
 async function lockPhotos(change: Change, memberKey: number) {
   const member = await lockMember(change, memberKey);

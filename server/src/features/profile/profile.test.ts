@@ -5,7 +5,7 @@ import { LIMITS } from '#core/limits.ts';
 import { HOUR } from '#core/time.ts';
 import { plainPhoto } from '#dev/testing/members.ts';
 import { useWorld } from '#dev/testing/world.ts';
-import { storeFiles } from './photo-files.ts';
+import { storeFiles } from './stray-files.ts';
 
 const world = useWorld();
 

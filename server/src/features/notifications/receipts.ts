@@ -1,8 +1,8 @@
 import { DAY, MINUTE } from '#core/time.ts';
 import type { Context } from '#server/context.ts';
+import { deleteBelow } from '#server/jobs/purge.ts';
 
-const ROWS_AT_ONCE = 500;
-const INBOX_KEPT_MS = 30 * DAY;
+const TICKETS_AT_ONCE = 500;
 
 /** Expo has a receipt 15 minutes after its ticket, and keeps it for a day. */
 const RECEIPT = { readyMs: 15 * MINUTE, keptMs: DAY };
@@ -10,18 +10,13 @@ const RECEIPT = { readyMs: 15 * MINUTE, keptMs: DAY };
 /** Deletes the tokens that a push's receipt, and not yet its ticket, showed to be dead. */
 export async function readReceipts({ db, clock, push, log }: Context): Promise<void> {
   const now = clock.now();
-  await db.write((sql) =>
-    sql
-      .deleteFrom('pushTickets')
-      .where('createdAt', '<', now - RECEIPT.keptMs)
-      .execute(),
-  );
+  await deleteBelow({ db }, 'pushTickets', 'createdAt', now - RECEIPT.keptMs);
   const ready = db.read
     .selectFrom('pushTickets')
     .selectAll()
     .where('createdAt', '<=', now - RECEIPT.readyMs)
     .orderBy('createdAt')
-    .limit(ROWS_AT_ONCE);
+    .limit(TICKETS_AT_ONCE);
   for (let rows = await ready.execute(); rows.length > 0; rows = await ready.execute()) {
     const tickets = rows.map(({ ticket }) => ticket);
     const answer = await push.invalidTickets?.(tickets).catch(() => null);
@@ -38,18 +33,4 @@ export async function readReceipts({ db, clock, push, log }: Context): Promise<v
         .execute();
     });
   }
-}
-
-export async function purgeInboxes({ db, clock }: Context): Promise<void> {
-  const cutoff = clock.now() - INBOX_KEPT_MS;
-  let deleted: bigint;
-  do {
-    ({ numDeletedRows: deleted } = await db.write((sql) => {
-      const old = sql.selectFrom('notifications').select('key').where('createdAt', '<', cutoff);
-      return sql
-        .deleteFrom('notifications')
-        .where('key', 'in', old.limit(ROWS_AT_ONCE))
-        .executeTakeFirstOrThrow();
-    }));
-  } while (deleted >= ROWS_AT_ONCE);
 }
