@@ -17,7 +17,7 @@ const address = (protocol: RegExp, example: string) =>
 
 const webAddress = (example: string) => address(/^https?$/, example);
 
-const ENCODED = '(percent-encode any # / ? or @ in the password)';
+const ENCODED = '(percent-encode any % # / ? or @ in the password)';
 
 const proxy = z.union(
   [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])],

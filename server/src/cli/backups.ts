@@ -8,7 +8,7 @@ import { saveBackup } from '#server/ops/backup/save.ts';
 import { hasTables, type Town } from '#server/ops/backup/town.ts';
 import { secretFile } from '#server/secret.ts';
 import type { Settings } from '#server/settings.ts';
-import { loadSettings } from './env-file.ts';
+import { ENV_FILE, loadTownSettings } from './env-file.ts';
 import { photosOf } from './ports.ts';
 import { withProgress } from './progress.ts';
 
@@ -28,7 +28,7 @@ const describe = ({ members, photoFiles }: { members: number; photoFiles: number
   `${members} member${members === 1 ? '' : 's'} and ${photoFiles} photo files`;
 
 export async function backup(target: string) {
-  const settings = loadSettings();
+  const settings = loadTownSettings();
   const { DATABASE_URL, DATA_DIR } = settings;
   const noTown = new OperatorError(
     `There is no town to back up ${DATABASE_URL ? 'at DATABASE_URL' : `in DATA_DIR (${DATA_DIR})`}.`,
@@ -55,11 +55,11 @@ export async function backup(target: string) {
 }
 
 export async function restore(file: string) {
-  const settings = loadSettings();
+  const settings = loadTownSettings();
   const restored = await withTown(settings, (town) => restoreBackup(town, file));
   console.log(`Restored ${describe(restored)}, as they were at ${restored.createdAt}.`);
   if (restored.sameSecret) return;
-  const source = restored.holdsSecret ? secretFile(settings.DATA_DIR) : 'its old settings';
+  const source = restored.holdsSecret ? secretFile(settings.DATA_DIR) : `its old ${ENV_FILE}`;
   console.error(
     `This town had another SECRET. Copy it from ${source}, or everyone is signed out and suspended addresses can register again.`,
   );

@@ -96,6 +96,7 @@ const sms: Check = {
   advice: 'Check TWILIO_ACCOUNT_SID, TWILIO_AUTH_TOKEN and TWILIO_FROM.',
   async run(settings, { smsTo: to }) {
     const sender = smsOf(settings);
+    if (!sender && to) throw new OperatorError(`Set the TWILIO_ settings to text ${to}.`);
     if (!sender) return note('No TWILIO_ settings, so members sign in by e-mail only.');
     await sender.check();
     if (!to) return ok('Twilio lets us in. Add --sms-to to send a real text.');

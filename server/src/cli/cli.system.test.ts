@@ -14,11 +14,17 @@ test('help and the version exit with 0, and wrong usage with 2', async () => {
   expect(await machine.run(['--help'])).toMatchObject(success(/serve +run the server/));
   expect(await machine.run(['srve'])).toMatchObject(failure('Did you mean serve', 2));
   expect(await machine.run(['places', 'import'])).toMatchObject(failure("argument 'file'", 2));
+  expect(await machine.run(['places', 'import', 'a.csv', '--radius', '3'])).toMatchObject(
+    failure('needs --around', 2),
+  );
 });
 
 test('serve names the setting that it lacks, in one line', async () => {
   await using machine = await startMachine({ env: { SMTP_URL: '' } });
   expect(await machine.run(['serve'])).toMatchObject(failure(/^.* set SMTP_URL in .*\n$/));
+  await expect(machine.serve({ SMTP_URL: machine.mail.url, WEB_ROOT: 'none' })).rejects.toThrow(
+    /^WEB_ROOT .*\n$/,
+  );
 });
 
 test("the demo and a real town refuse each other's folder and database", async () => {
@@ -41,6 +47,15 @@ test("a second node starts only with the town's secret", async () => {
   await expect(machine.serve({ DATA_DIR: 'other' })).rejects.toThrow('Set SECRET');
   const SECRET = await readFile(join(machine.folder, 'data/secret'), 'utf8');
   await machine.serve({ DATA_DIR: 'other', SECRET });
+});
+
+test('a SQLite town has one server at a time, and a killed one leaves no lock', async () => {
+  await using machine = await startMachine();
+  const first = await machine.serve();
+  await expect(machine.serve()).rejects.toThrow('Another "proximity serve" is running');
+
+  await first.stop('SIGKILL');
+  expect((await fetch(`${(await machine.serve()).url}/readyz`)).status).toBe(200);
 });
 
 test('init writes private settings that doctor accepts, and never overwrites them', async () => {
@@ -102,7 +117,7 @@ test('a moderator is named by the address they sign in with, however it is typed
   await using machine = await startMachine();
   const moderator = (...args) => machine.run(['moderator', ...args]);
 
-  await moderator('add', ' Ana@Example.org');
+  expect((await moderator('add', ' Ana@Example.org')).stderr).toContain('There is no .env here');
   await moderator('add', '+33 6 12 34 56 78');
   await moderator('remove', '0033612345678');
   expect(await moderator('list')).toMatchObject({ code: 0, stdout: 'ana@example.org\n' });

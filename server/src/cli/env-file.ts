@@ -1,4 +1,5 @@
 import { existsSync, readFileSync } from 'node:fs';
+import { resolve } from 'node:path';
 import { parseEnv } from 'node:util';
 import { OperatorError } from '#server/operator-error.ts';
 import { readSettings, SETTING_NAMES, type Environment } from '#server/settings.ts';
@@ -36,3 +37,14 @@ export const readEnvFile = () => (existsSync(ENV_FILE) ? parseEnvFile(readFileSy
 
 /** The environment wins over the file. */
 export const loadSettings = () => readSettings({ ...readEnvFile(), ...process.env });
+
+/** In the wrong folder, a command would work on a new, empty town and seem to have succeeded. */
+export function loadTownSettings() {
+  const settings = loadSettings();
+  if (!existsSync(ENV_FILE) && !process.env.DATA_DIR && !settings.DATABASE_URL) {
+    console.error(
+      `There is no ${ENV_FILE} here, so this uses ${resolve(settings.DATA_DIR)}. If your town is elsewhere, run it in that folder.`,
+    );
+  }
+  return settings;
+}

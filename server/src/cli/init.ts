@@ -18,7 +18,10 @@ const QUESTIONS = [
 type Answers = Partial<Record<(typeof QUESTIONS)[number][0], string>>;
 
 async function ask(terminal: Interface, name: SettingName, question: string): Promise<string> {
-  const answer = (await terminal.question(`${question}\n> `)).trim();
+  const typed = await terminal.question(`${question}\n> `).catch(() => {
+    throw new OperatorError('\nStopped. Nothing was written.');
+  });
+  const answer = typed.trim();
   try {
     readSettings({ [name]: answer });
     return answer;

@@ -68,8 +68,12 @@ program
   .command('import')
   .description('load an OpenStreetMap extract, or a list of places')
   .argument('<file>', '.osm.pbf, .csv, .json or .geojson')
-  .option('--around <city>', 'keep only what lies around this city')
-  .option('--radius <km>', 'how far around it', kilometres)
+  .option('--around <city>', 'keep only what lies around this city, or this lat,lng')
+  .option('--radius <km>', 'how far around it, 10 by default', kilometres)
+  .hook('preAction', (command) => {
+    const { radius, around } = command.opts<{ radius?: number; around?: string }>();
+    if (radius && !around) command.error('error: --radius needs --around');
+  })
   .action(lazily(() => import('./places.ts'), 'importFile'));
 
 const moderators = () => import('./moderators.ts');

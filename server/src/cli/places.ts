@@ -1,8 +1,7 @@
 import { importPlaces } from '#server/features/places/import/index.ts';
-import { OperatorError } from '#server/operator-error.ts';
 import type { Settings } from '#server/settings.ts';
 import { withDatabase } from './database.ts';
-import { loadSettings } from './env-file.ts';
+import { loadTownSettings } from './env-file.ts';
 import { withProgress } from './progress.ts';
 
 interface Clip {
@@ -12,7 +11,6 @@ interface Clip {
 
 /** Gives the middle of what it imported. */
 export async function importInto(settings: Settings, file: string, { around, radius }: Clip) {
-  if (radius && !around) throw new OperatorError('--radius needs --around.');
   const { summary, centre } = await withDatabase(settings, (db) =>
     withProgress((onProgress) => importPlaces(db, file, { around, radiusKm: radius, onProgress })),
   );
@@ -20,4 +18,4 @@ export async function importInto(settings: Settings, file: string, { around, rad
   return centre;
 }
 
-export const importFile = (file: string, clip: Clip) => importInto(loadSettings(), file, clip);
+export const importFile = (file: string, clip: Clip) => importInto(loadTownSettings(), file, clip);

@@ -6,8 +6,9 @@ import { claimData } from './database.ts';
 import { ENV_FILE, loadSettings } from './env-file.ts';
 import { releaseMemoryWhenIdle } from './idle-memory.ts';
 import { mailOf, photosOf, smsOf } from './ports.ts';
+import { becomeSoleServer } from './sole-server.ts';
 import { stopOnSignal } from './stop.ts';
-import { currentWebApp } from './web-app.ts';
+import { webRootOf } from './web-app.ts';
 
 export async function serve() {
   const settings = loadSettings();
@@ -18,6 +19,7 @@ export async function serve() {
       `This town has a secret already, and every node needs the same one. Set SECRET to it: it is in the first node's ${ENV_FILE}, or in the file "secret" of its DATA_DIR. A new SECRET signs everyone out.`,
     );
   }
+  const lock = settings.DATABASE_URL ? null : becomeSoleServer(settings.DATA_DIR);
 
   const push = createPushSender({
     secret: loadSecret(settings),
@@ -27,7 +29,7 @@ export async function serve() {
   const server = await startServer(
     settings,
     { clock: Date, mail, sms: smsOf(settings), push, photos: photosOf(settings) },
-    { webRoot: settings.WEB_ROOT ?? (await currentWebApp()) },
+    { webRoot: await webRootOf(settings) },
   );
 
   const { log } = server.ctx;
@@ -38,6 +40,7 @@ export async function serve() {
   stopOnSignal(async () => {
     log.info('Stopping');
     await server.close();
+    lock?.release();
     log.info('Stopped');
   });
   log.info({ url: server.url, database: server.ctx.db.engine }, 'Ready');

@@ -2,6 +2,8 @@ import { createHash } from 'node:crypto';
 import { existsSync, globSync, readFileSync } from 'node:fs';
 import { cp, mkdtempDisposable, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { OperatorError } from '#server/operator-error.ts';
+import type { Settings } from '#server/settings.ts';
 import { cached } from '../../../bin/cache.js';
 import { CACHE, INSTALLED, ROOT } from '../../../bin/paths.js';
 import { task } from '../../../bin/task.js';
@@ -52,4 +54,12 @@ export async function currentWebApp(): Promise<string> {
   await exportIn(ROOT);
   await writeFile(stamp, '');
   return folder;
+}
+
+export async function webRootOf({ WEB_ROOT }: Settings) {
+  if (!WEB_ROOT) return currentWebApp();
+  if (existsSync(join(WEB_ROOT, 'index.html'))) return WEB_ROOT;
+  throw new OperatorError(
+    `WEB_ROOT must hold a build of the web app. ${WEB_ROOT} has no index.html.`,
+  );
 }

@@ -1,11 +1,12 @@
 import { hash } from 'node:crypto';
-import { existsSync, statSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import { mkdir, rename, writeFile } from 'node:fs/promises';
 import { CompiledQuery, sql as raw } from 'kysely';
 import { chunks } from '#core/chunks.ts';
 import type { Database, Engine, Sql } from '#server/db/database.ts';
 import { migrate } from '#server/db/migrate.ts';
 import { migrations } from '#server/db/migrations/index.ts';
+import { requireFile } from '#server/given-file.ts';
 import { OperatorError } from '#server/operator-error.ts';
 import { loadSecret, secretFile } from '#server/secret.ts';
 import { openArchive, type Archive } from './archive.ts';
@@ -96,9 +97,7 @@ async function restoreTables(
 
 /** Fills a database that has no members. If anything fails, the database stays as it was. */
 export async function restoreBackup(town: Town, file: string) {
-  if (!statSync(file, { throwIfNoEntry: false })?.isFile()) {
-    throw new OperatorError(`There is no file at ${file}.`);
-  }
+  requireFile(file);
   const { db, settings } = town;
   using archive = openArchive(file);
   const manifest = JSON.parse(archive.read(MANIFEST).toString()) as Manifest;

@@ -1,6 +1,7 @@
-import { readFile, stat } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import type { Box } from '#core/presence/grid.ts';
 import type { Database } from '#server/db/database.ts';
+import { requireFile } from '#server/given-file.ts';
 import { OperatorError } from '#server/operator-error.ts';
 import { squareAround } from './around.ts';
 import { readList } from './lists/list.ts';
@@ -61,10 +62,8 @@ async function importList(db: Database, file: string, size: number, options: Opt
   return report(places, await addPlaces(db, places), description);
 }
 
-/** Imports an .osm.pbf extract or a list. The file is read whole, then stored in one transaction. */
+/** Imports an .osm.pbf extract or a list. Nothing is stored until all of it is read. */
 export async function importPlaces(db: Database, file: string, options: Options = {}) {
-  const found = await stat(file).catch(() => undefined);
-  if (!found?.isFile()) throw new OperatorError(`There is no file at ${file}.`);
-  if (found.size === 0) throw new OperatorError(`${file} is empty.`);
-  return (/\.pbf$/i.test(file) ? importExtract : importList)(db, file, found.size, options);
+  const { size } = requireFile(file);
+  return (/\.pbf$/i.test(file) ? importExtract : importList)(db, file, size, options);
 }
