@@ -1,7 +1,9 @@
+import { glob, stat } from 'node:fs/promises';
 import * as fc from 'fast-check';
 import { distance, offset } from '#core/geo.ts';
 import { PARIS, useWorld } from '#dev/testing/world.ts';
 import { loadCategoryLookup } from './category-lookup.ts';
+import { openCityIndex } from './cities/city-index.ts';
 import { isKnownPlace } from './gazetteer.ts';
 import { addPlaces } from './import/store.ts';
 
@@ -72,6 +74,17 @@ describe('city search', () => {
 
   test('with no text, it offers the city that the point is in', async () => {
     expect((await cities(offset(NANTES, 1500, 0)))[0].name).toBe('Nantes');
+  });
+
+  test('a later start reuses the list that the first search wrote', async () => {
+    await cities({ q: 'lyon' });
+    const folder = world.ctx.settings.DATA_DIR;
+    const [file] = await Array.fromAsync(glob(`${folder}/cities-*.cache`));
+    const written = await stat(file);
+    const index = await openCityIndex(folder);
+    expect(index.named(['lyon'])[0].name).toBe('Lyon');
+    index[Symbol.dispose]();
+    expect((await stat(file)).mtimeMs).toBe(written.mtimeMs);
   });
 });
 

@@ -3,7 +3,7 @@ import { openCityIndex, type CityIndex } from './city-index.ts';
 
 const held = new WeakMap<Context, Promise<CityIndex>>();
 
-/** A server's city index, written at its first city search. */
+/** A server's city index, opened at its first city search. */
 export function citiesOf(ctx: Context) {
   const index = held.get(ctx) ?? openCityIndex(ctx.settings.DATA_DIR);
   held.set(ctx, index);
