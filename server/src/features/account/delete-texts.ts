@@ -31,7 +31,7 @@ export const deleteTexts: Record<Language, Texts> = {
   },
   fr: {
     title: 'Supprimer votre compte',
-    what: 'Votre profil, vos photos, vos positions, vos croisements et vos contacts seront effacés aussitôt, sans retour possible. Les messages que vous avez envoyés restent chez leurs destinataires, sous le nom « Utilisateur supprimé ».',
+    what: 'Votre profil, vos photos, vos positions, vos croisements et vos contacts seront effacés aussitôt, sans retour possible. Les messages que vous avez envoyés restent chez leurs destinataires, sous le nom « Compte supprimé ».',
     address: 'L’adresse e-mail ou le numéro qui vous sert à vous connecter',
     send: 'Recevoir un code',
     code: (address) => `Le code envoyé à ${address}`,
@@ -41,7 +41,7 @@ export const deleteTexts: Record<Language, Texts> = {
     errors: {
       invalid_email: 'Ce n’est pas une adresse e-mail.',
       invalid_phone:
-        'Saisissez une adresse e-mail, ou un numéro de portable précédé de + et de l’indicatif du pays.',
+        'Saisissez une adresse e-mail, ou un numéro de mobile précédé de + et de l’indicatif du pays.',
       phone_not_offered: 'Ce serveur n’envoie pas de SMS vers ce pays.',
       wrong_code: 'Ce n’est pas le code que nous avons envoyé.',
       code_expired: 'Ce code n’est plus valable. Demandez-en un nouveau.',

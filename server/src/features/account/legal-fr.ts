@@ -27,13 +27,13 @@ export const legalFr: LegalTexts = {
       'Ce qui est conservé':
         'L’adresse e-mail ou le numéro qui vous sert à vous connecter, votre profil et votre date de naissance, vos photos (sans leurs métadonnées), vos croisements, contacts, Moments, messages, signalements et jetons de notification. Ces données servent à faire fonctionner le service, et à rien d’autre. Il n’y a ni publicité ni mesure d’audience.',
       'Votre position':
-        'Avec votre accord, et sauf en mode Invisible, l’application envoie votre position pour détecter les croisements et les rencontres. Chaque position est effacée au bout de 24 heures, ou dès que vous passez en mode Invisible. Aucune n’est sauvegardée. Rien n’est envoyé depuis vos zones privées, qui ne quittent jamais votre appareil.',
+        'Avec votre accord, et sauf en mode Invisible, l’application envoie votre position pour détecter les croisements et les rencontres. Chaque position est effacée au bout de 24 heures, ou dès que vous passez en mode Invisible. Aucune ne figure dans les sauvegardes. Rien n’est envoyé depuis vos zones privées, qui ne quittent jamais votre appareil.',
       'Ce que voient les autres membres':
         'Jamais votre position exacte, votre date de naissance, votre adresse e-mail ou votre numéro. Un croisement montre votre initiale, votre tranche d’âge et une photo floue ; trois, votre prénom, votre photo et vos centres d’intérêt ; cinq, votre présentation. Seuls vos contacts voient tout. Le mode Ouvert montre un carré de 200 m sur la carte. Organiser ou rejoindre un Moment montre votre prénom et votre photo.',
       'Qui d’autre traite vos données':
         'Les prestataires d’hébergement, d’e-mail et de SMS de l’exploitant, et le service de notifications de votre téléphone ou de votre navigateur. Le fournisseur de la carte peut voir quelle zone vous regardez. La modération ne voit que ce qui lui est signalé. Les messages ne sont pas chiffrés de bout en bout : l’exploitant a donc la possibilité de les lire.',
       'Vos droits':
-        'Dans les réglages, vous pouvez consulter vos données, les corriger, les télécharger et supprimer votre compte. La suppression est immédiate, à trois exceptions près : vos messages restent sous le nom « Utilisateur supprimé », les pièces d’un signalement en cours restent jusqu’à la décision, et une adresse signalée ou suspendue est retenue sous la forme d’un code illisible. Les anciennes sauvegardes subsistent jusqu’à ce que l’exploitant les détruise. Vous pouvez aussi saisir votre autorité de protection des données.',
+        'Dans les réglages, vous pouvez consulter vos données, les corriger, les télécharger et supprimer votre compte. La suppression est immédiate, à trois exceptions près : vos messages restent sous le nom « Compte supprimé », les pièces d’un signalement en cours restent jusqu’à la décision, et une adresse signalée ou suspendue est retenue sous la forme d’un code illisible. Les anciennes sauvegardes subsistent jusqu’à ce que l’exploitant les détruise. Vous pouvez aussi saisir votre autorité de protection des données.',
     },
   },
   'child-safety': {
@@ -44,7 +44,7 @@ export const legalFr: LegalTexts = {
       'Ce qui est interdit':
         'Toute forme d’abus ou d’exploitation sexuels d’enfants, y compris le pédopiégeage, la sexualisation d’un mineur, et le partage ou la demande de contenus pédocriminels.',
       'Comment signaler':
-        'Ouvrez le profil, le message ou le Moment, choisissez Signaler et indiquez qu’une personne est peut-être en danger. Ces signalements passent en tête de la file de modération. Vous pouvez aussi écrire à l’adresse ci-dessous. Si un enfant est en danger immédiat, appelez d’abord les secours.',
+        'Ouvrez le profil, le message ou le Moment, choisissez « Signaler », puis « Danger possible ». Ces signalements passent en tête de la file de modération. Vous pouvez aussi écrire à l’adresse ci-dessous. Si un enfant est en danger immédiat, appelez d’abord les secours.',
       'Et ensuite':
         'La modération retire le contenu et suspend le compte. L’exploitant signale tout contenu pédocriminel à l’autorité compétente, comme la loi l’exige.',
     },

@@ -4,7 +4,7 @@ export const fr: Wording = {
   locale: 'fr-FR',
   someone: 'Quelqu’un',
   aMoment: 'Un Moment',
-  presets: { on_my_way: 'Je suis en route', running_late: 'J’aurai du retard' },
+  presets: { on_my_way: 'J’arrive', running_late: 'J’ai du retard' },
   actions: {
     photo_removed: 'La modération a retiré l’une de vos photos',
     moment_removed: 'La modération a retiré votre Moment',
@@ -14,7 +14,7 @@ export const fr: Wording = {
     message,
     unlock_request: ({ name }) => ({
       title: 'Nouvelle demande',
-      body: `${name} a croisé votre chemin et aimerait faire connaissance.`,
+      body: `${name} a croisé votre chemin et aimerait entrer en contact.`,
     }),
     unlock_accepted: ({ name }) => ({
       title: 'Demande acceptée',
@@ -34,7 +34,7 @@ export const fr: Wording = {
     invitation: ({ name, plan }) => ({ body: `${name} vous invite. ${plan}` }),
     meet_now: ({ name, plan }) => ({
       title: 'On se retrouve\u00a0?',
-      body: `${name} est disponible aussi. ${plan}`,
+      body: `${name} est libre aussi. ${plan}`,
     }),
     moment_changed: ({ plan }) => ({ body: `Le programme a changé. ${plan}` }),
     moment_cancelled: () => ({ body: 'Ce Moment a été annulé.' }),
@@ -44,7 +44,7 @@ export const fr: Wording = {
     reminder: ({ plan }) => ({ body: `Vous venez toujours\u00a0? ${plan}` }),
     stay_in_touch: () => ({ body: 'Avec qui aimeriez-vous garder le contact\u00a0?' }),
     friend_free: ({ name, activity }) => ({
-      title: `${name} est disponible`,
+      title: `${name} est libre maintenant`,
       body: `Près de vous · ${activity}`,
     }),
     moment_nearby: ({ plan }) => ({ body: `Ça se passe près de vous. ${plan}` }),
