@@ -31,3 +31,16 @@ test('a browser that denies location is told how to allow it', async ({ member, 
   const page = await open(await member('Ana'), '/crossings', { permissions: [] });
   await expect(shown(page, /Allow it for this site/)).toBeVisible();
 });
+
+test('with neither a position nor a city, the map offers to choose one and moves there', async ({
+  member,
+  open,
+}) => {
+  const ana = await member('Ana', { homeCity: null });
+  const page = await open(ana, '/', { permissions: [] });
+  await button(page, 'Choose my city').click();
+  await page.getByRole('dialog').getByRole('textbox').fill('dijon');
+  await button(page, 'Dijon France').click();
+  await expect(button(page, 'Dijon · Change city')).toBeVisible();
+  await expect(page.locator('[data-centre]')).toHaveAttribute('data-centre', /^47\.3/);
+});

@@ -2,11 +2,12 @@ import { admission } from '#core/moments/capacity.ts';
 import type { Moment } from '#core/moments/contract.ts';
 import { isOver, isStayInTouchOpen, momentState } from '#core/moments/lifecycle.ts';
 import { stayInTouchWindow, TIMING } from '#core/moments/timing.ts';
+import { PARIS } from '#core/places/paris.ts';
 import { MINUTE, toInstant } from '#core/time.ts';
 import { find, page, type Answers, type Store } from './answers.ts';
 import { dotsAround, self, toPerson } from './people.ts';
 import { timeZone } from './places.ts';
-import { PARIS, type MomentRow } from './tables.ts';
+import type { MomentRow } from './tables.ts';
 
 export function toMoment(store: Store, { host, ...row }: MomentRow): Moment {
   const startsAt = Date.parse(row.startsAt);

@@ -2,9 +2,9 @@ import type { PlaceSearch } from '#core/clients.ts';
 import { distance, type Point } from '#core/geo.ts';
 import type { Place } from '#core/places/contract.ts';
 import gazetteer from '#core/places/gazetteer.json';
+import { PARIS } from '#core/places/paris.ts';
 import { foldWords, matchesWords, searchableWords } from '#core/places/words.ts';
 import { page, type Answers } from './answers.ts';
-import { PARIS } from './tables.ts';
 
 /** With no server to look one up, every place is in the device's own time zone. */
 export const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
@@ -22,7 +22,7 @@ export const localPlaceSearch: PlaceSearch = {
 
 export const places = {
   'GET /places': (_, { query }) => page(search(query?.q ?? '')),
-  'GET /cities': () => page([{ ...PARIS, country: 'FR', countryName: 'France' }]),
+  'GET /cities': () => page([{ ...PARIS, name: 'Paris', country: 'FR', countryName: 'France' }]),
   'GET /time-zone': () => ({ timeZone }),
   'GET /basemap': () => ({ kind: 'none' }),
 } satisfies Answers;

@@ -6,11 +6,10 @@ import type { Alerts, Moment, MomentDraft } from '#core/moments/contract.ts';
 import type { Notification } from '#core/notifications/contract.ts';
 import type { Topic } from '#core/notifications/kinds.ts';
 import type { PersonDetail } from '#core/people/contract.ts';
+import { PARIS } from '#core/places/paris.ts';
 import { EMPTY_ABOUT } from '#core/profile/about.ts';
 import type { About, Me } from '#core/profile/contract.ts';
 import { HOUR, toInstant } from '#core/time.ts';
-
-export const PARIS = { name: 'Paris', lat: 48.8566, lng: 2.3522 };
 
 export interface Neighbour
   extends About, Pick<PersonDetail, 'id' | 'crossings' | 'connected' | 'unlock'> {
@@ -79,7 +78,7 @@ const account = (address: string): Me => ({
   id: address,
   address,
   birthDate: null,
-  homeCity: PARIS,
+  homeCity: { name: 'Paris', ...PARIS },
   photos: [],
   visibility: 'discreet',
   lastingVisibility: 'discreet',

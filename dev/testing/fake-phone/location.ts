@@ -1,5 +1,6 @@
 // Written from expo-location's sources and documentation. It has not been compared with a phone.
 import type { Point } from '#core/geo.ts';
+import { PARIS } from '#core/places/paris.ts';
 
 type Location = ReturnType<typeof locationAt>;
 type Task = (event: {
@@ -13,7 +14,7 @@ export const locationAt = ({ lat, lng }: Point, timestamp = Date.now(), accuracy
 });
 
 const fresh = () => ({
-  at: { lat: 48.8566, lng: 2.3522 },
+  at: PARIS,
   switchedOn: true,
   precise: true,
   /** What the member taps in the next dialog. */

@@ -3,11 +3,12 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import type { Point } from '#core/geo.ts';
+import { PARIS } from '#core/places/paris.ts';
 import { SECOND } from '#core/time.ts';
 import { useNow } from '@/data/now';
 import { useRead } from '@/data/read';
 import { ringsAround } from '@/features/places/distances';
-import { PARIS, TownMap } from '@/features/places/TownMap';
+import { TownMap } from '@/features/places/TownMap';
 import { useBrowsePoint, usePosition } from '@/features/presence/use-position';
 import { ZOOMS } from '@/platform/map/types';
 import { Loaded } from '@/ui/Loaded';
@@ -63,7 +64,7 @@ export function MapScreen() {
       setSheet({ title: t(`map.${kind}`, { count }), group: { ...NOTHING, [kind]: group.items } });
   };
   const markers = [
-    ...dots.map((group) => dotMarker(group, opener('people', group))),
+    ...dots.map((group) => dotMarker(group, own, opener('people', group))),
     ...pins.map((group) => pinMarker(group, now, opener('moments', group))),
     ...(own ? [ownMarker(own)] : []),
   ];

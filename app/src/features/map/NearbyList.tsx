@@ -4,13 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { RouteOutput } from '#core/contract/types.ts';
-import { distance, type Point } from '#core/geo.ts';
+import type { Point } from '#core/geo.ts';
 import type { Dot } from '#core/presence/contract.ts';
-import { CELL_M } from '#core/presence/grid.ts';
 import { useRead } from '@/data/read';
 import { MomentRow } from '@/features/moments/MomentRow';
 import { PersonRow } from '@/features/people/PersonRow';
-import { distanceText } from '@/features/places/distances';
+import { dotDistanceText } from '@/features/places/distances';
 import { Button } from '@/ui/Button';
 import { Empty } from '@/ui/Empty';
 import { Row } from '@/ui/Row';
@@ -24,11 +23,7 @@ const ROWS = { first: 4, more: 10 };
 function DotRow({ dot, from }: { dot: Dot; from: Point | null }) {
   const { t } = useTranslation();
   const { data: person } = useRead('GET /people/:id', { params: { id: dot.id } });
-  const away = (metres: number) =>
-    metres < CELL_M
-      ? t('map.list.close')
-      : t('map.list.about', { distance: distanceText(metres, CELL_M) });
-  const subtitle = from ? away(distance(from, dot)) : undefined;
+  const subtitle = from ? dotDistanceText(from, dot) : undefined;
   return person ? (
     <PersonRow person={person} subtitle={subtitle} />
   ) : (

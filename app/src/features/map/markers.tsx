@@ -2,6 +2,7 @@ import type { Point } from '#core/geo.ts';
 import type { Moment } from '#core/moments/contract.ts';
 import type { Dot } from '#core/presence/contract.ts';
 import { ACTIVITY_ICONS } from '@/features/moments/activities';
+import { dotDistanceText } from '@/features/places/distances';
 import { Pin } from '@/features/places/Pin';
 import { i18n } from '@/i18n/i18n';
 import { dayAndTime } from '@/i18n/times';
@@ -18,12 +19,20 @@ export const ownMarker = (point: Point): MapMarker => ({
   view: <OwnMark />,
 });
 
-export function dotMarker({ point, items }: Group<Dot>, openGroup: () => void): MapMarker {
-  const { id } = items[0]!;
+export function dotMarker(
+  { point, items }: Group<Dot>,
+  from: Point | null,
+  openGroup: () => void,
+): MapMarker {
+  const dot = items[0]!;
+  const { id } = dot;
   const count = items.length;
   const marker = { id, point, view: <PeopleMark count={count} /> };
+  const label = [i18n.t('map.someone'), from && dotDistanceText(from, dot)]
+    .filter(Boolean)
+    .join('. ');
   return count === 1
-    ? { ...marker, testID: 'dot', label: i18n.t('map.someone'), href: `/people/${id}` }
+    ? { ...marker, testID: 'dot', label, href: `/people/${id}` }
     : { ...marker, testID: 'group', label: i18n.t('map.people', { count }), onPress: openGroup };
 }
 

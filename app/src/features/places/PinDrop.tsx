@@ -18,17 +18,17 @@ function problemWith(name: string) {
   if (!fitsLength(name, LIMITS.text.placeName)) return 'too_long';
 }
 
-/** A place that the gazetteer lacks: a point on the map and a typed name. */
-export function PinDrop({
-  start,
-  onPick,
-}: {
+interface Props {
   start: Point;
+  startName?: string;
   onPick: (place: PickedPlace) => unknown;
-}) {
+}
+
+/** A place that the gazetteer lacks: a point on the map and a typed name. */
+export function PinDrop({ start, startName = '', onPick }: Props) {
   const { t } = useTranslation();
   const [point, setPoint] = useState({ lat: start.lat, lng: start.lng });
-  const [typed, setTyped] = useState('');
+  const [typed, setTyped] = useState(startName);
   const [tried, setTried] = useState(false);
   const name = typed.trim();
   const problem = problemWith(name);

@@ -9,6 +9,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { distance } from '#core/geo.ts';
 import type { Place } from '#core/places/contract.ts';
+import { PARIS } from '#core/places/paris.ts';
 import { services } from '@/data/services';
 import { usePosition } from '@/features/presence/use-position';
 import { Button } from '@/ui/Button';
@@ -18,7 +19,6 @@ import { distanceText } from './distances';
 import { PickerField } from './PickerField';
 import { PinDrop, type PickedPlace } from './PinDrop';
 import { Search } from './Search';
-import { PARIS } from './TownMap';
 
 export type { PickedPlace };
 
@@ -34,6 +34,12 @@ export function PlacePicker({ value, onChange, ...field }: Props) {
   const { t } = useTranslation();
   const { point } = usePosition();
   const [step, setStep] = useState<'closed' | 'search' | 'pin'>('closed');
+  const [sought, setSought] = useState('');
+
+  function search() {
+    setSought('');
+    setStep('search');
+  }
 
   function pick({ name, lat, lng, timeZone }: PickedPlace) {
     setStep('closed');
@@ -60,7 +66,7 @@ export function PlacePicker({ value, onChange, ...field }: Props) {
         {...field}
         chosen={value?.name}
         placeholder={t('places.place.choose')}
-        onOpen={() => setStep('search')}
+        onOpen={search}
       />
       <Sheet
         tall={!pinning}
@@ -81,19 +87,16 @@ export function PlacePicker({ value, onChange, ...field }: Props) {
       >
         {pinning ? (
           <>
-            <PinDrop start={value ?? point ?? PARIS} onPick={pick} />
-            <Button
-              small
-              kind="quiet"
-              label={t('places.pin.back')}
-              onPress={() => setStep('search')}
-            />
+            <PinDrop start={value ?? point ?? PARIS} startName={sought} onPick={pick} />
+            <Button small kind="quiet" label={t('places.pin.back')} onPress={search} />
           </>
         ) : (
           <Search
             label={t('places.place.search')}
             placeholder={t('places.place.example')}
             nothing={t('places.place.nothing')}
+            noneNear={t('places.place.noneNear')}
+            onType={setSought}
             find={(text, near, signal) => services.places.search(text, near, signal)}
             describe={describe}
             onPick={pick}

@@ -9,15 +9,19 @@ import { Row, type RowProps } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
 import { Unloaded } from '@/ui/Unloaded';
+import { useAction } from '@/ui/use-action';
 
 interface Props<Found> {
   label: string;
   placeholder?: string;
   /** Says what to do when nothing is found. */
   nothing: string;
+  /** The same, before any typing. */
+  noneNear?: string;
   find: (text: string, near: Point | undefined, signal: AbortSignal) => Promise<Found[]>;
   describe: (found: Found) => RowProps;
-  onPick: (found: Found) => void;
+  onPick: (found: Found) => unknown;
+  onType?: (text: string) => void;
 }
 
 const TYPING_PAUSE_MS = 150;
@@ -27,9 +31,11 @@ export function Search<Found>({
   label,
   placeholder,
   nothing,
+  noneNear,
   find,
   describe,
   onPick,
+  onType,
 }: Props<Found>) {
   const { t } = useTranslation();
   const near = useBrowsePoint() ?? undefined;
@@ -39,12 +45,16 @@ export function Search<Found>({
     const timer = setTimeout(() => setText(typed.trim()), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
   }, [typed]);
-  const { data, error, refetch } = useQuery({
+  const { data, error, refetch, isPlaceholderData } = useQuery({
     queryKey: ['search', label, text, near],
     queryFn: ({ signal }) => find(text, near, signal),
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
+  const answered = !!text && text === typed.trim() && !isPlaceholderData;
+  const pickOnlyResult = useAction(() => answered && data?.length === 1 && onPick(data[0]!));
+  const count = !!text && t('places.found', { count: data?.length ?? 0 });
+  const lack = text ? nothing : noneNear;
 
   return (
     <>
@@ -56,13 +66,15 @@ export function Search<Found>({
         inputMode="search"
         autoCorrect={false}
         value={typed}
-        onChange={setTyped}
+        onChange={(next) => {
+          setTyped(next);
+          onType?.(next);
+        }}
+        onSubmitEditing={pickOnlyResult.run}
       />
       <ScrollView keyboardShouldPersistTaps="handled" style={styles.results}>
         <Text role="status" variant="small" color="muted" style={styles.status}>
-          {!!text &&
-            data &&
-            (data.length > 0 ? t('places.found', { count: data.length }) : nothing)}
+          {data && (data.length > 0 ? count : lack)}
         </Text>
         {data?.map((found, index) => (
           <Row key={index} {...describe(found)} onPress={() => onPick(found)} />

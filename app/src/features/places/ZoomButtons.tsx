@@ -27,5 +27,9 @@ export function ZoomButtons({ camera, onMove, style }: Props) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  pair: { borderRadius: radius.round, backgroundColor: colors.card, boxShadow: shadow.floating },
+  pair: {
+    borderRadius: radius.round,
+    backgroundColor: colors.card,
+    boxShadow: `0 0 0 1px ${colors.line}, ${shadow.floating}`,
+  },
 }));

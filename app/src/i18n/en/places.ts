@@ -15,11 +15,14 @@ export const places = {
   found_one: '{{count}} result',
   found_other: '{{count}} results',
   city: {
+    mine: 'Choose my city',
+    shown: '{{city}} · Change city',
     choose: 'Choose a city',
     search: 'Search cities',
     nothing: 'No city has this name. Try the nearest larger town.',
   },
   place: {
+    noneNear: 'No places are listed around here yet. Drop a pin and name it.',
     choose: 'Search, or drop a pin',
     search: 'Search places',
     example: 'Café, park, museum…',

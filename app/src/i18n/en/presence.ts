@@ -14,10 +14,10 @@ export const presence = {
     lasting: 'Until I switch off',
   },
   why: {
-    unasked: 'Allow location to get crossings. Until then, you see your saved city.',
-    denied: 'Location is denied, so you see your saved city and get no crossings.',
+    unasked: 'Allow location to get crossings and see what’s around you.',
+    denied: 'Location is denied, so you get no crossings.',
     deniedInBrowser:
-      'Location is denied, so you see your saved city and get no crossings. Allow it for this site in your browser’s settings.',
+      'Location is denied, so you get no crossings. Allow it for this site in your browser’s settings.',
     off: 'Location is switched off on this phone. Switch it on to get crossings.',
     approximate: 'Your location is approximate. Crossings need precise location.',
     invisible: 'You’re Invisible, so no crossings are recorded.',
@@ -37,7 +37,7 @@ export const presence = {
     title: 'Notice who you keep passing',
     text: 'Proximity uses your location to show what’s nearby and to count the times you cross someone’s path.',
     exact: 'No member ever sees your exact position.',
-    home: 'Nothing is recorded at home.',
+    home: 'Mark your home, and nothing is recorded there.',
     kept: 'Positions are erased after 24 hours.',
   },
   newZone: {

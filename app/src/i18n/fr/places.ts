@@ -18,11 +18,14 @@ export const places: Translation<typeof english> = {
   found_one: '{{count}} résultat',
   found_other: '{{count}} résultats',
   city: {
+    mine: 'Choisir ma ville',
+    shown: '{{city}} · Changer de ville',
     choose: 'Choisir une ville',
     search: 'Rechercher une ville',
     nothing: 'Aucune ville ne porte ce nom. Essayez la grande ville la plus proche.',
   },
   place: {
+    noneNear: 'Aucun lieu n’est encore répertorié par ici. Placez un repère et donnez-lui un nom.',
     choose: 'Rechercher ou placer un repère',
     search: 'Rechercher un lieu',
     example: 'Café, parc, musée…',

@@ -18,11 +18,11 @@ export const presence: Translation<typeof english> = {
   },
   why: {
     unasked:
-      'Autorisez la localisation pour faire des croisements. En attendant, voici votre ville.',
-    denied: 'Localisation refusée\u00a0: vous voyez votre ville, sans aucun croisement.',
+      'Autorisez la localisation pour savoir qui vous croisez et ce qui se passe autour de vous.',
+    denied: 'Localisation refusée\u00a0: aucun croisement n’est enregistré.',
     deniedInBrowser:
-      'Localisation refusée\u00a0: vous voyez votre ville, sans aucun croisement. Autorisez-la pour ce site dans les réglages du navigateur.',
-    off: 'La localisation de ce téléphone est désactivée. Activez-la pour faire des croisements.',
+      'Localisation refusée\u00a0: aucun croisement n’est enregistré. Autorisez-la pour ce site dans les réglages du navigateur.',
+    off: 'La localisation de ce téléphone est désactivée. Activez-la pour savoir qui vous croisez.',
     approximate: 'Votre position est approximative. Les croisements demandent la position exacte.',
     invisible: 'Vous êtes en mode Invisible\u00a0: aucun croisement n’est enregistré.',
     homeNotAsked:
@@ -35,7 +35,7 @@ export const presence: Translation<typeof english> = {
   },
   allow: 'Autoriser la localisation',
   notNow: 'Plus tard',
-  skipHome: 'Continuer sans domicile privé',
+  skipHome: 'Continuer sans l’indiquer',
   openSettings: 'Ouvrir les réglages',
   setUp: 'Configurer',
   goDiscreet: 'Passer en Discret',
@@ -43,7 +43,7 @@ export const presence: Translation<typeof english> = {
     title: 'Découvrez qui vous croisez',
     text: 'Proximity utilise votre position pour montrer ce qui se passe autour de vous et compter les fois où vous croisez quelqu’un.',
     exact: 'Aucun membre ne voit jamais votre position exacte.',
-    home: 'Rien n’est enregistré chez vous.',
+    home: 'Indiquez votre domicile\u00a0: rien n’y sera enregistré.',
     kept: 'Les positions sont effacées après 24\u00a0heures.',
   },
   newZone: {
@@ -61,7 +61,7 @@ export const presence: Translation<typeof english> = {
     },
   },
   disclosure: {
-    title: 'Des croisements, même en poche',
+    title: 'Même le téléphone en poche',
     text: 'Proximity recueille votre position pour enregistrer des croisements, même quand l’appli est fermée ou inutilisée. Choisissez «\u00a0Toujours\u00a0» à l’écran suivant.',
     zones: 'Rien n’est envoyé depuis vos zones privées.',
     night: 'Pause de 23:00 à 06:00, sauf si vous changez ce réglage.',
