@@ -15,6 +15,8 @@ import { radius, shadow, space } from '@/ui/tokens';
 import { lookOf } from './looks';
 
 const SHOWN_MS = 6 * SECOND;
+/** Clear of a screen's back button and actions, and of the map's visibility switch. */
+const BELOW_TOP = 68;
 
 export function ArrivalBanner({
   title,
@@ -38,12 +40,13 @@ export function ArrivalBanner({
   }
 
   return (
-    <View style={[styles.stage, { top: top + space.sm }]}>
+    <View style={[styles.stage, { top: top + BELOW_TOP }]}>
       <Appear entrance="fade" style={styles.banner}>
         <View role="alert" testID="notification-banner" style={styles.message}>
           <Row
             {...lookOf(data.kind)}
             title={title}
+            titleLines={1}
             subtitle={body}
             subtitleLines={2}
             onPress={open}

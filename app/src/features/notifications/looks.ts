@@ -1,11 +1,12 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Footprints from 'lucide-react-native/icons/footprints';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Hand from 'lucide-react-native/icons/hand';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Reply from 'lucide-react-native/icons/reply';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import Users from 'lucide-react-native/icons/users';
 import { KINDS, type Channel, type Kind } from '#core/notifications/kinds.ts';
 import type { Glyph } from '@/ui/Icon';
@@ -13,8 +14,8 @@ import type { Tone } from '@/ui/tokens';
 
 const ICONS: Record<Channel, Glyph> = {
   messages: MessageCircle,
-  requests: Footprints,
-  acceptances: Reply,
+  requests: Hand,
+  acceptances: UserRoundCheck,
   invitations: Mail,
   changes: CalendarClock,
   reminders: AlarmClock,
@@ -23,7 +24,9 @@ const ICONS: Record<Channel, Glyph> = {
   account: ShieldCheck,
 };
 
+const PLANS_OFF: Kind[] = ['join_declined', 'guest_removed', 'moment_cancelled'];
+
 export const lookOf = (kind: Kind): { icon: Glyph; tone: Tone } => ({
-  icon: ICONS[KINDS[kind].channel],
+  icon: PLANS_OFF.includes(kind) ? CalendarX : ICONS[KINDS[kind].channel],
   tone: KINDS[kind].about === 'moment' ? 'marigold' : 'teal',
 });

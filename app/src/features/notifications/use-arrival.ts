@@ -10,16 +10,17 @@ export function useArrival(items: Notification[] | undefined, path: string) {
   const [before, setBefore] = useState(items);
   const [arrival, setArrival] = useState<Notification>();
 
+  const inSight = (data: Notification['data']) =>
+    path === INBOX_PATH || (data.kind === 'message' && path === notificationPath(data));
   const deservesBanner = ({ id, read, data, createdAt }: Notification) =>
     !read &&
     before?.every((old) => old.id !== id && old.createdAt <= createdAt) &&
     !muted.includes(KINDS[data.kind].channel) &&
-    path !== INBOX_PATH &&
-    !(data.kind === 'message' && path === notificationPath(data));
+    !inSight(data);
 
   if (items !== before) {
     setBefore(items);
     setArrival(items?.find(deservesBanner) ?? arrival);
-  }
+  } else if (arrival && inSight(arrival.data)) setArrival(undefined);
   return { arrival, dismiss: useCallback(() => setArrival(undefined), []) };
 }
