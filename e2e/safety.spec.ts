@@ -52,9 +52,9 @@ test('a member sees themselves as others do, ends a sign-in, takes their data an
   const otherDevice = await world.member({ email: ana.email, onboarded: false });
 
   const page = await open(ana, '/settings/privacy');
-  await radio(page, '5 crossings').click();
+  await radio(page, '5').click();
   await expect(shown(page, 'New to the street')).toBeVisible();
-  await radio(page, '1 crossing').click();
+  await radio(page, '1').click();
   await expect(heading(page, 'A.')).toBeVisible();
   await expect(shown(page, 'New to the street')).toBeHidden();
 

@@ -1,10 +1,14 @@
 import Download from 'lucide-react-native/icons/download';
+import Lock from 'lucide-react-native/icons/lock';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/data/me';
 import { services } from '@/data/services';
 import { saveFile } from '@/platform/save-file';
 import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
 import { confirm } from '@/ui/confirm';
+import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
@@ -34,19 +38,32 @@ export function AccountScreen() {
 
   return (
     <Screen title={t('account.title')} back="/settings">
-      <Section title={t('account.address')} hint={t('account.addressHint')}>
-        <Text selectable>{address}</Text>
+      <Section title={t('account.address')}>
+        <Card flush>
+          <Row icon={Lock} title={address} subtitle={t('account.addressHint')} />
+        </Card>
       </Section>
-      <Section title={t('account.export.title')} hint={t('account.export.what')}>
-        <Button
-          kind="secondary"
-          icon={Download}
-          label={t('account.export.action')}
-          onPress={download}
-        />
+      <Section title={t('account.export.title')}>
+        <Card>
+          <Text color="muted">{t('account.export.what')}</Text>
+          <Button
+            kind="secondary"
+            icon={Download}
+            label={t('account.export.action')}
+            onPress={download}
+          />
+        </Card>
       </Section>
-      <Section title={t('account.delete.title')} hint={t('account.delete.what')}>
-        <Button kind="quietDanger" label={t('account.delete.action')} onPress={deleteAccount} />
+      <Section title={t('account.delete.title')}>
+        <Card>
+          <Text color="muted">{t('account.delete.what')}</Text>
+          <Button
+            kind="quietDanger"
+            icon={Trash}
+            label={t('account.delete.action')}
+            onPress={deleteAccount}
+          />
+        </Card>
       </Section>
     </Screen>
   );

@@ -11,7 +11,7 @@ import { ProfileView } from '@/features/people/ProfileView';
 import { PlaceMap } from '@/features/places/PlaceMap';
 import { dayAndTime, fullDate } from '@/i18n/times';
 import { Card } from '@/ui/Card';
-import { Choice } from '@/ui/fields/Chips';
+import { Segmented } from '@/ui/fields/Segmented';
 import { Loaded } from '@/ui/Loaded';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
@@ -21,14 +21,19 @@ import { Text } from '@/ui/Text';
 function Views({ views }: { views: Person[] }) {
   const { t } = useTranslation();
   const [chosen, choose] = useState(0);
-  const options = views.map(({ connected, crossings: count }, value) => ({
+  const options = views.map(({ connected, crossings }, value) => ({
     value,
-    label: connected ? t('account.privacy.connection') : t('account.privacy.crossings', { count }),
+    label: connected ? t('account.privacy.connection') : String(crossings),
   }));
   const person = views[chosen];
   return (
     <>
-      <Choice label={t('account.privacy.as')} options={options} value={chosen} onChange={choose} />
+      <Segmented
+        label={t('account.privacy.as')}
+        options={options}
+        value={chosen}
+        onChange={choose}
+      />
       <Card>{person && <ProfileView person={person} />}</Card>
     </>
   );

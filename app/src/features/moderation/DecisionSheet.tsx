@@ -16,12 +16,14 @@ export interface Decision {
 
 interface Props extends Decision {
   reportId: string;
+  /** The reported member's. */
+  name?: string | null;
   onClose: () => void;
 }
 
 const isSanction = (action: ModeratorAction) => action !== 'dismiss' && action !== 'reinstate';
 
-export function DecisionSheet({ reportId: id, action, photoId, onClose }: Props) {
+export function DecisionSheet({ reportId: id, action, photoId, name, onClose }: Props) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { reason: '' } });
   const { submit, busy } = useSubmit(form, async ({ reason }) => {
@@ -36,7 +38,7 @@ export function DecisionSheet({ reportId: id, action, photoId, onClose }: Props)
 
   return (
     <Sheet
-      title={label}
+      title={[label, name].filter(Boolean).join(' · ')}
       onClose={onClose}
       footer={
         <Button

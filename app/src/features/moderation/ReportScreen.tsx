@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Evidence, ReportDetail } from '#core/moderation/contract.ts';
@@ -44,19 +44,10 @@ function EvidenceCard({ name, bio, message, moment }: Evidence) {
   );
 }
 
-function Case({ report }: { report: ReportDetail }) {
-  const { t } = useTranslation();
-  const [decision, setDecision] = useState<Decision>();
-  const offer = (offered: Decision) => (
-    <Button
-      key={offered.action}
-      kind={KINDS[offered.action]}
-      small={offered.action === 'remove_photo'}
-      label={t(`moderation.actions.${offered.action}.label`)}
-      onPress={() => setDecision(offered)}
-    />
-  );
+type Offer = (decision: Decision) => ReactElement;
 
+function Case({ report, offer }: { report: ReportDetail; offer: Offer }) {
+  const { t } = useTranslation();
   return (
     <>
       <Card flush>
@@ -78,11 +69,6 @@ function Case({ report }: { report: ReportDetail }) {
           ))}
         </Stack>
       </Section>
-      <Stack gap="sm">
-        {report.actions
-          .filter((action) => action !== 'remove_photo')
-          .map((action) => offer({ action }))}
-      </Stack>
       <Section title={t('moderation.console.earlier')}>
         {report.earlier.length === 0 ? (
           <Text color="muted">{t('moderation.console.noEarlier')}</Text>
@@ -94,9 +80,6 @@ function Case({ report }: { report: ReportDetail }) {
           </Card>
         )}
       </Section>
-      {decision && (
-        <DecisionSheet {...decision} reportId={report.id} onClose={() => setDecision(undefined)} />
-      )}
     </>
   );
 }
@@ -105,14 +88,46 @@ export function ReportScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const read = useRead('GET /moderation/reports/:id', { params: { id } }, { staleTime: 0 });
+  const [decision, setDecision] = useState<Decision>();
+  const offer: Offer = (offered) => (
+    <Button
+      key={offered.action}
+      kind={KINDS[offered.action]}
+      small={offered.action === 'remove_photo'}
+      label={t(`moderation.actions.${offered.action}.label`)}
+      style={styles.action}
+      onPress={() => setDecision(offered)}
+    />
+  );
+  const actions = read.data?.actions.filter((action) => action !== 'remove_photo') ?? [];
+
   return (
-    <Screen title={t('moderation.console.report')} back="/moderation">
-      <Loaded read={read}>{(report) => <Case report={report} />}</Loaded>
+    <Screen
+      title={t('moderation.console.report')}
+      back="/moderation"
+      footer={
+        actions.length > 0 && (
+          <Stack row wrap gap="sm">
+            {actions.map((action) => offer({ action }))}
+          </Stack>
+        )
+      }
+    >
+      <Loaded read={read}>{(report) => <Case report={report} offer={offer} />}</Loaded>
+      {decision && (
+        <DecisionSheet
+          {...decision}
+          reportId={id}
+          name={read.data?.evidence.name}
+          onClose={() => setDecision(undefined)}
+        />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
   photoColumn: { width: 168 },
   photo: { width: '100%', aspectRatio: 3 / 4, borderRadius: radius.card },
 });

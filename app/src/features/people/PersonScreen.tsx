@@ -42,10 +42,10 @@ export function PersonScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const me = useMe();
-  const read = useRead('GET /people/:id', { params: { id } });
+  const [safety, setSafety] = useState<'open' | 'blocked'>();
+  // A block hides the person at once, which would blank the screen before it is left.
+  const read = useRead('GET /people/:id', { params: { id } }, { enabled: !safety });
   const other = id === me.id ? undefined : read.data;
-  // Held apart from the answer, which is gone as soon as the person is blocked.
-  const [flagged, setFlagged] = useState<Person>();
 
   return (
     <Screen
@@ -53,7 +53,7 @@ export function PersonScreen() {
       back="/crossings"
       actions={
         other && (
-          <IconButton icon={Flag} label={t('people.safety')} onPress={() => setFlagged(other)} />
+          <IconButton icon={Flag} label={t('people.safety')} onPress={() => setSafety('open')} />
         )
       }
       footer={other && <PersonAction key={`${other.connected} ${other.unlock}`} person={other} />}
@@ -63,11 +63,15 @@ export function PersonScreen() {
       </Loaded>
       {other &&
         (other.connected ? <RemoveConnection person={other} /> : <RevealSteps person={other} />)}
-      {flagged && (
+      {other && (
         <SafetySheet
-          subject={{ kind: 'person', id, name: nameOf(flagged) }}
-          onClose={() => setFlagged(undefined)}
-          onBlocked={() => goBack('/crossings')}
+          open={safety === 'open'}
+          subject={{ kind: 'person', id, name: nameOf(other) }}
+          onClose={() => setSafety(undefined)}
+          onBlocked={() => {
+            setSafety('blocked');
+            goBack('/crossings');
+          }}
         />
       )}
     </Screen>

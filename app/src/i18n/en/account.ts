@@ -33,10 +33,8 @@ export const account = {
   },
   privacy: {
     title: 'How others see me',
-    as: 'Seen by someone with',
-    crossings_one: '{{count}} crossing',
-    crossings_other: '{{count}} crossings',
-    connection: 'A Connection',
+    as: 'Your profile after this many crossings',
+    connection: 'Connected',
     map: 'On the map',
     dot: 'This is your dot. It marks a square of 200 m, not the spot where you are.',
     noDot: 'You have no dot now. You get one only while you are Open.',

@@ -27,7 +27,7 @@ export const moderation = {
     action: 'Block',
     title: 'Block {{name}}?',
     also: 'Block {{name}} as well?',
-    what: 'You will no longer see each other anywhere. Your Connection ends, your chat closes, and each of you leaves the other’s coming Moments. They are not told.',
+    what: 'You will no longer see each other anywhere. Any Connection or chat between you ends, and each of you leaves the other’s coming Moments. They are not told.',
     done: 'You blocked {{name}}',
     sharedTitle: 'You are both going to a Moment',
     shared:

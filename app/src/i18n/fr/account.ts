@@ -12,7 +12,7 @@ export const account: Translation<typeof english> = {
   },
   delete: {
     title: 'Quitter Proximity',
-    what: 'Votre profil, vos photos, vos positions, vos croisements et vos contacts sont effacés aussitôt, et vos prochains Moments annulés. Vos messages restent sous le nom «\u00a0Utilisateur supprimé\u00a0». C’est définitif.',
+    what: 'Votre profil, vos photos, vos positions, vos croisements et vos contacts sont effacés aussitôt, et vos prochains Moments annulés. Vos messages restent sous le nom «\u00a0Compte supprimé\u00a0». C’est définitif.',
     action: 'Supprimer mon compte',
     question: 'Supprimer votre compte\u00a0?',
     confirm: 'Supprimer définitivement',
@@ -36,10 +36,8 @@ export const account: Translation<typeof english> = {
   },
   privacy: {
     title: 'Ce que les autres voient',
-    as: 'Votre profil après',
-    crossings_one: '{{count}} croisement',
-    crossings_other: '{{count}} croisements',
-    connection: 'Une mise en contact',
+    as: 'Votre profil selon le nombre de croisements',
+    connection: 'En contact',
     map: 'Sur la carte',
     dot: 'Voici votre point. Il indique un carré de 200\u00a0m, pas l’endroit où vous êtes.',
     noDot: 'Vous n’avez pas de point en ce moment. Il n’apparaît qu’en mode Ouvert.',
@@ -49,8 +47,8 @@ export const account: Translation<typeof english> = {
     oldest: 'La plus ancienne\u00a0: {{time}}',
     pingsKept:
       'Chacune est effacée après 24\u00a0heures, ou dès que vous passez en mode Invisible. Aucun membre ne les voit.',
-    birthDate: 'Naissance le {{date}}',
-    neverShown: 'Invisible pour les autres membres',
+    birthDate: 'Date de naissance\u00a0: {{date}}',
+    neverShown: 'Ce qu’aucun autre membre ne voit',
     all: 'Tout télécharger ou tout supprimer',
   },
   errors: {},

@@ -30,7 +30,7 @@ export const moderation: Translation<typeof english> = {
     action: 'Bloquer',
     title: 'Bloquer {{name}}\u00a0?',
     also: 'Bloquer aussi {{name}}\u00a0?',
-    what: 'Vous ne vous verrez plus nulle part. Vous ne serez plus en contact, votre discussion sera fermée et chacun quittera les prochains Moments de l’autre. Cette personne n’en sera pas avertie.',
+    what: 'Vous ne vous verrez plus nulle part. Tout contact ou toute discussion entre vous prendra fin, et chacun quittera les prochains Moments de l’autre. Cette personne n’en sera pas avertie.',
     done: 'Vous avez bloqué {{name}}',
     sharedTitle: 'Vous avez un Moment en commun',
     shared:
@@ -95,7 +95,7 @@ export const moderation: Translation<typeof english> = {
     },
     remove_moment: {
       label: 'Retirer le Moment',
-      what: 'Le Moment est retiré et ses invités apprennent qu’il est annulé.',
+      what: 'Le Moment est retiré et ses participants apprennent qu’il est annulé.',
       done: 'Moment retiré',
     },
     reinstate: {
