@@ -1,4 +1,4 @@
-import { button, heading, link, sheet } from './harness/locators.ts';
+import { button, heading, link, radio, sheet } from './harness/locators.ts';
 import { expect, test } from './harness/test.ts';
 
 const tab = (page, name) => page.getByRole('tab', { name });
@@ -41,7 +41,9 @@ test('the keyboard alone goes through tabs, a list, a sheet and a form', async (
 
   await page.keyboard.press('Enter');
   await (await tabTo(button(page, 'Report'))).press('Enter');
-  await (await tabTo(page.getByRole('radio', { name: 'Fake profile' }))).press('Space');
+  await (await tabTo(radio(page, 'Harassment'))).press('ArrowRight');
+  await expect(radio(page, 'Fake profile')).toBeFocused();
+  await page.keyboard.press('Space');
   await (await tabTo(button(page, 'Send report'))).press('Enter');
   await expect(heading(page, 'Report sent')).toBeVisible();
   expect((await ana.call('GET /moderation/reports')).items).toMatchObject([{ reason: 'fake' }]);

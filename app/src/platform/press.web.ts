@@ -6,11 +6,29 @@ const asClick = (event?: GestureResponderEvent) => event as MouseEvent | undefin
 
 export const isSecondTap: typeof native.isSecondTap = (event) => (asClick(event)?.detail ?? 0) > 1;
 
+const ARROW_STEPS: Record<string, number> = {
+  ArrowLeft: -1,
+  ArrowUp: -1,
+  ArrowRight: 1,
+  ArrowDown: 1,
+};
+
+/** Arrows only move the focus: passing over a choice such as Open must not make it. */
+function stepInGroup(event: KeyboardEvent<HTMLElement>) {
+  const step = ARROW_STEPS[event.key];
+  const group = event.currentTarget.closest('[role=radiogroup], [role=tablist]');
+  if (!step || !group || event.altKey || event.metaKey) return;
+  event.preventDefault();
+  const choices = [...group.querySelectorAll<HTMLElement>('[role=radio], [role=tab]')];
+  choices.at((choices.indexOf(event.currentTarget) + step) % choices.length)?.focus();
+}
+
 export const browserProps: typeof native.browserProps = ({ role, href, activate }) =>
   ({
     href,
-    // react-native-web answers the space bar on buttons only.
-    onKeyDown(event: KeyboardEvent) {
+    onKeyDown(event: KeyboardEvent<HTMLElement>) {
+      stepInGroup(event);
+      // react-native-web answers the space bar on buttons only.
       if (event.key !== ' ' || role === 'button' || role === 'link') return;
       event.preventDefault();
       if (!event.repeat) activate();

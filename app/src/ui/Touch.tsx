@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import type { GestureResponderEvent, PressableProps, ViewProps } from 'react-native';
 import { browserProps, claimLink, isSecondTap } from '@/platform/press';
+import { dismissToast } from './toast';
 import { useAction } from './use-action';
 
 export interface Press {
@@ -33,7 +34,9 @@ export function Touch(props: Props) {
     if (props.disabled || (href && !claimLink(event))) return;
     if (isSecondTap(event) && !repeatable) return;
     run();
-    if (href) router.push(href);
+    if (!href) return;
+    dismissToast();
+    router.push(href);
   }
 
   return (
