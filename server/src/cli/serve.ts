@@ -13,13 +13,14 @@ import { webRootOf } from './web-app.ts';
 export async function serve() {
   const settings = loadSettings();
   const mail = mailOf(settings);
+  // First, so that a newer release does not migrate the database under a server that still runs.
+  const lock = settings.DATABASE_URL ? null : becomeSoleServer(settings.DATA_DIR);
   await claimData(settings, 'serve');
   if (settings.DATABASE_URL && !hasSecret(settings)) {
     throw new OperatorError(
       `This town has a secret already, and every node needs the same one. Set SECRET to it: it is in the first node's ${ENV_FILE}, or in the file "secret" of its DATA_DIR. A new SECRET signs everyone out.`,
     );
   }
-  const lock = settings.DATABASE_URL ? null : becomeSoleServer(settings.DATA_DIR);
 
   const push = createPushSender({
     secret: loadSecret(settings),
