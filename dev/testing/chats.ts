@@ -1,18 +1,14 @@
-import { randomUUID } from 'node:crypto';
-import { HOUR, toInstant } from '#core/time.ts';
+import { HOUR } from '#core/time.ts';
+import * as acts from './acts.ts';
 import { openSocket } from './socket.ts';
-import { PARIS, type Member, type World } from './world.ts';
+import type { Member, World } from './world.ts';
 
 /** A member, with short ways to act in one thread. */
 function inThread(world: World, member: Member, id: string) {
   const params = { id };
   return {
     ...member,
-    say: (body: string, messageId: string = randomUUID()) =>
-      member.call('PUT /threads/:id/messages/:messageId', {
-        params: { id, messageId },
-        body: { body },
-      }),
+    say: (body: string, messageId?: string) => acts.say(member, id, body, messageId),
     read: (upTo: string) => member.call('PUT /threads/:id/read', { params, body: { upTo } }),
     thread: () => member.call('GET /threads/:id', { params }),
     unread: async () => (await member.call('GET /threads/unread')).unread,
@@ -42,19 +38,8 @@ export async function groupChat(world: World) {
   const host = await world.member({ firstName: 'Hana' });
   const ann = await world.member({ firstName: 'Ann' });
   const bob = await world.member({ firstName: 'Bob' });
-  const { id, threadId = '' } = await host.call('POST /moments', {
-    body: {
-      ...PARIS,
-      activity: 'coffee',
-      title: 'Coffee by the river',
-      placeName: 'Corner Café',
-      startsAt: toInstant(world.clock.now() + HOUR),
-      spots: 5,
-      acceptance: 'auto',
-      audience: 'public',
-    },
-  });
-  for (const guest of [ann, bob]) await guest.call('POST /moments/:id/join', { params: { id } });
+  const { id, threadId = '' } = await acts.host(host, world.clock.now() + HOUR, { spots: 5 });
+  for (const guest of [ann, bob]) await acts.join(guest, { id });
   const seat = (member: Member) => inThread(world, member, threadId);
   return { threadId, momentId: id, host: seat(host), ann: seat(ann), bob: seat(bob) };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { errorCode } from '#server/db/faults.ts';
 import type { PhotoStore } from '#server/ports/photo-store.ts';
 
 const PLAIN_NAME = /^[\w-]{2}[\w.-]*$/;
@@ -39,7 +40,7 @@ export function diskPhotoStore(folder: string): PhotoStore {
       try {
         return await readFile(pathOf(name));
       } catch (error) {
-        if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
+        if (errorCode(error) === 'ENOENT') return null;
         throw error;
       }
     },

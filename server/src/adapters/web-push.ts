@@ -4,6 +4,7 @@ import { sendNotification, WebPushError } from 'web-push';
 import { z } from 'zod';
 import { notificationPath } from '#core/notifications/path.ts';
 import { SECOND } from '#core/time.ts';
+import { errorCode } from '#server/db/faults.ts';
 import type { Delivery, Push } from '#server/ports/push.ts';
 
 const PUSH_SERVICES =
@@ -46,7 +47,7 @@ function toFailure(error: unknown): Delivery {
     const passing = statusCode === 429 || statusCode >= 500;
     return { status: passing ? 'retry' : 'failed', cause: `Web Push answered ${statusCode}` };
   }
-  return (error as { code?: string }).code === 'ERR_CRYPTO_ECDH_INVALID_PUBLIC_KEY'
+  return errorCode(error) === 'ERR_CRYPTO_ECDH_INVALID_PUBLIC_KEY'
     ? { status: 'invalid' }
     : { status: 'retry', cause: 'Web Push gave no answer' };
 }

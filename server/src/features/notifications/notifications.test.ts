@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { KIND_NAMES } from '#core/notifications/kinds.ts';
 import { DAY } from '#core/time.ts';
+import { say } from '#dev/testing/acts.ts';
 import { PARIS, useWorld } from '#dev/testing/world.ts';
 import { transact } from '#server/events/change.ts';
 import { deliverNotices } from './fan-out.ts';
@@ -11,11 +11,6 @@ const world = useWorld();
 const pushesTo = ({ pushToken }) => world.outbox.sent.push.filter(({ to }) => to === pushToken);
 const inboxOf = (member) => member.call('GET /notifications');
 const write = (notice) => transact(world.ctx, (change) => notify(change, notice));
-const say = (member, id, body) =>
-  member.call('PUT /threads/:id/messages/:messageId', {
-    params: { id, messageId: randomUUID() },
-    body: { body },
-  });
 const host = (member, more = {}) =>
   member.call('POST /moments', {
     body: {

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { HOUR, MINUTE } from '#core/time.ts';
+import { say } from '#dev/testing/acts.ts';
 import { useWorld } from '#dev/testing/world.ts';
 import { transact } from '#server/events/change.ts';
 import { notify, queueMail } from './notify.ts';
@@ -88,8 +88,7 @@ test("a push's badge counts unread messages and notifications, and falls as they
   const [ada, bob] = [await world.member(), await world.member()];
   const { threadId: id } = await world.connect(ada, bob);
   const badgeAfterMessage = async () => {
-    const params = { id, messageId: randomUUID() };
-    await ada.call('PUT /threads/:id/messages/:messageId', { params, body: { body: 'Hi' } });
+    await say(ada, id, 'Hi');
     await world.advance();
     return tried.at(-1).badge;
   };
