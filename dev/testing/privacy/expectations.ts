@@ -30,7 +30,7 @@ const READ_THREAD: ByThing = {
 };
 const KNOW_SENDER: ByThing = {
   directMessage: ['connected', 'blocking', 'blocked', 'suspended'],
-  groupMessage: ['guest'],
+  groupMessage: ['guest', 'suspended'],
 };
 
 /** Who may learn that each of the canary's things exists. To anyone else it must look missing. */
