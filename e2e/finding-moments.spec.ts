@@ -48,13 +48,11 @@ test('an empty list suggests a real place, and a member who asked hears of it', 
   const saved = ana.waitForResponse(
     (answer) => answer.request().method() === 'PUT' && answer.url().endsWith('/alerts'),
   );
-  await ana.getByRole('checkbox', { name: 'Walk' }).click();
+  await ana.getByRole('checkbox', { name: 'Lunch' }).click();
   await saved;
 
   const hugo = await open(await member('Hugo'), '/moments');
-  await button(hugo, 'Activity').click();
-  await radio(sheet(hugo), 'Walk').click();
-  await button(hugo, /^Host: Walk/).click();
+  await button(hugo, /^Host: Lunch/).click();
   await agreeToReveal(hugo);
   await expect(shown(hugo, 'Hosted by you')).toBeVisible();
   await world.advance(MINUTE);

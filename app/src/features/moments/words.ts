@@ -13,11 +13,12 @@ export function useMomentWords(moment: Moment) {
   const { t } = useTranslation();
   const now = useNow();
   const { state, startsAt, endsAt, timeZone } = moment;
+  // By the clock, since a stored list keeps the state that it was read with.
+  const running = state !== 'cancelled' && Date.parse(startsAt) <= now && now < Date.parse(endsAt);
   return {
     title: titleOf(moment),
-    start:
-      state === 'started'
-        ? t('moments.nowUntil', { time: clockTime(endsAt, timeZone) })
-        : capitalize(when(startsAt, now, timeZone)),
+    start: running
+      ? t('moments.nowUntil', { time: clockTime(endsAt, timeZone) })
+      : capitalize(when(startsAt, now, timeZone)),
   };
 }

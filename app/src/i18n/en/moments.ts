@@ -72,7 +72,6 @@ export const moments = {
     emptyText: 'Start something, and those around you will see it.',
     nowhere: 'Where are you?',
     nowhereText: 'Allow location or choose your city, so that we know what is near you.',
-    chooseCity: 'Choose my city',
   },
   mine: {
     title: 'Mine',

@@ -76,7 +76,6 @@ export const moments: Translation<typeof english> = {
     nowhere: 'Où êtes-vous\u00a0?',
     nowhereText:
       'Autorisez la localisation ou choisissez votre ville pour savoir ce qui se passe près de vous.',
-    chooseCity: 'Choisir ma ville',
   },
   mine: {
     title: 'Les miens',

@@ -70,7 +70,7 @@ const useStyles = makeStyles(({ colors }) => ({
     overflow: 'hidden',
     backgroundColor: colors.marigold,
   },
-  faded: { backgroundColor: colors.sunken },
+  faded: { backgroundColor: colors.line },
   emblem: {
     width: EMBLEM,
     height: EMBLEM,

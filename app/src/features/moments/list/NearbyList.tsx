@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePages } from '@/data/pages';
 import { useRead } from '@/data/read';
+import { HomeCityButton } from '@/features/places/HomeCityButton';
 import { useBrowsePoint } from '@/features/presence/use-position';
 import { Button } from '@/ui/Button';
 import { Empty } from '@/ui/Empty';
@@ -29,14 +30,14 @@ export function NearbyList() {
   });
 
   if (!point) {
-    const action = { label: t('moments.nearby.chooseCity'), href: '/settings/profile' };
     return (
       <Empty
         icon={MapPin}
         title={t('moments.nearby.nowhere')}
         text={t('moments.nearby.nowhereText')}
-        action={action}
-      />
+      >
+        <HomeCityButton />
+      </Empty>
     );
   }
 
@@ -58,7 +59,9 @@ export function NearbyList() {
       header={
         <>
           <Prompts />
-          <Filters value={filter} onChange={setFilter} timeZone={zone.data?.timeZone} />
+          {(filtered || pages.items.length > 0) && (
+            <Filters value={filter} onChange={setFilter} timeZone={zone.data?.timeZone} />
+          )}
         </>
       }
       footer={alerts}

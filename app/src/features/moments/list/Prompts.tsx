@@ -9,7 +9,12 @@ import { StillComing } from '../StillComing';
 export function Prompts() {
   const { t } = useTranslation();
   const { data } = useRead('GET /moments/prompts');
-  return data?.items.map((moment) =>
+  const all = data?.items ?? [];
+  // One of each kind at a time, so that they never push the Moments off the screen.
+  const asked = all.filter(
+    (moment) => moment === all.find(({ prompt }) => prompt === moment.prompt),
+  );
+  return asked.map((moment) =>
     moment.prompt === 'still_coming' ? (
       <StillComing key={moment.id} moment={moment} />
     ) : (
