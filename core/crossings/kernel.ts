@@ -6,13 +6,13 @@ import { MATCH } from './rules.ts';
 import { BANDS, latitudeOf, Stays, UNITS_PER_DEGREE } from './stays.ts';
 
 /**
- * A band is rolled up into a ring of 4,096 columns, each at most 19 m wide, that goes 512 times into
- * the Earth's. So the date line is no edge, and far towns that share a column just fail the test.
+ * A band is rolled up into a ring of columns, each at most 19 m wide. Their number is a power of two,
+ * like that of the columns round the Earth. So the date line is no edge, and far towns that share a
+ * column just fail the test.
  */
 const COLUMN_BITS = 11;
-const COLUMNS = 4096;
-const MOST_REACH = (COLUMNS / 4) << COLUMN_BITS;
-const columnOf = (lng: number) => (lng >> COLUMN_BITS) & (COLUMNS - 1);
+const columnsFor = (stays: number) => Math.min(4096, 16 << (32 - Math.clz32(stays)));
+const columnOf = (lng: number, columns: number) => (lng >> COLUMN_BITS) & (columns - 1);
 
 /** Close stays are judged in batches of about this size, while they are still in the cache. */
 const BATCH = 4096;
@@ -39,6 +39,7 @@ const isLone = (stays: Stays, stay: number) => stays.firstPing(stay) === stays.l
 /** The stays' last pings settle most cases. The rest go back to the pings, which is slow. */
 function judge(search: Search, count: number, bandLat: number) {
   const { stays, pairs, close } = search;
+  const { ms } = MATCH;
   const cosine = cosineAt(bandLat);
   const near = surelyNearAt(bandLat) * UNITS_PER_DEGREE ** 2;
   for (let index = 0; index < count; index += 2) {
@@ -52,20 +53,20 @@ function judge(search: Search, count: number, bandLat: number) {
       (stays.lng(one) - stays.lng(other)) | 0,
       cosine,
     );
-    const inTime = Math.abs((stays.time(one) - stays.time(other)) | 0) <= MATCH.ms;
+    const inTime = Math.abs((stays.time(one) - stays.time(other)) | 0) <= ms;
     if (!inTime && isLone(stays, one) && isLone(stays, other)) continue;
     if ((inTime && square < near) || haveMatch(search, one, other)) pairs.add(a, b);
   }
 }
 
-function sortByWestEdge(stays: Stays, band: number, stretch: number) {
+function sortByWestEdge(stays: Stays, band: number, stretch: number, columns: number) {
   const filed = new Int32Array(stays.countIn(band));
-  const columns = new Int32Array(filed.length);
+  const westEdges = new Int32Array(filed.length);
   for (let index = 0; index < filed.length; index++) {
     const stay = (filed[index] = stays.nth(band, index));
-    columns[index] = columnOf(stays.lng(stay) - stays.reach(stay) * stretch);
+    westEdges[index] = columnOf(stays.lng(stay) - stays.reach(stay) * stretch, columns);
   }
-  return countingSort(columns, filed, COLUMNS);
+  return countingSort(westEdges, filed, columns);
 }
 
 /** Goes round a band, and compares each stay with those whose west edge lies within its own span. */
@@ -73,17 +74,19 @@ function sweep(search: Search, band: number) {
   const { stays, close } = search;
   const cosine = cosineAt(latitudeOf(band));
   const stretch = 1 / cosine;
-  const { starts, sorted } = sortByWestEdge(stays, band, stretch);
+  const columns = columnsFor(stays.countIn(band));
+  const quarterRing = (columns / 4) << COLUMN_BITS;
+  const { starts, sorted } = sortByWestEdge(stays, band, stretch, columns);
   let count = 0;
   for (let index = 0; index < sorted.length; index++) {
     const one = sorted[index]!;
     const lat = stays.lat(one);
     const lng = stays.lng(one);
     const reach = stays.reach(one);
-    let ahead = starts[columnOf(lng + reach * stretch) + 1]! - index - 1;
+    let ahead = starts[columnOf(lng + reach * stretch, columns) + 1]! - index - 1;
     if (ahead < 0) ahead += sorted.length;
     // Near a pole, everything in the band is within reach.
-    if (reach * stretch > MOST_REACH) ahead = sorted.length - 1;
+    if (reach * stretch > quarterRing) ahead = sorted.length - 1;
 
     for (let next = index + 1; ahead > 0; ahead--, next++) {
       if (next === sorted.length) next = 0;
