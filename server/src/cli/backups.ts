@@ -58,9 +58,9 @@ export async function restore(file: string) {
   const settings = loadTownSettings();
   const restored = await withTown(settings, (town) => restoreBackup(town, file));
   console.log(`Restored ${describe(restored)}, as they were at ${restored.createdAt}.`);
-  if (restored.sameSecret) return;
+  if (restored.sameSecret || restored.members === 0) return;
   const source = restored.holdsSecret ? secretFile(settings.DATA_DIR) : `its old ${ENV_FILE}`;
   console.error(
-    `This town had another SECRET. Copy it from ${source}, or everyone is signed out and suspended addresses can register again.`,
+    `This backup was not taken with the SECRET that is set here. Copy the town's from ${source}, or everyone is signed out and suspended addresses can register again.`,
   );
 }

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { createInterface, type Interface } from 'node:readline/promises';
 import { OperatorError } from '#server/operator-error.ts';
-import { hasSecret, loadSecret, newSecret } from '#server/secret.ts';
+import { findSecret, newSecret } from '#server/secret.ts';
 import { readSettings, type SettingName } from '#server/settings.ts';
 import { ENV_FILE } from './env-file.ts';
 
@@ -40,10 +40,7 @@ function line(name: SettingName, value: string) {
 }
 
 /** A town that has run before keeps the secret that it made for itself. */
-function townSecret() {
-  const settings = readSettings(process.env);
-  return hasSecret(settings) ? loadSecret(settings) : newSecret();
-}
+const townSecret = () => findSecret(readSettings(process.env)) ?? newSecret();
 
 export async function init(given: Answers) {
   if (existsSync(ENV_FILE)) {

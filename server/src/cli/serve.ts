@@ -1,6 +1,6 @@
 import { createPushSender } from '#server/adapters/push.ts';
 import { OperatorError } from '#server/operator-error.ts';
-import { hasSecret, loadSecret } from '#server/secret.ts';
+import { findSecret, loadSecret } from '#server/secret.ts';
 import { startServer } from '#server/server.ts';
 import { claimData } from './database.ts';
 import { ENV_FILE, loadSettings } from './env-file.ts';
@@ -16,7 +16,7 @@ export async function serve() {
   // First, so that a newer release does not migrate the database under a server that still runs.
   const lock = settings.DATABASE_URL ? null : becomeSoleServer(settings.DATA_DIR);
   await claimData(settings, 'serve');
-  if (settings.DATABASE_URL && !hasSecret(settings)) {
+  if (settings.DATABASE_URL && !findSecret(settings)) {
     throw new OperatorError(
       `This town has a secret already, and every node needs the same one. Set SECRET to it: it is in the first node's ${ENV_FILE}, or in the file "secret" of its DATA_DIR. A new SECRET signs everyone out.`,
     );

@@ -1,6 +1,6 @@
 import type { Feature } from '#server/feature.ts';
-import { reportsMadeBy } from './queries.ts';
 import { forgetDeleted } from './forget.ts';
+import { reportsMadeBy } from './queries.ts';
 import { handlers } from './routes.ts';
 
 export const moderation: Feature = {

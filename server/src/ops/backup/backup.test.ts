@@ -33,6 +33,12 @@ beforeAll(async () => {
   await saveBackup(townOf(source), file());
 });
 
+async function freshWorld() {
+  const world = await startWorld();
+  await world.server.jobs.stop();
+  return { ...world, [Symbol.asyncDispose]: world.close };
+}
+
 function edit(path, statement, ...values) {
   const archive = new Sqlite(path);
   archive.prepare(statement).run(...values);
@@ -113,11 +119,19 @@ test('a photo deleted while the backup runs is restored as neither a row nor a f
   const saved = await saveBackup({ ...townOf(source), photos }, file('raced'));
   expect(saved.missingFiles).toBe(3);
 
-  const restored = await startWorld();
-  await using _close = { [Symbol.asyncDispose]: restored.close };
-  await restored.server.jobs.stop();
+  await using restored = await freshWorld();
   await restoreBackup(townOf(restored), file('raced'));
   expect(await rowsOf(restored, 'photos')).toEqual(rows.slice(1));
   expect(await store.get(`${blurredId}.jpg`)).not.toBeNull();
   expect(await restored.ctx.photos.get(`${blurredId}.jpg`)).toBeNull();
+});
+
+test("a backup taken without the town's secret makes up none, and its restore says so", async () => {
+  const settings = { ...source.ctx.settings, DATA_DIR: file('elsewhere') };
+  await saveBackup({ ...townOf(source), settings }, file('secretless'));
+
+  await using fresh = await freshWorld();
+  const restored = await restoreBackup({ ...townOf(fresh), settings }, file('secretless'));
+  expect(restored).toMatchObject({ sameSecret: false, holdsSecret: false });
+  expect(await readdir(file('.'))).not.toContain('elsewhere');
 });

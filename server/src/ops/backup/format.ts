@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+
 export type Row = Record<string, string | number | Buffer | null>;
 
 /** `backup.json`. Beside it are `tables/NAME/PAGE.json` and `photos/NAME`. */
@@ -8,8 +10,11 @@ export interface Manifest {
   tables: Record<string, { pages: number; lastKey: number | null }>;
   /** Only one that was kept in the data folder, never the `SECRET` setting. */
   secret?: string;
-  secretDigest: string;
+  /** Absent if the backup was taken without the town's settings. */
+  secretDigest?: string;
 }
+
+export const digestOf = (secret?: string) => secret && hash('sha256', secret);
 
 export const MANIFEST = 'backup.json';
 export const PHOTOS = 'photos/';

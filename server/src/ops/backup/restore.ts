@@ -1,6 +1,4 @@
-import { hash } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { rename } from 'node:fs/promises';
 import { CompiledQuery, sql as raw } from 'kysely';
 import { chunks } from '#core/chunks.ts';
 import type { Database, Engine, Sql } from '#server/db/database.ts';
@@ -8,10 +6,10 @@ import { migrate } from '#server/db/migrate.ts';
 import { migrations } from '#server/db/migrations/index.ts';
 import { requireFile } from '#server/given-file.ts';
 import { OperatorError } from '#server/operator-error.ts';
-import { loadSecret, secretFile } from '#server/secret.ts';
+import { findSecret, keepSecret, secretFile } from '#server/secret.ts';
 import { openArchive, type Archive } from './archive.ts';
 import { DIALECTS } from './engines.ts';
-import { decodePage, MANIFEST, pageName, PHOTOS, type Manifest } from './format.ts';
+import { decodePage, digestOf, MANIFEST, pageName, PHOTOS, type Manifest } from './format.ts';
 import { migrationsNamed, tablesOf } from './schema.ts';
 import { eachPhoto, type Town } from './town.ts';
 
@@ -43,14 +41,11 @@ async function restorePhotos({ photos, progress }: Town, archive: Archive) {
 }
 
 async function restoreSecret(dataDir: string, secret: string) {
-  const file = secretFile(dataDir);
-  await mkdir(dataDir, { recursive: true, mode: 0o700 });
-  if (existsSync(file)) {
-    if (loadSecret({ DATA_DIR: dataDir }) === secret) return;
-    // It may be that of another town, whose SQLite files are in this folder.
-    await rename(file, `${file}.before-restore`);
-  }
-  await writeFile(file, secret, { mode: 0o600, flush: true });
+  const kept = findSecret({ DATA_DIR: dataDir });
+  if (kept === secret) return;
+  // It may be that of another town, whose SQLite files are in this folder.
+  if (kept) await rename(secretFile(dataDir), `${secretFile(dataDir)}.before-restore`);
+  keepSecret(dataDir, secret);
 }
 
 /** Loads the rows at the schema that they were saved in, then migrates them to this release's. */
@@ -106,11 +101,12 @@ export async function restoreBackup(town: Town, file: string) {
     await restoreTables(town, archive, manifest, files);
     const photoFiles = await restorePhotos(town, archive);
     if (manifest.secret) await restoreSecret(settings.DATA_DIR, manifest.secret);
+    const digest = digestOf(findSecret(settings));
     return {
       createdAt: manifest.createdAt,
       members: await countMembers(files[0]),
       photoFiles,
-      sameSecret: hash('sha256', loadSecret(settings)) === manifest.secretDigest,
+      sameSecret: digest !== undefined && digest === manifest.secretDigest,
       holdsSecret: manifest.secret !== undefined,
     };
   });

@@ -1,13 +1,12 @@
-import { hash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 import { sql as raw } from 'kysely';
 import type { Database, Sql } from '#server/db/database.ts';
 import { OperatorError } from '#server/operator-error.ts';
-import { loadSecret } from '#server/secret.ts';
+import { findSecret } from '#server/secret.ts';
 import { createArchive, type NewArchive } from './archive.ts';
 import { DIALECTS } from './engines.ts';
-import { encodePage, MANIFEST, pageName, type Manifest } from './format.ts';
+import { digestOf, encodePage, MANIFEST, pageName, type Manifest } from './format.ts';
 import { FILES_OF, savePhotos, type PhotoPage } from './save-photos.ts';
 import { migrationsNamed, tablesOf } from './schema.ts';
 import type { Town } from './town.ts';
@@ -54,13 +53,13 @@ async function saveTo(town: Town, file: string) {
   const { migrations, tables, photoPages, members } = await saveTables(town, archive);
   const counts = await savePhotos(town, archive, photoPages);
 
-  const secret = loadSecret(town.settings);
+  const secret = findSecret(town.settings);
   const manifest: Manifest = {
     createdAt,
     migrations,
     tables,
     secret: town.settings.SECRET ? undefined : secret,
-    secretDigest: hash('sha256', secret),
+    secretDigest: digestOf(secret),
   };
   archive.add(MANIFEST, Buffer.from(JSON.stringify(manifest)));
   archive.commit();
