@@ -46,6 +46,7 @@ export function createAuth(
       void revokeIfPossible();
       // Photos need the token at hand. A locked phone withholds it, but is still signed in.
       await credentials.current().catch(() => undefined);
+      await http.clock.restored;
       return credentials.session();
     },
 

@@ -18,10 +18,16 @@ const UNREAD: ConversationState = { messages: undefined, hasEarlier: false, erro
 
 /** The server writes every `sentAt` in one format, so they sort as text. */
 function merge(held: readonly Message[], incoming: readonly Message[]) {
-  const all = [...held, ...incoming].sort(
-    (a, b) => +(a.sentAt > b.sentAt) - +(a.sentAt < b.sentAt),
-  );
-  return all.filter((message, at) => message.id !== all[at - 1]?.id);
+  const all = [...held];
+  for (const message of incoming) {
+    // An earlier page is placed from the start, and news from the end: neither reads the whole thread.
+    const at =
+      all[0] && message.sentAt < all[0].sentAt
+        ? 0
+        : all.findLastIndex(({ sentAt }) => sentAt <= message.sentAt) + 1;
+    if (all[at - 1]?.id !== message.id) all.splice(at, 0, message);
+  }
+  return all;
 }
 
 /** Follows one thread, from its first watcher until its last has gone. */

@@ -3,6 +3,7 @@ import { HOUR, SECOND } from '#core/time.ts';
 import { flakyLink } from '#dev/testing/flaky-link.ts';
 import { useWorld } from '#dev/testing/world.ts';
 import { createClients } from './index.ts';
+import { memoryStore } from './storage.ts';
 
 const world = useWorld();
 
@@ -78,4 +79,19 @@ test("one answer sets the client's time by the server's clock", async () => {
   timers.enable({ apis: ['Date'] });
   await call('GET /server');
   expect(now()).toBe(world.clock.now());
+});
+
+test("a start with no network still goes by the server's clock", async () => {
+  const options = { baseUrl: world.url, storage: memoryStore() };
+  world.clock.advance(3 * HOUR);
+  using timers = mock.timers;
+  timers.enable({ apis: ['Date'] });
+  await createClients(options).data.call('GET /server');
+
+  const { auth, data } = createClients({
+    ...options,
+    fetch: flakyLink(() => 'request lost').fetch,
+  });
+  await auth.restore();
+  expect(data.now()).toBe(world.clock.now());
 });

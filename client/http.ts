@@ -5,6 +5,7 @@ import { MINUTE, SECOND } from '#core/time.ts';
 import { headersFor, type Credential, type Credentials } from './credentials.ts';
 import { toApiError } from './failures.ts';
 import type { ClientOptions } from './options.ts';
+import type { ServerClock } from './server-clock.ts';
 import { fetchWithProgress } from './upload.ts';
 import { watched } from './watched.ts';
 
@@ -42,15 +43,14 @@ async function readBody(response: Response): Promise<unknown> {
 
 export type Http = ReturnType<typeof createHttp>;
 
-export function createHttp(credentials: Credentials, options: ClientOptions) {
+export function createHttp(credentials: Credentials, clock: ServerClock, options: ClientOptions) {
   const { baseUrl, fetch: plainFetch = fetch } = options;
   const online = watched(true);
-  let clockOffset = 0;
 
   function noteAnswer(response: Response) {
     const serverTime = Number(response.headers.get('X-Server-Time'));
     if (!serverTime) return;
-    clockOffset = serverTime - Date.now();
+    clock.hear(serverTime);
     online.set(true);
   }
 
@@ -97,5 +97,5 @@ export function createHttp(credentials: Credentials, options: ClientOptions) {
     }
   }
 
-  return { call: call as Transport['call'], request, online, now: () => Date.now() + clockOffset };
+  return { call: call as Transport['call'], request, online, clock };
 }

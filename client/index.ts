@@ -5,6 +5,7 @@ import { createChat } from './chat.ts';
 import { createCredentials, headersFor } from './credentials.ts';
 import { createHttp } from './http.ts';
 import type { ClientOptions } from './options.ts';
+import { createServerClock } from './server-clock.ts';
 import { memoryStore } from './storage.ts';
 
 /** The real clients, for Node, browsers and React Native. `close` ends their socket and timers. */
@@ -12,8 +13,8 @@ export function createClients(given: ClientOptions): Clients & { close: () => vo
   const options = { ...given, baseUrl: given.baseUrl.replace(/\/$/, '') };
   const { baseUrl, storage = memoryStore(), randomBytes } = options;
   const credentials = createCredentials(storage, options);
-  const http = createHttp(credentials, options);
-  const { call, now, online } = http;
+  const http = createHttp(credentials, createServerClock(storage), options);
+  const { call, clock, online } = http;
   const auth = createAuth(http, credentials, storage, options);
   const { subscribe, setActive } = createChannels(http, credentials, options);
   const chat = createChat({ call, subscribe, auth, storage, randomBytes });
@@ -22,7 +23,7 @@ export function createClients(given: ClientOptions): Clients & { close: () => vo
   const data: DataClient = {
     call,
     subscribe,
-    now,
+    now: clock.now,
     online,
     outbox: chat.outbox,
     conversation: chat.conversation,

@@ -5,6 +5,7 @@ import { inTurn } from '#core/in-turn.ts';
 import { forgetPictures } from '@/platform/Picture';
 import { openKept, wipeKept } from './kept';
 import { prefetchMe } from './me';
+import { tick } from './now';
 import { services } from './services';
 import { openStoredCache, wipeStoredCache } from './stored-cache';
 
@@ -33,6 +34,7 @@ async function enter(session: Session | null, refusal?: Failure) {
     await wipe();
   }
   if (!session) return;
+  tick();
   [stopStoring] = await Promise.all([openStoredCache(session.memberId), openKept()]);
   // Just signed in: the account says which screen comes next.
   if (before === null) await prefetchMe();
