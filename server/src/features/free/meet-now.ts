@@ -77,7 +77,7 @@ export async function meetNow(ctx: Context, viewer: Viewer, personId: string, ch
       ...venue,
       ...place,
       activity,
-      title: titleFor(viewer, activity, venue),
+      title: titleFor(viewer, activity),
       startsAt: toInstant(startsAt),
       endsAt: toInstant(startsAt + MEET_NOW.lengthMs),
       spots: SPOTS.min,

@@ -42,7 +42,7 @@ test('suggestions are at different known places, and can be created as they are'
     });
   }
   expect(await suggest({ ...PARIS, activity: 'walk', day: '2027-03-06' })).toMatchObject([
-    { title: expect.stringMatching(/^Balade · /), startsAt: '2027-03-06T09:30:00.000Z' },
+    { title: 'Balade', startsAt: '2027-03-06T09:30:00.000Z' },
   ]);
   expect(await suggest({ lat: 0, lng: -30 })).toEqual([]);
 });

@@ -28,11 +28,9 @@ export async function venuesNear(
     .map(({ name, lat, lng }) => ({ placeName: name, lat, lng }));
 }
 
-export function titleFor({ language }: Viewer, activity: Activity, { placeName }: Venue) {
-  const name = ACTIVITY_NAMES[language][activity];
-  const title = `${name} · ${placeName}`;
-  return fitsLength(title, LIMITS.text.title) ? title : name;
-}
+/** It never names the place, since a title shows on the public share page. */
+export const titleFor = ({ language }: Viewer, activity: Activity) =>
+  ACTIVITY_NAMES[language][activity];
 
 /** The activities whose usual time comes soonest, each at a different place that suits it. */
 export async function suggestMoments(
@@ -58,7 +56,7 @@ export async function suggestMoments(
     items.push({
       ...venue,
       activity,
-      title: titleFor(viewer, activity, venue),
+      title: titleFor(viewer, activity),
       startsAt: toInstant(startsAt),
       timeZone: timeZoneAt(venue),
       spots: SPOTS.default,
