@@ -30,3 +30,19 @@ test('a photo from a browser arrives upright and can become the main one; a brok
   const { width, height } = await sharp(await (await ana.fetch(url)).bytes()).metadata();
   expect(height / width).toBe(2);
 });
+
+test('a member’s only photo cannot be removed, but can be replaced', async ({ member, open }) => {
+  const ana = await member('Ana');
+  const photoIds = async () => (await ana.call('GET /me')).photos.map(({ id }) => id);
+  const [old] = await photoIds();
+  const page = await open(ana, '/settings/profile');
+  await button(page, /^Main photo/).click();
+  await expect(button(page, 'Replace')).toBeVisible();
+  await expect(button(page, 'Remove')).toBeHidden();
+
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Replace').click();
+  const buffer = Buffer.from(await plainPhoto('blue', 400, 400));
+  await (await chooser).setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer });
+  await expect.poll(photoIds).toEqual([expect.not.stringContaining(old)]);
+});

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 import { LIMITS } from '#core/limits.ts';
+import { act } from '@/data/act';
 import type { DemoTab } from '@/data/demo-tab';
 import { useMe } from '@/data/me';
 import { services } from '@/data/services';
@@ -35,14 +36,24 @@ export function PhotoEditor({ error }: { error?: string }) {
   const room = LIMITS.photo.perMember - photos.length;
   const canAdd = room > 0 && progress === undefined;
 
-  async function add(source: PhotoRequest['source']) {
-    const picked = await pickPhotos({ ...REDUCED, source, most: room });
+  async function add(source: PhotoRequest['source'], most = room) {
+    const picked = await pickPhotos({ ...REDUCED, source, most });
     if (picked === 'denied') {
       const action = { label: t('presence.openSettings'), onPress: () => Linking.openSettings() };
-      return toast(t('photos.cameraDenied'), { failure: true, action });
+      toast(t('photos.cameraDenied'), { failure: true, action });
+      return [];
     }
-    if (picked.length > room) toast(errorText('too_many_photos'), { failure: true });
-    await upload(picked.slice(0, room));
+    if (picked.length > most) toast(errorText('too_many_photos'), { failure: true });
+    return upload(picked.slice(0, most));
+  }
+
+  /** The old photo goes last, so that a failure on the way loses nothing. */
+  async function replace(old: string) {
+    const [added] = await add('library', 1);
+    if (!added) return;
+    const order = [...ids.map((id) => (id === old ? added : id)), old];
+    await services.data.call('PUT /me/photos/order', { body: { ids: order } });
+    await act('DELETE /me/photos/:id', { params: { id: old } });
   }
 
   return (
@@ -85,7 +96,12 @@ export function PhotoEditor({ error }: { error?: string }) {
         />
       )}
       {editing !== undefined && ids.includes(editing) && (
-        <PhotoSheet id={editing} ids={ids} onClose={() => setEditing(undefined)} />
+        <PhotoSheet
+          id={editing}
+          ids={ids}
+          onReplace={canAdd ? () => replace(editing) : undefined}
+          onClose={() => setEditing(undefined)}
+        />
       )}
     </Stack>
   );

@@ -1,5 +1,6 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ImageUp from 'lucide-react-native/icons/image-up';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
@@ -13,10 +14,12 @@ interface Props {
   id: string;
   /** Of all the member's photos, in order. */
   ids: string[];
+  /** Left out while there is no room for the new photo beside the old. */
+  onReplace?: () => Promise<void>;
   onClose: () => void;
 }
 
-export function PhotoSheet({ id, ids, onClose }: Props) {
+export function PhotoSheet({ id, ids, onReplace, onClose }: Props) {
   const { t } = useTranslation();
   const index = ids.indexOf(id);
 
@@ -24,6 +27,11 @@ export function PhotoSheet({ id, ids, onClose }: Props) {
     const order = ids.filter((other) => other !== id);
     order.splice(place, 0, id);
     return act('PUT /me/photos/order', { body: { ids: order } }).then(onClose);
+  }
+
+  function replace() {
+    onClose();
+    return onReplace?.();
   }
 
   async function remove() {
@@ -46,7 +54,10 @@ export function PhotoSheet({ id, ids, onClose }: Props) {
         {index < ids.length - 1 && (
           <Row icon={ArrowRight} title={t('photos.later')} onPress={() => moveTo(index + 1)} />
         )}
-        <Row icon={Trash} tone="danger" title={t('photos.remove')} onPress={remove} />
+        <Row icon={ImageUp} title={t('photos.replace')} disabled={!onReplace} onPress={replace} />
+        {ids.length > 1 && (
+          <Row icon={Trash} tone="danger" title={t('photos.remove')} onPress={remove} />
+        )}
       </Card>
     </Sheet>
   );

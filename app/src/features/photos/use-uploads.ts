@@ -20,12 +20,15 @@ export function useUploads() {
   const [progress, setProgress] = useState<number>();
   const [failure, setFailure] = useState<Failure>();
 
+  /** Gives the ids of those that arrived. */
   async function upload(photos: PickedPhoto[]) {
+    const added: string[] = [];
     setFailure(undefined);
     for (const [index, prepare] of photos.entries()) {
       setProgress(0);
       try {
-        await act('POST /me/photos', { file: { ...(await prepare()), onProgress: setProgress } });
+        const file = { ...(await prepare()), onProgress: setProgress };
+        added.push((await act('POST /me/photos', { file })).id);
       } catch (error) {
         const text = error instanceof ApiError ? failureText(error) : t('photos.unreadable');
         setFailure({ text, unsent: mayPass(error) ? photos.slice(index) : [] });
@@ -33,6 +36,7 @@ export function useUploads() {
       }
     }
     setProgress(undefined);
+    return added;
   }
 
   return { upload, progress, failure };

@@ -12,6 +12,7 @@ export const photos = {
   makeMain: 'Make it my main photo',
   earlier: 'Move earlier',
   later: 'Move later',
+  replace: 'Replace',
   remove: 'Remove',
   removeTitle: 'Remove this photo?',
   removeText: 'It will be erased from your profile and from the server.',

@@ -15,6 +15,7 @@ export const photos: Translation<typeof english> = {
   makeMain: 'En faire ma photo principale',
   earlier: 'Avancer d’une place',
   later: 'Reculer d’une place',
+  replace: 'Remplacer',
   remove: 'Supprimer',
   removeTitle: 'Supprimer cette photo\u00a0?',
   removeText: 'Elle sera effacée de votre profil et du serveur.',
