@@ -75,6 +75,7 @@ test('a shared link names nobody, and leads through sign-up back to the Moment',
   await expect(heading(page, 'Flat whites')).toBeVisible();
   expect(await page.content()).not.toMatch(/Hugo|Corner Café/);
   await link(page, 'See this Moment').click();
+  await expect(page.getByText('we’ll take you straight to the Moment')).toBeVisible();
   const code = await askForCode(page, 'nina@example.org');
   await code.fill(world.outbox.codeSentTo('nina@example.org'));
   await giveName(page, 'Nina');

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { LANGUAGES } from '#core/languages.ts';
 import { chooseLanguage, LANGUAGE_NAMES } from '@/i18n/language';
 import { fetchLaterScreens } from '@/navigation/later';
+import { useCameForMoment } from '@/navigation/wanted-link';
+import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Intro } from '@/ui/Intro';
 import { Screen } from '@/ui/Screen';
@@ -16,6 +18,7 @@ export function WelcomeScreen() {
   const { t, i18n } = useTranslation();
   const [address, setAddress] = useState<Address>({ by: 'email', text: '' });
   const [sent, setSent] = useSentCode();
+  const cameForMoment = useCameForMoment();
   useEffect(() => void (sent && fetchLaterScreens()), [sent]);
 
   if (sent) {
@@ -37,11 +40,11 @@ export function WelcomeScreen() {
           small
           kind="quiet"
           label={LANGUAGE_NAMES[language]}
-          onPress={() => void chooseLanguage(language)}
+          onPress={() => chooseLanguage(language)}
         />
       ))}
     >
-      <Neighbourhood />
+      {cameForMoment ? <Banner tone="marigold" text={t('auth.forMoment')} /> : <Neighbourhood />}
       <Intro title={t('auth.headline')} text={t('auth.promise')} />
       <AddressForm address={address} onChange={setAddress} onSent={setSent} />
     </Screen>

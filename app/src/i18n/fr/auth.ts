@@ -6,6 +6,7 @@ export const auth: Translation<typeof english> = {
   headline: 'Rencontrez les gens que vous croisez',
   promise:
     'De l’amitié et de la compagnie près de chez vous, sans drague. Personne ne voit jamais votre position exacte.',
+  forMoment: 'Connectez-vous ou inscrivez-vous\u00a0: le Moment s’ouvrira juste après.',
   email: {
     label: 'Adresse e-mail',
     example: 'vous@exemple.fr',
