@@ -83,6 +83,8 @@ test.describe('with OpenFreeMap as the default, and out of reach', () => {
     await page
       .getByRole('region', { name: 'Position of the pin' })
       .click({ position: { x: 40, y: 40 } });
+    await expect(page.getByLabel('Place name')).toHaveValue('xyzzy');
+    await page.getByLabel('Place name').clear();
     await button(page, 'Use this place').click();
     await expect(shown(page, 'This is required.')).toBeVisible();
     await page.getByLabel('Place name').fill('The green bench');

@@ -11,7 +11,7 @@ export const LINES = {
   welcome: { en: 'Welcome, NAME! Look for the yellow scarf.', fr: 'Bienvenue, NAME ! Cherchez l’écharpe jaune.' },
   share: { en: 'Glad you’re coming. Here is the link if you’d like to bring someone:', fr: 'Merci de venir. Voici le lien si vous voulez amener quelqu’un :' },
   on_my_way: { en: 'On my way', fr: 'J’arrive' },
-  running_late: { en: 'Running late', fr: 'Je suis en retard' },
+  running_late: { en: 'Running late', fr: 'J’ai du retard' },
 } satisfies Record<string, Line>;
 
 // prettier-ignore

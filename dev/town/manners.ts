@@ -69,7 +69,7 @@ async function takePart(self: Self, memory: Memory, moment: Moment, now: number)
   if (state === 'started') {
     if (!moment.attended) await call('POST /moments/:id/here', { params });
   } else if (!hosting && Date.parse(moment.startsAt) - now <= SETS_OFF_MS) {
-    const preset = self.index % 4 === 0 ? 'running_late' : 'on_my_way';
+    const preset = self.index % 4 === 0 && !moment.meetNow ? 'running_late' : 'on_my_way';
     await say(self, threadId, preset, { preset, body: LINES[preset][memory.language] });
   }
   for (const guest of others.filter((person) => hosting && isVisitor(memory, person.id))) {

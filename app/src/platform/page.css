@@ -18,6 +18,12 @@ textarea:focus-visible {
   outline: none;
 }
 
+/* A double tap would select a control's label. */
+:is([role='button'], [role='radio'], [role='checkbox'], [role='switch'], [role='tab']) {
+  -webkit-user-select: none;
+  user-select: none;
+}
+
 * {
   scrollbar-width: thin;
 }

@@ -26,7 +26,9 @@ export function ThreadHeading({ thread }: { thread: Thread }) {
         {moment && (
           <Text variant="small" color="muted" numberOfLines={2}>
             {capitalize(dayAndTime(moment.startsAt, now, moment.timeZone))}
-            {moment.placeName && ` · ${moment.placeName}`}
+            {moment.placeName &&
+              !titleOf(t, thread).includes(moment.placeName) &&
+              ` · ${moment.placeName}`}
           </Text>
         )}
       </Stack>

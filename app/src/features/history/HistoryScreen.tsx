@@ -20,7 +20,7 @@ const FILTERS = [undefined, 'moment', 'meetup', 'connection', 'crossing'] as con
 
 function Entry({ entry: { kind, person, moment } }: { entry: HistoryEntry }) {
   const { t } = useTranslation();
-  const subtitle = t(`history.kinds.${kind}`);
+  const subtitle = t(`history.kinds.${kind}`, { count: person?.crossings ?? 0 });
   if (moment) {
     return (
       <Row
@@ -33,14 +33,7 @@ function Entry({ entry: { kind, person, moment } }: { entry: HistoryEntry }) {
     );
   }
   if (!person) return null;
-  const count = kind === 'crossing' && t('crossings.count', { count: person.crossings });
-  return (
-    <PersonRow
-      person={person}
-      subtitle={count ? `${subtitle} · ${count}` : subtitle}
-      trailing={false}
-    />
-  );
+  return <PersonRow person={person} subtitle={subtitle} trailing={false} />;
 }
 
 export function HistoryScreen() {

@@ -9,7 +9,8 @@ export const history = {
     crossing: 'Crossings',
   },
   kinds: {
-    crossing: 'Crossed paths',
+    crossing_one: 'Crossed paths for the first time',
+    crossing_other: 'Crossed paths again, {{count}} times so far',
     moment: 'Took part',
     meetup: 'Met up',
     connection: 'New Connection',

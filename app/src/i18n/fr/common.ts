@@ -12,7 +12,7 @@ export const common: Translation<typeof english> = {
   save: 'Enregistrer',
   loading: 'Chargement',
   notLoaded: 'Le chargement a échoué',
-  offlineNotice: 'Vous êtes hors ligne. Voici ce qui était enregistré.',
+  offlineNotice: 'Vous êtes hors ligne. Ces données peuvent dater.',
   increase: '{{label}}\u00a0: plus',
   decrease: '{{label}}\u00a0: moins',
   choose: { date: 'Choisir une date', time: 'Choisir une heure' },

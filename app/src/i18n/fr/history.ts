@@ -12,7 +12,8 @@ export const history: Translation<typeof english> = {
     crossing: 'Croisements',
   },
   kinds: {
-    crossing: 'Chemins croisés',
+    crossing_one: 'Premier croisement',
+    crossing_other: 'Nouveau croisement, {{count}} en tout',
     moment: 'Participation',
     meetup: 'Rencontre',
     connection: 'Nouveau contact',

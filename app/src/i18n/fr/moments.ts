@@ -123,7 +123,7 @@ export const moments: Translation<typeof english> = {
     },
     guest: {
       title: 'Avant de participer',
-      text: 'L’hôte voit votre prénom, votre première photo, votre tranche d’âge, vos centres d’intérêt et vos langues. Une fois votre place obtenue, les autres participants voient votre prénom, votre photo et votre tranche d’âge. Les autres ne voient que votre initiale.',
+      text: 'L’hôte voit votre prénom, votre première photo, votre tranche d’âge, vos centres d’intérêt et vos langues. Une fois votre place obtenue, les autres participants voient votre prénom, votre photo et votre tranche d’âge. Les membres qui ne participent pas ne voient que votre initiale.',
     },
   },
   actions: {
@@ -160,7 +160,8 @@ export const moments: Translation<typeof english> = {
     sent_one: 'Invitation envoyée.',
     sent_other: '{{count}} invitations envoyées.',
     nobody: 'Personne à inviter',
-    nobodyText: 'Vous pouvez inviter vos contacts, nés d’un croisement ou d’un Moment.',
+    nobodyText:
+      'Seuls vos contacts peuvent être invités. On entre en contact après un croisement ou un Moment.',
     takeBack: 'Retirer',
     takeBackFrom: 'Retirer l’invitation envoyée à {{name}}',
   },

@@ -27,7 +27,7 @@ export const profile: Translation<typeof english> = {
       text: 'Avant trois croisements, on ne voit que votre initiale et votre tranche d’âge.',
     },
     photo: {
-      title: 'Ajoutez votre visage',
+      title: 'Ajoutez une photo de vous',
       text: 'Une photo suffit. Vous pourrez en ajouter plus tard.',
       missing: 'Ajoutez une photo pour continuer.',
     },
