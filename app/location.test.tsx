@@ -3,10 +3,10 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Linking, Platform } from 'react-native';
 import { offset } from '#core/geo.ts';
+import { PARIS } from '#core/places/paris.ts';
 import { snap } from '#core/presence/grid.ts';
 import { HOUR, MINUTE } from '#core/time.ts';
 import { openApp, press, sent, setAppState, signIn, wait } from '#dev/local/open-app.ts';
-import { PARIS } from '#dev/local/tables.ts';
 import { gps, locationAt } from '#dev/testing/fake-phone/location.ts';
 import { services } from '@/data/services';
 
