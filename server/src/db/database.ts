@@ -4,6 +4,9 @@ import type { Tables } from './tables.ts';
 export type Sql = Kysely<Tables>;
 export type Engine = 'sqlite' | 'postgres';
 
+/** Hears the text of every statement. */
+export type OnQuery = (text: string) => void;
+
 /** Runs `work` in a transaction and resolves once that is durable. `work` awaits only its own SQL. */
 export type Write = <T>(work: (sql: Sql) => Promise<T>) => Promise<T>;
 

@@ -1,4 +1,3 @@
-import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import { SECOND } from '#core/time.ts';
 
@@ -30,8 +29,10 @@ function nameOf(text: string, values: unknown[]) {
 /** Queries made in one tick leave in one packet, since a packet costs more than most queries. */
 function send(client: pg.PoolClient, text: string, values: unknown[]) {
   const { stream } = client.connection;
-  stream.cork();
-  process.nextTick(() => stream.uncork());
+  if (!stream.writableCorked) {
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+  }
   return client.query({ name: nameOf(text, values), text, values });
 }
 
@@ -52,34 +53,24 @@ function openPool(url: string, config?: pg.PoolConfig) {
   return pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 }
 
-interface Loan {
-  query(text: string, values: unknown[]): Promise<unknown>;
-  release(broken?: boolean): void;
+export interface Loan {
+  query: (text: string, values: unknown[]) => Promise<{ command: string; rows: unknown[] }>;
+  release: () => void;
 }
 
-const forKysely = (pool: pg.Pool, lend: () => Promise<Loan>): PostgresPool => ({
-  options: pool.options,
-  connect: lend as () => Promise<PostgresPoolClient>,
-  end: () => pool.end(),
-});
+interface Lender {
+  lend: () => Promise<Loan>;
+  end: () => Promise<void>;
+}
+
+const lender = (pool: pg.Pool, lend: Lender['lend']): Lender => ({ lend, end: () => pool.end() });
 
 /** Lends each connection to one user at a time, as a transaction needs. */
 export function exclusivePool(url: string) {
   const pool = openPool(url);
-  return forKysely(pool, async () => {
+  return lender(pool, async () => {
     const client = await pool.connect();
-    let begun: Promise<unknown> | undefined;
-    return {
-      async query(text, values) {
-        const answer = send(client, text, values);
-        if (text !== 'begin') return (await Promise.all([answer, begun]))[0];
-        // It leaves with the transaction's first statement, which fails if it does.
-        begun = answer;
-        answer.catch(ignore);
-        return { rows: [] };
-      },
-      release: (broken) => client.release(broken),
-    };
+    return { query: (text, values) => send(client, text, values), release: () => client.release() };
   });
 }
 
@@ -96,7 +87,7 @@ export function sharedPool(url: string) {
     return { client, users: 0 };
   }
 
-  return forKysely(pool, async () => {
+  return lender(pool, async () => {
     if (!waiting || waiting.users === SHARED.queriesEach) waiting = queueUp();
     const party = waiting;
     party.users += 1;

@@ -1,40 +1,21 @@
-import {
-  sql as raw,
-  SqliteIntrospector,
-  type Compilable,
-  type CompiledQuery,
-  type RawBuilder,
-  type SqlBool,
-} from 'kysely';
+import { CompiledQuery, SqliteIntrospector, type Compilable } from 'kysely';
 import type { Engine, Sql } from './database.ts';
+import { Slot, slotsFor, type Slots } from './slots.ts';
 
-/** Stands for the values that a prepared query gets at each run. */
-export interface Slots<Values> {
-  <Name extends keyof Values>(name: Name): RawBuilder<Values[Name]>;
-  /** The condition that a column is in a list, of any length. */
-  includes(name: keyof Values, column: string): RawBuilder<SqlBool>;
+export type { Slots };
+
+interface Runner {
+  engine: Engine;
+  rowsOf: (text: string, values: unknown[]) => unknown[] | Promise<unknown[]>;
 }
 
-class Slot<Values> {
-  readonly read: (values: Values) => unknown;
+/** The way from a reader or writer straight to its driver, past Kysely's chain of promises. */
+export const runners = new WeakMap<Sql, Runner>();
 
-  constructor(read: (values: Values) => unknown) {
-    this.read = read;
-  }
-}
-
-function slotsFor<Values>(engine: Engine): Slots<Values> {
-  const slot = <T>(read: (values: Values) => T) => raw<T>`${new Slot(read)}`;
-  const value = <Name extends keyof Values>(name: Name) => slot((all) => all[name]);
-  const includes = (name: keyof Values, column: string) =>
-    engine === 'postgres'
-      ? raw<SqlBool>`${raw.ref(column)} = any(${value(name)})`
-      : raw<SqlBool>`${raw.ref(column)} in (select value from json_each(${slot((all) => JSON.stringify(all[name]))}))`;
-  return Object.assign(value, { includes });
-}
-
-/** For a reader whose prepared queries have connections of their own. */
-export const runPreparedOn = new WeakMap<Sql, Sql>();
+const throughKysely = (sql: Sql): Runner => ({
+  engine: sql.introspection instanceof SqliteIntrospector ? 'sqlite' : 'postgres',
+  rowsOf: async (text, values) => (await sql.executeQuery(CompiledQuery.raw(text, values))).rows,
+});
 
 /**
  * A query that Kysely builds once, not at each run. For busy paths, where building a query costs
@@ -43,12 +24,11 @@ export const runPreparedOn = new WeakMap<Sql, Sql>();
 export function prepared<Values, Row>(build: (sql: Sql, slot: Slots<Values>) => Compilable<Row>) {
   const compiled: Partial<Record<Engine, CompiledQuery<Row>>> = {};
   return async (sql: Sql, values: Values): Promise<Row[]> => {
-    const engine = sql.introspection instanceof SqliteIntrospector ? 'sqlite' : 'postgres';
+    const { engine, rowsOf } = runners.get(sql) ?? throughKysely(sql);
     const query = (compiled[engine] ??= build(sql, slotsFor(engine)).compile());
     const parameters = query.parameters.map((parameter) =>
       parameter instanceof Slot ? parameter.read(values) : parameter,
     );
-    const runner = runPreparedOn.get(sql) ?? sql;
-    return (await runner.executeQuery<Row>({ ...query, parameters })).rows;
+    return (await rowsOf(query.sql, parameters)) as Row[];
   };
 }

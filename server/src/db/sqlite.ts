@@ -1,16 +1,11 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import {
-  Kysely,
-  SqliteDialect,
-  SqliteQueryCompiler,
-  type KyselyConfig,
-  type SqliteStatement,
-} from 'kysely';
+import { Kysely, SqliteDialect, SqliteQueryCompiler, type SqliteStatement } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import type { Database, Sql } from './database.ts';
+import type { Database, OnQuery, Sql } from './database.ts';
 import { groupCommit } from './group-commit.ts';
+import { runners } from './prepared.ts';
 
 export const sqliteFiles = (folder: string) => ({
   main: join(folder, 'proximity.db'),
@@ -49,21 +44,33 @@ class PlanOnceDialect extends SqliteDialect {
   }
 }
 
-function kyselyOn(connection: Sqlite.Database, log: KyselyConfig['log']): Sql {
+function kyselyOn(connection: Sqlite.Database, onQuery?: OnQuery): Sql {
   const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
     memoMethod: (text) => spreading(connection.prepare(text)),
   });
-  const database = { prepare: (text: string) => statements.memo(text), close: () => undefined };
-  return new Kysely({ dialect: new PlanOnceDialect({ database }), log });
+  function prepare(text: string) {
+    onQuery?.(text);
+    return statements.memo(text);
+  }
+  function rowsOf(text: string, values: unknown[]) {
+    const statement = prepare(text);
+    if (statement.reader) return statement.all(values);
+    statement.run(values);
+    return [];
+  }
+  const database = { prepare, close: () => undefined };
+  const sql: Sql = new Kysely({ dialect: new PlanOnceDialect({ database }) });
+  runners.set(sql, { engine: 'sqlite', rowsOf });
+  return sql;
 }
 
-export function openSqlite(folder: string, log: KyselyConfig['log']): Database {
+export function openSqlite(folder: string, onQuery?: OnQuery): Database {
   mkdirSync(folder, { recursive: true, mode: 0o700 });
   const files = sqliteFiles(folder);
   const writerOf = (file: string) => {
     const connection = connect(file);
-    return groupCommit(connection, kyselyOn(connection, log));
+    return groupCommit(connection, kyselyOn(connection, onQuery));
   };
   const main = writerOf(files.main);
   const crossings = writerOf(files.crossings);
@@ -74,7 +81,7 @@ export function openSqlite(folder: string, log: KyselyConfig['log']): Database {
 
   return {
     engine: 'sqlite',
-    read: kyselyOn(reader, log),
+    read: kyselyOn(reader, onQuery),
     write: main.write,
     writeCrossings: crossings.write,
     async scrub() {

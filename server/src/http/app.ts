@@ -1,3 +1,5 @@
+import { IncomingMessage, ServerResponse } from 'node:http';
+import { Socket } from 'node:net';
 import cookie from '@fastify/cookie';
 import Fastify from 'fastify';
 import helmet from 'helmet';
@@ -7,7 +9,7 @@ import type { Context } from '#server/context.ts';
 import { errorSender } from './errors.ts';
 import { serializerCompiler, validatorCompiler } from './schemas.ts';
 
-const securityHeadersFor = ({ MAP_TILES_URL }: Context['settings']) =>
+const helmetFor = ({ MAP_TILES_URL }: Context['settings']) =>
   helmet({
     // With `no-referrer`, a browser would also blank the Origin of our own requests.
     referrerPolicy: { policy: 'same-origin' },
@@ -21,6 +23,13 @@ const securityHeadersFor = ({ MAP_TILES_URL }: Context['settings']) =>
       },
     },
   });
+
+/** They are the same for every answer, so helmet is asked once. */
+function securityHeadersFor(settings: Context['settings']) {
+  const sample = new ServerResponse(new IncomingMessage(new Socket()));
+  helmetFor(settings)(sample.req, sample, () => undefined);
+  return { ...sample.getHeaders() };
+}
 
 /** Fastify with what every route shares: limits, headers, schemas and the shape of errors. */
 export async function createApp({ settings, log }: Context) {
@@ -37,9 +46,10 @@ export async function createApp({ settings, log }: Context) {
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
   const securityHeaders = securityHeadersFor(settings);
-  app.addHook('onRequest', (request, reply, done) =>
-    securityHeaders(request.raw, reply.raw, () => done()),
-  );
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(securityHeaders);
+    done();
+  });
   await app.register(cookie);
   return app;
 }

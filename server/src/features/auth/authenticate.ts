@@ -2,22 +2,31 @@ import { LIMITS } from '#core/limits.ts';
 import { HOUR } from '#core/time.ts';
 import type { Viewer } from '#server/access/viewer.ts';
 import type { Context } from '#server/context.ts';
+import type { Sql } from '#server/db/database.ts';
+import { gathered } from '#server/db/gathered.ts';
 import { prepared, type Slots } from '#server/db/prepared.ts';
 import { sessionIdOf } from './tokens.ts';
 
 /** `lastUsedAt` is kept to this precision, so that most reads write nothing. */
 const TOUCH_MS = HOUR;
 
-const selectSession = prepared((sql, $: Slots<{ id: string }>) =>
+const selectSessions = prepared((sql, $: Slots<{ ids: string[] }>) =>
   sql
     .selectFrom('sessions')
     .innerJoin('members', 'members.key', 'sessions.memberKey')
     .leftJoin('moderators', 'moderators.address', 'members.address')
     .select(['members.key', 'members.id', 'language', 'visibility', 'openUntil', 'onboardedAt'])
     .select(['sessions.key as sessionKey', 'lastUsedAt', 'moderators.address as moderatorAddress'])
-    .where('sessions.id', '=', $('id'))
+    .select('sessions.id as sessionId')
+    .where($.includes('ids', 'sessions.id'))
     .where('suspendedAt', 'is', null),
 );
+
+const findSession = gathered(async (sql: Sql, ids: string[]) => {
+  const rows = await selectSessions(sql, { ids });
+  const byId = new Map(rows.map((row) => [row.sessionId, row]));
+  return ids.map((id) => byId.get(id));
+});
 
 /** The member that a token signs in, unless it is forged, revoked, idle or suspended. */
 export async function authenticate(
@@ -25,7 +34,7 @@ export async function authenticate(
   token: string | undefined,
 ): Promise<Viewer | null> {
   const id = token && (await sessionIdOf(ctx.keys, token));
-  const [row] = id ? await selectSession(ctx.db.read, { id }) : [];
+  const row = id && (await findSession(ctx.db.read, id));
   const now = ctx.clock.now();
   if (!row || now - row.lastUsedAt >= LIMITS.signInIdleMs) return null;
 

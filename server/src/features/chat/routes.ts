@@ -20,7 +20,7 @@ export const handlers: Handlers<typeof chatRoutes> = {
     listMessages(ctx, viewer, params.id, query),
 
   'PUT /threads/:id/messages/:messageId': (ctx, { viewer, params, body }) =>
-    sendMessage(ctx, viewer, { ...body, id: params.messageId, threadId: params.id }),
+    sendMessage(ctx, { ...body, sender: viewer, id: params.messageId, threadId: params.id }),
 
   'PUT /threads/:id/read': (ctx, { viewer, params, body }) =>
     markRead(ctx, viewer, params.id, Date.parse(body.upTo)),

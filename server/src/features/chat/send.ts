@@ -4,11 +4,11 @@ import { hasClosed } from '#core/chat/rules.ts';
 import { refusal } from '#core/contract/errors.ts';
 import { reachable } from '#server/access/reachable.ts';
 import type { Viewer } from '#server/access/viewer.ts';
-import type { Context } from '#server/context.ts';
 import type { Sql } from '#server/db/database.ts';
 import { prepared, type Slots } from '#server/db/prepared.ts';
 import { spend } from '#server/db/rate-limits.ts';
-import { transact } from '#server/events/change.ts';
+import type { Change } from '#server/events/change.ts';
+import { sideBySide, transactTogether } from '#server/events/shared-change.ts';
 import { notify } from '#server/features/notifications/notify.ts';
 import { messageRows, toMessage, type MessageRow } from './messages.ts';
 
@@ -66,31 +66,37 @@ async function sentBefore(sql: Sql, { id, threadKey, senderKey }: NewMessage) {
   return toMessage(row);
 }
 
-type Sending = Draft & Pick<Message, 'id' | 'threadId'>;
+type Sending = Draft & Pick<Message, 'id' | 'threadId'> & { sender: Viewer };
 
 /** A message sent again gets its first answer, even if the thread has closed since. */
-export const sendMessage = (ctx: Context, sender: Viewer, sending: Sending) =>
-  transact(ctx, async (change) => {
-    const { sql, now } = change;
-    const { id, threadId, body, preset = null } = sending;
-    const { key: senderKey, id: senderId } = sender;
-    const [thread] = await takeSentAt(sql, { threadId, senderKey, now });
-    if (!thread) throw refusal('not_found');
+async function send(change: Change, sending: Sending) {
+  const { sql, now } = change;
+  const { id, threadId, body, preset = null } = sending;
+  const { key: senderKey, id: senderId } = sending.sender;
+  const [thread] = await takeSentAt(sql, { threadId, senderKey, now });
+  if (!thread) throw refusal('not_found');
 
-    const { threadKey, momentKey, sentAt } = thread;
-    const message = { id, threadId, threadKey, senderId, senderKey, body, preset, sentAt };
-    const [stored] = await insertMessage(sql, message);
-    if (!stored) return sentBefore(sql, message);
+  const { threadKey, momentKey, sentAt } = thread;
+  const message = { id, threadId, threadKey, senderId, senderKey, body, preset, sentAt };
+  const [stored] = await insertMessage(sql, message);
+  if (!stored) return sentBefore(sql, message);
 
-    const readers = (await raiseThread(sql, message)).map(({ memberKey }) => memberKey);
-    const to = readers.filter((key) => key !== senderKey);
-    const partnerGone = momentKey === null && to.length === 0;
-    if (partnerGone || hasClosed(thread.closesAt, now)) throw refusal('thread_closed');
-    await spend(change, 'messages', senderKey);
+  const readers = (await raiseThread(sql, message)).map(({ memberKey }) => memberKey);
+  const to = readers.filter((key) => key !== senderKey);
+  const partnerGone = momentKey === null && to.length === 0;
+  if (partnerGone || hasClosed(thread.closesAt, now)) throw refusal('thread_closed');
+  await spend(change, 'messages', senderKey);
 
-    const subject = { threadKey, messageKey: stored.key };
-    change.emit({ type: 'message', ...subject });
-    change.hint(readers, 'thread', threadId);
-    await notify(change, { to, kind: 'message', actorKey: senderKey, momentKey, ...subject });
-    return toMessage(message);
-  });
+  const subject = { threadKey, messageKey: stored.key };
+  change.emit({ type: 'message', ...subject });
+  change.hint(readers, 'thread', threadId);
+  await notify(change, { to, kind: 'message', actorKey: senderKey, momentKey, ...subject });
+  return toMessage(message);
+}
+
+export const sendMessage = transactTogether((change, sendings: Sending[]) => {
+  // Every transaction locks its threads in the same order, or two could wait for each other.
+  const inOrder = sendings.toSorted((a, b) => a.threadId.localeCompare(b.threadId));
+  const sent = new Map(inOrder.map((sending) => [sending, send(change, sending)]));
+  return sideBySide(sendings.map((sending) => sent.get(sending)!));
+});

@@ -39,7 +39,7 @@ async function send(memberKey, northM = 0, ctx = world.ctx, recordedAt = world.c
     nearHome: false,
     recordedAt,
   };
-  expect(await storePings(ctx, memberKey, [ping])).toEqual([]);
+  expect(await storePings(ctx, { memberKey, offered: [ping] })).toEqual([]);
   sent.push(ping);
 }
 

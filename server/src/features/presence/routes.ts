@@ -30,7 +30,7 @@ export const handlers: Handlers<typeof presenceRoutes> = {
       nearHome: nearHome ?? false,
       simulated: simulated && ctx.settings.lifted?.simulatedPings,
     }));
-    const refusals = await storePings(ctx, viewer.key, offered);
+    const refusals = await storePings(ctx, { memberKey: viewer.key, offered });
     return { accepted: offered.length - refusals.length, refused: refusals.length, refusals };
   },
 
