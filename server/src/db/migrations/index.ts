@@ -10,6 +10,7 @@ import { chat } from './008-chat.ts';
 import { places } from './009-places.ts';
 import { notifications } from './010-notifications.ts';
 import { moderation } from './011-moderation.ts';
+import { momentVersions } from './012-moment-versions.ts';
 
 /** In order. A released migration is never edited: add another. */
 export const migrations: Record<string, Migration> = {
@@ -24,4 +25,5 @@ export const migrations: Record<string, Migration> = {
   '009-places': places,
   '010-notifications': notifications,
   '011-moderation': moderation,
+  '012-moment-versions': momentVersions,
 };

@@ -7,9 +7,9 @@ import { DAY, HOUR } from '#core/time.ts';
 import type { Context } from '#server/context.ts';
 import { prepared, type Slots } from '#server/db/prepared.ts';
 import { openCursor, PAGE_ROWS, toPage } from '#server/http/paging.ts';
+import { browseMoments } from './browsed.ts';
 import { directionOf, within } from './direction.ts';
-import { shapeMoments } from './load.ts';
-import { momentColumns, type Viewing } from './queries.ts';
+import { hasPart, type Viewing } from './queries.ts';
 import type { Direction } from './tables.ts';
 import { momentVisibleTo } from './visible.ts';
 
@@ -32,7 +32,7 @@ const searchFor = (most: number) =>
     sql
       .selectFrom('listings')
       .crossJoin('moments')
-      .select(momentColumns($('viewerKey')))
+      .select(['moments.key', 'version', 'listings.startsAt', hasPart($('viewerKey'))])
       .whereRef('moments.key', '=', 'listings.momentKey')
       .where('square', '=', $('square'))
       .where(raw<SqlBool>`(listings."startsAt", "momentKey") > (${$('startsAt')}, ${$('key')})`)
@@ -78,11 +78,11 @@ function toSearch(ctx: Context, viewerKey: number, filters: Filters): Search {
 export async function listNearby(ctx: Context, viewerKey: number, filters: Filters) {
   const found = await selectPage(ctx.db.read, toSearch(ctx, viewerKey, filters));
   const { rows, next } = toPage(ctx, found, ({ startsAt, key }) => [startsAt, key]);
-  return { items: [...(await shapeMoments(ctx, viewerKey, rows)).values()], next };
+  return { items: await browseMoments(ctx, viewerKey, rows), next };
 }
 
 /** The map's pins. */
 export async function nearbyMoments(ctx: Context, viewer: { key: number }, { lat, lng }: Point) {
   const rows = await selectPins(ctx.db.read, toSearch(ctx, viewer.key, { lat, lng }));
-  return [...(await shapeMoments(ctx, viewer.key, rows)).values()];
+  return browseMoments(ctx, viewer.key, rows);
 }

@@ -8,6 +8,11 @@ export interface Viewing {
   now: number;
 }
 
+export const hasPart = (viewer: Expression<number>) =>
+  raw<SqlBool>`exists (
+    select 1 from participations p where p."momentKey" = moments.key and p."memberKey" = ${viewer}
+  )`.as('hasPart');
+
 /** All that a browser's view is made from, and whether the viewer is more than a browser. */
 export const momentColumns = (viewer: Expression<number>) => [
   ...(['moments.key', 'moments.id', 'hostKey', 'heirKey', 'moments.activity', 'title'] as const),
@@ -17,9 +22,7 @@ export const momentColumns = (viewer: Expression<number>) => [
     select '[' || string_agg(cast(p."memberKey" as text), ',') || ']'
     from participations p where p."momentKey" = moments.key and p.state = 'accepted'
   )`.as('seated'),
-  raw<SqlBool>`exists (
-    select 1 from participations p where p."momentKey" = moments.key and p."memberKey" = ${viewer}
-  )`.as('hasPart'),
+  hasPart(viewer),
 ];
 
 const visibleMoments = (sql: Sql, $: Slots<Viewing>) =>

@@ -26,7 +26,7 @@ export class Roster {
   static async lock(change: Change, which: { key: number } | { id: string }) {
     const moment = await change.sql
       .updateTable('moments')
-      .set((eb) => ({ revision: eb.ref('revision') }))
+      .set((eb) => ({ version: eb('version', '+', 1) }))
       .where((eb) => eb.and(which))
       .returningAll()
       .executeTakeFirstOrThrow(() => refusal('not_found'));

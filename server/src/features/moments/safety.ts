@@ -5,6 +5,7 @@ import type { Context } from '#server/context.ts';
 import type { Change } from '#server/events/change.ts';
 import { callOff } from './hosting.ts';
 import { Roster } from './roster.ts';
+import { outdateMomentsOf } from './versions.ts';
 import { publicPoint, requireMoment } from './visible.ts';
 
 /** The Moments, not yet over, in which a member holds a spot or still may. */
@@ -78,6 +79,7 @@ export async function removeMoment(change: Change, key: number) {
 }
 
 export async function eraseFromMoments(change: Change, memberKey: number) {
+  await outdateMomentsOf(change, memberKey);
   await withdrawFromMoments(change, memberKey);
   const hosted = change.sql.selectFrom('moments').select('key').where('hostKey', '=', memberKey);
   for (const which of await hosted.execute()) await blank(await Roster.lock(change, which));

@@ -39,6 +39,8 @@ export interface MomentsTables {
     cancelledAt: number | null;
     /** Counts edits, so that a calendar knows which copy is the latest. */
     revision: number;
+    /** Moves on with anything that could change how the Moment looks. */
+    version: Generated<number>;
     /** What the lifecycle job does next, and when. Null once nothing is left. */
     step: 'announce' | 'remind' | 'start' | 'end' | 'prompt' | 'lastPings' | 'forget' | null;
     stepAt: number | null;

@@ -6,6 +6,7 @@ import type { Viewer } from '#server/access/viewer.ts';
 import type { Context } from '#server/context.ts';
 import { transact } from '#server/events/change.ts';
 import { assertClean } from '#server/features/moderation/word-filter.ts';
+import { outdateMomentsOf } from '#server/features/moments/versions.ts';
 import type { Body } from '#server/http/handler.ts';
 import { lockMember, profileChanged } from './members.ts';
 
@@ -31,6 +32,8 @@ export async function saveProfile(ctx: Context, viewer: Viewer, profile: Body<'P
       })
       .where('key', '=', viewer.key)
       .execute();
+    const renamed = about.firstName !== readAbout(member.about).firstName;
+    if (renamed) await outdateMomentsOf(change, viewer.key);
     await profileChanged(change, viewer.key);
   });
 }
