@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { SECOND, toInstant } from '#core/time.ts';
 import { directChat } from '#dev/testing/chats.ts';
+import { refused } from '#dev/testing/refused.ts';
 import { useWorld } from '#dev/testing/world.ts';
 
 const world = useWorld();
 
-const refusedAs = (code, attempt) => expect(attempt).rejects.toMatchObject({ code });
 const times = (count, make) => Promise.all(Array.from({ length: count }, (_, n) => make(n)));
 
 test('a message is unread for its reader alone, until they mark it', async () => {
@@ -58,8 +58,8 @@ test('a message sent again is stored and notified once, even after the thread cl
 test("another member's message id is refused, and gives nothing of that message", async () => {
   const { ann, bob } = await directChat(world);
   const { id } = await ann.say('Mine');
-  await refusedAs('message_id_taken', bob.say('Yours', id));
-  await refusedAs('message_id_taken', (await directChat(world)).ann.say('Theirs', id));
+  await refused(bob.say('Yours', id), 'message_id_taken');
+  await refused((await directChat(world)).ann.say('Theirs', id), 'message_id_taken');
 });
 
 test('history pages forwards and backwards with no gap or repeat', async () => {
@@ -99,7 +99,7 @@ test('after a burst of 60, one message a second is taken and the rest are not st
   });
   world.clock.advance(SECOND);
   await ann.say('In time');
-  await refusedAs('rate_limited', ann.say('Too fast'));
+  await refused(ann.say('Too fast'), 'rate_limited');
   expect(await bob.unread()).toBe(61);
 });
 
@@ -122,11 +122,11 @@ test('a thread does not exist for anyone outside it', async () => {
   await ann.say('Private');
   const { call } = await world.member();
   const upTo = toInstant(world.clock.now());
-  await refusedAs('not_found', call('GET /threads/:id', { params: { id } }));
-  await refusedAs('not_found', call('GET /threads/:id/messages', { params: { id } }));
-  await refusedAs('not_found', call('PUT /threads/:id/read', { params: { id }, body: { upTo } }));
+  await refused(call('GET /threads/:id', { params: { id } }), 'not_found');
+  await refused(call('GET /threads/:id/messages', { params: { id } }), 'not_found');
+  await refused(call('PUT /threads/:id/read', { params: { id }, body: { upTo } }), 'not_found');
   const intrusion = { params: { id, messageId: randomUUID() }, body: { body: 'Hi' } };
-  await refusedAs('not_found', call('PUT /threads/:id/messages/:messageId', intrusion));
+  await refused(call('PUT /threads/:id/messages/:messageId', intrusion), 'not_found');
 });
 
 test('after a block both keep the thread, closed and with no profile', async () => {
@@ -139,18 +139,18 @@ test('after a block both keep the thread, closed and with no profile', async () 
     const thread = await member.thread();
     expect(thread).toMatchObject({ closed: true, closedReason: 'disconnected', others: [] });
     expect(thread.person).toBeUndefined();
-    await refusedAs('thread_closed', member.say('After'));
+    await refused(member.say('After'), 'thread_closed');
     expect(await member.bodies()).toEqual(['Before']);
   }
   await ann.call('DELETE /people/:id/block', { params: { id: bob.id } });
-  await refusedAs('thread_closed', ann.say('Unblocked'));
+  await refused(ann.say('Unblocked'), 'thread_closed');
 });
 
 test('a removed Connection closes the thread, and a new one reopens it', async () => {
   const { ann, bob, threadId } = await directChat(world);
   await ann.say('Before');
   await ann.call('DELETE /people/:id/connection', { params: { id: bob.id } });
-  await refusedAs('thread_closed', bob.say('Between'));
+  await refused(bob.say('Between'), 'thread_closed');
 
   expect(await world.connect(ann, bob)).toEqual({ threadId });
   await bob.say('Again');
@@ -166,7 +166,7 @@ test("a deleted member's messages stay with no sender, until nobody is left to r
     closedReason: 'deleted',
     lastMessage: { body: 'Goodbye', senderId: null },
   });
-  await refusedAs('thread_closed', bob.say('Wait'));
+  await refused(bob.say('Wait'), 'thread_closed');
 
   await bob.call('DELETE /me');
   const left = world.ctx.db.read.selectFrom('messages').select('id').where('id', '=', id);

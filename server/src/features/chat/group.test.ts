@@ -79,6 +79,18 @@ describe('fellow guests of whom one blocked the other', () => {
     return chat;
   }
 
+  test('can still be reported for what they wrote before blocking', async () => {
+    const { ann, bob } = await groupChat(world);
+    const outsider = await world.member();
+    const params = { id: (await ann.say('Something nasty')).id };
+    await ann.call('PUT /people/:id/block', { params: { id: bob.id } });
+    expect(await bob.bodies()).toEqual([]);
+
+    await refusedAs('not_found', outsider.call('PUT /messages/:id/block', { params }));
+    await bob.call('POST /messages/:id/report', { params, body: { reason: 'harassment' } });
+    expect(await bob.call('PUT /messages/:id/block', { params })).toHaveProperty('id');
+  });
+
   test('are hidden from each other with their messages, and from nobody else', async () => {
     const { host, ann, bob } = await blockedGuests();
     const hidden = await ann.say('From Ann');

@@ -70,7 +70,7 @@ export async function listMessages(ctx: Context, viewer: Viewer, id: string, que
   return { items, next: last?.sentAt ?? null };
 }
 
-/** A message that the viewer can see, from a member who still exists, for a report or a block. */
+/** For a report or a block, so also a message whose sender has since blocked the viewer. */
 export const messageEvidence = (ctx: Context, viewer: Viewer, messageId: string) =>
   messageRows(ctx.db.read)
     .innerJoin('threadMembers as mine', 'mine.threadKey', 'threads.key')
@@ -79,6 +79,5 @@ export const messageEvidence = (ctx: Context, viewer: Viewer, messageId: string)
     .where('messages.id', '=', messageId)
     .where('mine.memberKey', '=', viewer.key)
     .where('senderKey', '!=', viewer.key)
-    .where(visibleTo(raw.val(viewer.key)))
     .$narrowType<{ senderKey: number }>()
     .executeTakeFirstOrThrow(() => refusal('not_found'));
