@@ -24,6 +24,7 @@ test("an export holds the member's profile, photos and messages, and not others'
   const { ann, bob } = await directChat(world);
   await ann.say('Written by Ann');
   await bob.say('Written by Bob');
+  await world.advance();
   const files = await unzip(await ann.call('GET /me/export'));
   expect(JSON.parse(files['profile.json'])).toMatchObject({ firstName: 'Ann', address: ann.email });
   expect(files['photos/1.jpg'].toString('hex', 0, 2)).toBe('ffd8');

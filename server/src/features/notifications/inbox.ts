@@ -59,8 +59,13 @@ export async function readInbox(ctx: Context, viewer: Viewer, cursor?: string) {
   return { items: await shape(ctx, viewer, rows), next, unread };
 }
 
-export const wholeInbox = async (ctx: Context, viewer: Viewer) =>
-  shape(ctx, viewer, await selectInbox(ctx.db.read, viewer.key).execute());
+/** Without the notifications of messages, whose words are other members'. */
+export const exportInbox = async (ctx: Context, viewer: Viewer) =>
+  shape(
+    ctx,
+    viewer,
+    await selectInbox(ctx.db.read, viewer.key).where('kind', '!=', 'message').execute(),
+  );
 
 export const markRead = (ctx: Context, viewer: Viewer, ids?: string[]) =>
   transact(ctx, async ({ sql, hint }) => {

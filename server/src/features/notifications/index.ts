@@ -4,7 +4,7 @@ import type { Feature } from '#server/feature.ts';
 import { deleteBelow } from '#server/jobs/purge.ts';
 import { listDevices } from './devices.ts';
 import { deliverNotices } from './fan-out.ts';
-import { wholeInbox } from './inbox.ts';
+import { exportInbox } from './inbox.ts';
 import { readReceipts } from './receipts.ts';
 import { handlers } from './routes.ts';
 import { sendMail } from './send-mail.ts';
@@ -28,7 +28,7 @@ export const notifications: Feature = {
   ],
   exportData: async (ctx, viewer) => ({
     'notifications.json': {
-      inbox: await wholeInbox(ctx, viewer),
+      inbox: await exportInbox(ctx, viewer),
       muted: (await notificationSettings(ctx, viewer)).muted,
       devices: await listDevices(ctx, viewer),
     },
