@@ -6,5 +6,8 @@ export const DAY = 24 * HOUR;
 
 export const toInstant = (at: number) => new Date(at).toISOString();
 
+/** Whole days since 1970 on the UTC calendar: how tables store a day. */
+export const dayNumber = (at: number) => Math.floor(at / DAY);
+
 /** `YYYY-MM-DD` on the UTC calendar. */
 export const toDay = (at: number) => toInstant(at).slice(0, 10);

@@ -1,5 +1,5 @@
 import { sql as raw, type RawBuilder } from 'kysely';
-import { DAY, HOUR } from '#core/time.ts';
+import { DAY, dayNumber, HOUR } from '#core/time.ts';
 import type { Database, Sql } from '#server/db/database.ts';
 import { numbers } from './seeded-members.ts';
 
@@ -35,7 +35,7 @@ interface Past {
 export async function seedCrossings(db: Database, { members, settled, recent, now }: Past) {
   await db.writeCrossings(async (sql) => {
     const year = raw`insert into crossings
-      select a, b, 1 + b % 5, ${raw.lit(Math.floor(now / DAY) - 2)} - (a + b * 7) % 365, 0, 0
+      select a, b, 1 + b % 5, ${raw.lit(dayNumber(now) - 2)} - (a + b * 7) % 365, 0, 0
       from ${pairsOf(members, settled, 0)}`;
     await (db.engine === 'sqlite' ? withoutIndexes(sql, 'crossings', year) : year.execute(sql));
     const at = raw`(${raw.lit(now - 6 * HOUR)} - (a + b) % 42 * ${raw.lit(HOUR)})`;

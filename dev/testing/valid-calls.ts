@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { RouteKey } from '#core/contract/types.ts';
 import { offset, type Point } from '#core/geo.ts';
 import type { MomentDraft } from '#core/moments/contract.ts';
-import { DAY, HOUR, toInstant } from '#core/time.ts';
+import { dayNumber, HOUR, toInstant } from '#core/time.ts';
 import { addPhoto, say } from './acts.ts';
 import { hostMoment } from './moments.ts';
 import type { RawInput } from './raw-call.ts';
@@ -44,7 +44,7 @@ async function strangersMoment({ world, at }: Stage, guests: Member[] = []) {
 /** Written straight to the table, as a real crossing would need the clock moved. */
 async function crossed({ world, me }: Stage) {
   const { id, key } = await world.member();
-  const lastDay = Math.floor(world.clock.now() / DAY);
+  const lastDay = dayNumber(world.clock.now());
   const pair = { memberA: me.key, memberB: key, count: 1, lastDay, placeA: 0, placeB: 0 };
   await world.ctx.db.writeCrossings((sql) => sql.insertInto('crossings').values(pair).execute());
   return { id };

@@ -1,5 +1,5 @@
 import { tzOffset } from '@date-fns/tz';
-import { DAY, MINUTE } from '#core/time.ts';
+import { dayNumber, MINUTE } from '#core/time.ts';
 import { timeZoneAt } from '#server/features/places/time-zone.ts';
 
 /** Midnight falls on a quarter hour in every time zone. */
@@ -8,7 +8,7 @@ const QUARTER_MS = 15 * MINUTE;
 /** The day at a place, counted from 1970. */
 function localDay(lat: number, lng: number, at: number) {
   const offsetMs = tzOffset(timeZoneAt({ lat, lng }), new Date(at)) * MINUTE;
-  return Math.floor((at + offsetMs) / DAY);
+  return dayNumber(at + offsetMs);
 }
 
 /** The same, worked out once per quarter hour and tenth of a degree. For times within one day. */

@@ -2,11 +2,11 @@ import { distance, offset } from '#core/geo.ts';
 import { snap } from '#core/presence/grid.ts';
 import { HOUR, MINUTE, toInstant } from '#core/time.ts';
 import { cast, toldOf } from '#dev/testing/moments.ts';
+import { refused } from '#dev/testing/refused.ts';
 import { PARIS, useWorld } from '#dev/testing/world.ts';
 
 const world = useWorld();
 const CENTRE = snap(PARIS);
-const refused = (call, code) => expect(call).rejects.toMatchObject({ code });
 const seenBy = async (member) =>
   (await member.call('GET /free')).items.map(({ person }) => person.id);
 const meet = (from, { id }, body = {}) =>

@@ -1,10 +1,10 @@
 import { offset } from '#core/geo.ts';
 import { HOUR, MINUTE, toInstant } from '#core/time.ts';
 import { cast, hostMoment, toldOf } from '#dev/testing/moments.ts';
+import { refused } from '#dev/testing/refused.ts';
 import { PARIS, useWorld } from '#dev/testing/world.ts';
 
 const world = useWorld();
-const refused = (call, code) => expect(call).rejects.toMatchObject({ code });
 const see = (member) => member.call('GET /moments/:id', moment);
 const history = async (member, kind) =>
   (await member.call('GET /history', { query: { kind } })).items;

@@ -2,11 +2,11 @@ import { offset } from '#core/geo.ts';
 import { fromWallTime, toWallTime } from '#core/moments/wall-time.ts';
 import { DAY, HOUR, MINUTE, toInstant } from '#core/time.ts';
 import { cast, hostMoment, momentDraft, toldOf } from '#dev/testing/moments.ts';
+import { refused } from '#dev/testing/refused.ts';
 import { PARIS, useWorld } from '#dev/testing/world.ts';
 
 const world = useWorld({ startsAt: '2027-03-27T09:00:00Z' });
 const fromNow = (ms) => toInstant(world.clock.now() + ms);
-const refused = (call, code) => expect(call).rejects.toMatchObject({ code });
 const edit = (member, moment, body) => member.call('PATCH /moments/:id', { ...moment, body });
 const see = (member, moment) => member.call('GET /moments/:id', moment);
 const say = (member, id) =>

@@ -1,9 +1,9 @@
 import { HOUR, MINUTE } from '#core/time.ts';
 import { cast, hostMoment, toldOf } from '#dev/testing/moments.ts';
+import { refused } from '#dev/testing/refused.ts';
 import { useWorld } from '#dev/testing/world.ts';
 
 const world = useWorld();
-const refused = (call, code) => expect(call).rejects.toMatchObject({ code });
 const see = (member, moment) => member.call('GET /moments/:id', moment);
 const join = (member, moment) => member.call('POST /moments/:id/join', moment);
 const invite = (moment, ...members) =>

@@ -1,4 +1,4 @@
-import { DAY } from '#core/time.ts';
+import { dayNumber } from '#core/time.ts';
 import type { Feature } from '#server/feature.ts';
 import { exportPings } from './held.ts';
 import { purgePresence } from './purge.ts';
@@ -11,7 +11,7 @@ export const presence: Feature = {
   exportData: async (ctx, viewer) => ({ 'pings.json': await exportPings(ctx, viewer) }),
   async erase({ sql, now }, memberKey) {
     await erasePings(sql, memberKey);
-    const today = Math.floor(now / DAY);
+    const today = dayNumber(now);
     await sql
       .deleteFrom('mapSquares')
       .where('day', 'in', [today - 1, today])

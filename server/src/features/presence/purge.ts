@@ -1,6 +1,6 @@
 import { DOT_LIFE_MS } from '#core/presence/dots.ts';
 import { PING_RULES } from '#core/presence/pings.ts';
-import { DAY, MINUTE } from '#core/time.ts';
+import { dayNumber, MINUTE } from '#core/time.ts';
 import type { Job } from '#server/jobs/job.ts';
 import { deleteBelow } from '#server/jobs/purge.ts';
 import { slotOf } from './tracks.ts';
@@ -15,7 +15,7 @@ export const purgePresence: Job = {
     // A slot goes whole, as soon as its first moment is a day old.
     await deleteBelow(ctx, 'tracks', 'slot', slotOf(now - PING_RULES.keptMs) + 1);
     await deleteBelow(ctx, 'dots', 'seenAt', now - DOT_LIFE_MS);
-    await deleteBelow(ctx, 'mapSquares', 'day', Math.floor(now / DAY));
+    await deleteBelow(ctx, 'mapSquares', 'day', dayNumber(now));
     // Also for the pings of those who went Invisible in the last minute.
     await ctx.db.scrub();
   },
