@@ -1,11 +1,10 @@
 import { HOUR, SECOND } from '#core/time.ts';
 import { groupChat } from '#dev/testing/chats.ts';
 import { eventually } from '#dev/testing/eventually.ts';
+import { refused } from '#dev/testing/refused.ts';
 import { useWorld } from '#dev/testing/world.ts';
 
 const world = useWorld();
-
-const refusedAs = (code, attempt) => expect(attempt).rejects.toMatchObject({ code });
 
 test("a Moment's thread names its place, its time and the other participants", async () => {
   const { host, ann, momentId } = await groupChat(world);
@@ -40,12 +39,12 @@ test('leaving a Moment clears its unread badge and ends access to its chat', asy
 
   expect(await ann.unread()).toBe(0);
   expect((await ann.call('GET /threads')).items).toEqual([]);
-  await refusedAs('not_found', ann.bodies());
-  await refusedAs('not_found', ann.say('Still here?'));
+  await refused(ann.bodies(), 'not_found');
+  await refused(ann.say('Still here?'), 'not_found');
   await eventually(() => expect(stayer.messages()).toHaveLength(2));
-  const refused = { type: 'refused', channel: `thread:${threadId}` };
-  await eventually(() => expect(leaver.frames).toContainEqual(refused));
-  expect(await leaver.subscribe(refused.channel)).toBe('refused');
+  const refusal = { type: 'refused', channel: `thread:${threadId}` };
+  await eventually(() => expect(leaver.frames).toContainEqual(refusal));
+  expect(await leaver.subscribe(refusal.channel)).toBe('refused');
   expect(leaver.messages()).toHaveLength(1);
 });
 
@@ -55,7 +54,7 @@ test('a cancellation locks the chat and keeps it readable', async () => {
   await host.call('POST /moments/:id/cancel', { params: { id: momentId } });
 
   expect(await ann.thread()).toMatchObject({ closed: true, closedReason: 'cancelled' });
-  await refusedAs('thread_closed', host.say('Sorry'));
+  await refused(host.say('Sorry'), 'thread_closed');
   expect(await host.bodies()).toEqual(['See you']);
 });
 
@@ -64,7 +63,7 @@ test('the chat becomes read-only 48 hours after the end, with no job', async () 
   world.clock.advance((1 + 2 + 48) * HOUR - 1);
   await ann.say('Just in time');
   world.clock.advance(1);
-  await refusedAs('thread_closed', ann.say('Too late'));
+  await refused(ann.say('Too late'), 'thread_closed');
   expect(await ann.thread()).toMatchObject({ closed: true, closedReason: 'ended' });
 });
 
@@ -86,7 +85,7 @@ describe('fellow guests of whom one blocked the other', () => {
     await ann.call('PUT /people/:id/block', { params: { id: bob.id } });
     expect(await bob.bodies()).toEqual([]);
 
-    await refusedAs('not_found', outsider.call('PUT /messages/:id/block', { params }));
+    await refused(outsider.call('PUT /messages/:id/block', { params }), 'not_found');
     await bob.call('POST /messages/:id/report', { params, body: { reason: 'harassment' } });
     expect(await bob.call('PUT /messages/:id/block', { params })).toHaveProperty('id');
   });

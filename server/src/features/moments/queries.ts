@@ -14,7 +14,7 @@ export const hasPart = (viewer: Expression<number>) =>
   )`.as('hasPart');
 
 /** All that a browser's view is made from, and whether the viewer is more than a browser. */
-export const momentColumns = (viewer: Expression<number>) => [
+const momentColumns = (viewer: Expression<number>) => [
   ...(['moments.key', 'moments.id', 'hostKey', 'heirKey', 'moments.activity', 'title'] as const),
   ...(['placeName', 'lat', 'lng', 'droppedPin', 'timeZone', 'moments.startsAt', 'endsAt'] as const),
   ...(['spots', 'acceptance', 'audience', 'meetNow', 'moments.language', 'cancelledAt'] as const),
