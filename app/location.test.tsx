@@ -4,7 +4,6 @@ import { router } from 'expo-router';
 import { Linking, Platform } from 'react-native';
 import { offset } from '#core/geo.ts';
 import { PARIS } from '#core/places/paris.ts';
-import { snap } from '#core/presence/grid.ts';
 import { HOUR, MINUTE } from '#core/time.ts';
 import { openApp, press, sent, setAppState, signIn, wait } from '#dev/local/open-app.ts';
 import { gps, locationAt } from '#dev/testing/fake-phone/location.ts';
@@ -63,7 +62,7 @@ test('an open app is silent at home, and elsewhere pings each minute though stil
   await wait(2 * MINUTE);
   expect(screen.getByText('Private zone: nothing is recorded here')).toBeOnTheScreen();
   expect(pings()).toEqual([]);
-  expect(sent('GET /map').at(-1).query).toEqual(snap(sent('GET /map').at(-1).query));
+  expect(sent('GET /map').at(-1).query).toEqual({ lat: 48.87, lng: 2.35 });
 
   Object.assign(gps, { at: CAFE, remembered: locationAt(PARIS, Date.now() - HOUR) });
   await wait(3 * MINUTE);
@@ -102,7 +101,7 @@ test('each change made in the system settings stops the task, and the app says w
     always: /only while the app is open/,
     precise: /Crossings need precise location/,
     switchedOn: /switched off on this phone/,
-    whileOpen: /denied, so you see your saved city/,
+    whileOpen: /denied, so you get no crossings/,
   };
   for (const [setting, reason] of Object.entries(reasons)) {
     gps[setting] = false;
