@@ -51,6 +51,22 @@ test('a message fails after 30 s without an answer, and then waits for a retry',
   expect([server.got, states()]).toEqual([['Hello'], []]);
 });
 
+test('the call under way is given up when its message fails', async () => {
+  const call = jest.fn((_route, _input) => new Promise(() => undefined));
+  const { outbox } = createOutbox({
+    call,
+    storage: memoryStore(),
+    newId: randomUUID,
+    onSent: jest.fn(),
+  });
+  await outbox.send('thread', { body: 'Hello' });
+  const [[, { signal }]] = call.mock.calls;
+  await pass(29.75);
+  expect(signal.aborted).toBe(false);
+  await pass(0.25);
+  expect(signal.aborted).toBe(true);
+});
+
 test('no message overtakes one that failed before it', async () => {
   const { server, launch, reconnect } = device();
   const { say, states } = launch();

@@ -22,10 +22,10 @@ const isRefusal = ({ status, code }: ApiError) =>
 /** Sends one message at a time, each under an id of its own, so that none overtakes or repeats. */
 export function createOutbox({ call, storage, newId, onSent }: OutboxParts) {
   const unsent = createOutboxStore(storage);
-  const closing = new AbortController();
+  let closed = false;
   let nextTry: ReturnType<typeof setTimeout> | undefined;
   let nextExpiry: ReturnType<typeof setTimeout> | undefined;
-  let inFlight = false;
+  let inFlight: { threadId: string; attempt: AbortController } | undefined;
   let failures = 0;
   let answeredAt = 0;
 
@@ -45,18 +45,21 @@ export function createOutbox({ call, storage, newId, onSent }: OutboxParts) {
   function expire() {
     clearTimeout(nextExpiry);
     amend((message) => deadline(message) <= Date.now(), { localState: 'failed' });
+    // A call's own retries must not deliver what is shown as failed and waits for the member.
+    const waiting = unsent.get().filter(({ threadId }) => threadId === inFlight?.threadId);
+    if (waiting.length > 0 && !waiting.some(isSending)) inFlight?.attempt.abort();
     void unsent.save();
     const soonest = Math.min(...unsent.get().filter(isSending).map(deadline));
     if (soonest < Infinity) nextExpiry = setTimeout(expire, soonest - Date.now());
   }
 
   /** Resolves to how long to wait before the next try. */
-  async function deliver({ id, threadId, body, preset }: UnsentMessage): Promise<number> {
+  async function deliver({ id, threadId, body, preset }: UnsentMessage, signal: AbortSignal) {
     try {
       const message = await call('PUT /threads/:id/messages/:messageId', {
         params: { id: threadId, messageId: id },
         body: { body, preset },
-        signal: closing.signal,
+        signal,
       });
       onSent(message);
       remove([id]);
@@ -75,17 +78,17 @@ export function createOutbox({ call, storage, newId, onSent }: OutboxParts) {
   }
 
   function flush() {
-    if (closing.signal.aborted) return;
+    if (closed) return;
     expire();
     const threadId = unsent.get().find(isSending)?.threadId;
     const oldest = unsent.get().find((other) => other.threadId === threadId && !other.refusal);
     if (inFlight || !oldest) return;
     clearTimeout(nextTry);
-    inFlight = true;
-    void deliver(oldest).then((waitMs) => {
-      inFlight = false;
+    inFlight = { threadId: oldest.threadId, attempt: new AbortController() };
+    void deliver(oldest, inFlight.attempt.signal).then((waitMs) => {
+      inFlight = undefined;
       if (waitMs === 0) flush();
-      else if (!closing.signal.aborted) nextTry = setTimeout(flush, waitMs);
+      else if (!closed) nextTry = setTimeout(flush, waitMs);
     });
   }
 
@@ -124,7 +127,8 @@ export function createOutbox({ call, storage, newId, onSent }: OutboxParts) {
       void unsent.save();
     },
     close() {
-      closing.abort();
+      closed = true;
+      inFlight?.attempt.abort();
       clearTimeout(nextTry);
       clearTimeout(nextExpiry);
     },
