@@ -1,16 +1,13 @@
 import { ApiError } from '#core/api-error.ts';
 import { SECOND } from '#core/time.ts';
-import * as en from './en';
 import { i18n } from './i18n';
 import { duration } from './times';
 
-const features = Object.entries(en);
-
 /** The words for a code of the server or of a form, from whichever feature's `errors` has it. */
 export function errorText(code: string): string {
-  const [feature] = features.find(([, texts]) => 'errors' in texts && code in texts.errors) ?? [];
-  if (!feature) return i18n.t('common.errors.invalid');
-  return i18n.t(`${feature}.errors.${code}` as 'common.errors.invalid');
+  const features = Object.keys(i18n.getDataByLanguage(i18n.language)?.translation ?? {});
+  const key = features.map((feature) => `${feature}.errors.${code}`).find((at) => i18n.exists(at));
+  return i18n.t((key ?? 'common.errors.invalid') as 'common.errors.invalid');
 }
 
 /** What to tell the member about anything that was thrown. */

@@ -3,8 +3,8 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { LANGUAGES, type Language } from '#core/languages.ts';
-import * as en from './en';
-import * as fr from './fr';
+import { atHand } from './bundles';
+import type * as en from './en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -21,7 +21,7 @@ const deviceLanguage = getLocales()
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: { en: { translation: { ...en } }, fr: { translation: { ...fr } } },
+  resources: atHand,
   lng: deviceLanguage ?? 'en',
   fallbackLng: 'en',
   initAsync: false,
