@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,7 +10,32 @@ import { radius, size, space } from '@/ui/tokens';
 import { Touch } from '@/ui/Touch';
 import { useTabs } from './tabs';
 
-export function BottomBar() {
+type Tab = ReturnType<typeof useTabs>[number];
+
+/** Apart from its button, so that a change of tab draws two icons again and not five. */
+const Face = memo(function Face({ label, icon, count, selected }: Omit<Tab, 'touch'>) {
+  const styles = useStyles();
+  const color = selected ? 'teal' : 'muted';
+  return (
+    <>
+      <View style={[styles.pill, selected && styles.selected]}>
+        <Icon icon={icon} color={color} size={22} />
+      </View>
+      <Text
+        variant="caption"
+        color={color}
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+      <Badge count={count} style={styles.badge} />
+    </>
+  );
+});
+
+export const BottomBar = memo(function BottomBar() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
@@ -21,27 +47,15 @@ export function BottomBar() {
       style={[styles.bar, { paddingBottom: bottom }]}
     >
       <View role="tablist" style={styles.tabs}>
-        {tabs.map(({ label, icon, count, selected, touch }) => (
-          <Touch key={label} {...touch} style={styles.tab}>
-            <View style={[styles.pill, selected && styles.selected]}>
-              <Icon icon={icon} color={selected ? 'teal' : 'muted'} size={22} />
-            </View>
-            <Text
-              variant="caption"
-              color={selected ? 'teal' : 'muted'}
-              allowFontScaling={false}
-              numberOfLines={1}
-              style={styles.label}
-            >
-              {label}
-            </Text>
-            <Badge count={count} style={styles.badge} />
+        {tabs.map(({ touch, ...face }) => (
+          <Touch key={face.label} {...touch} style={styles.tab}>
+            <Face {...face} />
           </Touch>
         ))}
       </View>
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   bar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.line },
