@@ -8,10 +8,13 @@ import {
 import type { KeyValueStore } from '#core/clients.ts';
 import { cache, KEPT_FOR_MS } from './cache';
 import { isGone } from './failures';
+import { FIRST_PAGES } from './long-lists';
 import { services } from './services';
 
 const KEY = 'cache';
-const MOST = { queries: 80, pages: 3 };
+/** Raise it when a stored answer or page changes shape: a copy in another format is discarded. */
+const FORMAT = 1;
+const MOST = { queries: 80, pages: FIRST_PAGES };
 
 function firstPages(data: unknown) {
   const { pages, pageParams } = (data ?? {}) as Partial<InfiniteData<unknown>>;
@@ -60,7 +63,7 @@ export async function openStoredCache(memberId: string) {
       serialize,
       retry: removeOldestQuery,
     }),
-    buster: memberId,
+    buster: `${FORMAT} ${memberId}`,
     maxAge: KEPT_FOR_MS,
     dehydrateOptions: {
       // An answer that could not be refreshed offline is still the best there is.

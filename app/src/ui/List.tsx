@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Pages } from '@/data/pages';
-import { ListCell } from '@/platform/ListCell';
+import { LongList } from '@/platform/LongList';
 import { RefreshControl } from '@/platform/RefreshControl';
 import { useTheme } from './theme';
 import { space } from './tokens';
@@ -24,23 +23,23 @@ interface Props<Item> {
 export function List<Item>({ pages, keyOf, renderItem, empty, header, footer }: Props<Item>) {
   const { colors } = useTheme();
   const pull = useAction(pages.refetch);
+  const { items, outdated } = pages;
+  const unloaded = <Unloaded error={pages.error} retry={pages.refetch} />;
+
   const end = () => {
-    if (!pages.loaded) return <Unloaded error={pages.error} retry={pages.refetch} />;
+    if (!pages.loaded) return unloaded;
     if (pages.hasMore) return <Unloaded error={pages.error} retry={pages.loadMore} />;
-    return pages.items.length === 0 ? empty : footer;
+    return items.length === 0 ? empty : footer;
   };
   return (
-    <FlashList
-      data={pages.items}
-      keyExtractor={keyOf}
-      renderItem={({ item, index }) => renderItem(item, index)}
-      CellRendererComponent={ListCell}
-      ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
-      ListFooterComponent={<View style={styles.end}>{end()}</View>}
-      onEndReached={() => void pages.loadMore()}
-      onEndReachedThreshold={2}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
+    <LongList
+      items={items}
+      keyOf={(item, index) => (outdated.has(item) ? `outdated ${index}` : keyOf(item, index))}
+      renderItem={(item, index) => (outdated.has(item) ? unloaded : renderItem(item, index))}
+      header={header && <View style={styles.header}>{header}</View>}
+      footer={<View style={styles.end}>{end()}</View>}
+      onWantMore={() => void pages.loadMore()}
+      onSight={pages.lookAt}
       refreshControl={
         <RefreshControl
           refreshing={pull.busy}

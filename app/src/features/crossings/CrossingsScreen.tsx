@@ -32,11 +32,42 @@ function RequestsLink() {
   );
 }
 
-export function CrossingsScreen() {
+const header = (
+  <>
+    <RecordingNotice />
+    <RequestsLink />
+  </>
+);
+
+/** Apart from the screen and its header, so that a new page draws neither again. */
+function CrossingList() {
   const { t } = useTranslation();
   const crossings = usePages('GET /crossings');
   const { interests } = useMe();
   const now = useNow();
+  return (
+    <List
+      pages={crossings}
+      keyOf={({ person }) => person.id}
+      renderItem={(item) => <CrossingRow crossing={item} viewerInterests={interests} now={now} />}
+      header={header}
+      empty={
+        <Empty
+          icon={Footprints}
+          title={t('crossings.empty.title')}
+          text={t('crossings.empty.text')}
+          action={{
+            label: t('crossings.empty.action'),
+            onPress: () => router.navigate('/moments'),
+          }}
+        />
+      }
+    />
+  );
+}
+
+export function CrossingsScreen() {
+  const { t } = useTranslation();
   return (
     <Screen
       layout="fixed"
@@ -48,28 +79,7 @@ export function CrossingsScreen() {
         </>
       }
     >
-      <List
-        pages={crossings}
-        keyOf={({ person }) => person.id}
-        renderItem={(item) => <CrossingRow crossing={item} viewerInterests={interests} now={now} />}
-        header={
-          <>
-            <RecordingNotice />
-            <RequestsLink />
-          </>
-        }
-        empty={
-          <Empty
-            icon={Footprints}
-            title={t('crossings.empty.title')}
-            text={t('crossings.empty.text')}
-            action={{
-              label: t('crossings.empty.action'),
-              onPress: () => router.navigate('/moments'),
-            }}
-          />
-        }
-      />
+      <CrossingList />
     </Screen>
   );
 }
