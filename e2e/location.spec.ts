@@ -39,7 +39,7 @@ test('with neither a position nor a city, the map offers to choose one and moves
   const ana = await member('Ana', { homeCity: null });
   const page = await open(ana, '/', { permissions: [] });
   await button(page, 'Choose my city').click();
-  await page.getByRole('dialog').getByRole('textbox').fill('dijon');
+  await page.getByRole('searchbox').fill('dijon');
   await button(page, 'Dijon France').click();
   await expect(button(page, 'Dijon · Change city')).toBeVisible();
   await expect(page.locator('[data-centre]')).toHaveAttribute('data-centre', /^47\.3/);
