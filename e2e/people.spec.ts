@@ -44,7 +44,7 @@ test('a request can be sent once, withdrawn, accepted and undone', async ({
   await world.cross(ana, ben);
   const waitingForBen = async () => (await ben.call('GET /requests')).items.length;
   const page = await open(ana, '/crossings');
-  await link(page, /^B\. · 35–39/).dblclick();
+  await link(page, /^B\. · 35–\u206039/).dblclick();
 
   await button(page, 'Send request').dblclick({ delay: 80 });
   await expect(button(page, 'Withdraw request')).toBeVisible();

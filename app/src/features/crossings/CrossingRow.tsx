@@ -9,6 +9,9 @@ import { PersonRow } from '@/features/people/PersonRow';
 import { capitalize, dayName } from '@/i18n/times';
 import { Text } from '@/ui/Text';
 
+/** A line would otherwise break after the dash. */
+const unbroken = (range: string) => range.replace('–', '–\u2060');
+
 interface Props {
   crossing: Crossing;
   viewerInterests: Interest[];
@@ -24,7 +27,7 @@ export const CrossingRow = memo(function CrossingRow({ crossing, viewerInterests
   return (
     <PersonRow
       person={person}
-      title={`${nameOf(person)} · ${person.age ?? person.ageBand}`}
+      title={`${nameOf(person)} · ${person.age ?? unbroken(person.ageBand)}`}
       titleLines={2}
       aside={capitalize(dayName(lastDay, now))}
       subtitle={`${t('crossings.count', { count })} · ${t(`crossings.places.${placeCategory}`)}`}
