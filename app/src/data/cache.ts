@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type Query } from '@tanstack/react-query';
 import type { RouteKey } from '#core/contract/types.ts';
 import { DAY, MINUTE } from '#core/time.ts';
 
@@ -21,8 +21,18 @@ export const cache = new QueryClient({
 });
 
 /** Reads again the routes under these paths, such as `/threads`. With none, every route. */
-export const refresh = (...paths: string[]) =>
-  cache.invalidateQueries({
-    predicate: ({ queryKey: [route] }) =>
-      paths.length === 0 || paths.some((path) => String(route).startsWith(`GET ${path}`)),
-  });
+export async function refresh(...paths: string[]) {
+  const predicate = ({ queryKey: [route] }: Query) =>
+    paths.length === 0 || paths.some((path) => String(route).startsWith(`GET ${path}`));
+  // Invalidating does not restart these reads, whose answers may be older than the change.
+  const underWay = cache
+    .getQueryCache()
+    .findAll({ predicate, fetchStatus: 'fetching' })
+    .filter((query) => query.state.data === undefined || !query.isActive());
+  await Promise.allSettled([
+    cache.invalidateQueries({ predicate }),
+    ...underWay.flatMap((query) => query.promise ?? []),
+  ]);
+  if (underWay.length > 0)
+    await cache.invalidateQueries({ predicate: (query) => underWay.includes(query) });
+}
