@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { refusal } from '#core/contract/errors.ts';
-import { hasExpired, senderView, UNLOCK_LIFE_MS, UNLOCK_WAIT_MS } from '#core/people/unlocks.ts';
+import { hasExpired, senderView, UNLOCK_LIFE_MS } from '#core/people/unlocks.ts';
 import { currentVisibility } from '#core/presence/visibility.ts';
 import { requirePerson } from '#server/access/people.ts';
 import { reachable } from '#server/access/reachable.ts';

@@ -58,12 +58,10 @@ const upsertTracks = prepared((sql, $: Slots<{ tracks: Track[] }>) => {
       // Without a `where`, SQLite takes `on conflict` for the start of a join's condition.
       .expression(raw`select * from ${tracks} as given where true`)
       .onConflict((conflict) =>
-        conflict
-          .columns(['slot', 'memberKey'])
-          .doUpdateSet(({ ref }) => ({
-            round: ref('excluded.round'),
-            pings: ref('excluded.pings'),
-          })),
+        conflict.columns(['slot', 'memberKey']).doUpdateSet(({ ref }) => ({
+          round: ref('excluded.round'),
+          pings: ref('excluded.pings'),
+        })),
       )
   );
 });
