@@ -17,7 +17,7 @@ function toPerson({ member, photos, relationship }: Related, now: number): Perso
   const about = readAbout(member.about);
   const age = ageAt(member.birthDate, now);
   const blurred = visible.photos === 'blurred';
-  return {
+  const person: Person = {
     id: member.id,
     tier: visible.tier,
     crossings: relationship.crossings,
@@ -28,9 +28,11 @@ function toPerson({ member, photos, relationship }: Related, now: number): Perso
       url: photoUrl(blurred ? photo.blurredId : photo.id),
       blurred,
     })),
-    ...Object.fromEntries(visible.about.map((field) => [field, about[field]])),
-    ...(visible.exactAge && { age }),
   };
+  for (const field of visible.about)
+    (person as Record<typeof field, unknown>)[field] = about[field];
+  if (visible.exactAge) person.age = age;
+  return person;
 }
 
 const loadRelated = (ctx: Reading, viewerKey: number, keys: Keys) =>

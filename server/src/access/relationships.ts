@@ -1,4 +1,4 @@
-import { sql as raw, type SqlBool } from 'kysely';
+import { sql as raw } from 'kysely';
 import type { Relationship } from '#core/people/tiers.ts';
 import { DOT_LIFE_MS } from '#core/presence/dots.ts';
 import { currentVisibility } from '#core/presence/visibility.ts';
@@ -17,12 +17,11 @@ const selectMembers = prepared((sql, $: Slots<{ viewer: number; keys: number[] }
         select string_agg(p.id || ' ' || p."blurredId", ',' order by p.position)
         from photos p where p."memberKey" = other.key
       )`.as('photos'),
-      raw<SqlBool>`exists (
-        select 1 from connections c where c."memberKey" = ${viewer} and c."otherKey" = other.key
-      )`.as('connected'),
       crossingCount(viewer, raw.ref<number>('other.key')).as('crossings'),
-      // 1: accepted in one Moment. 2: one approached the other. The greatest covers the least.
-      raw<number | null>`(
+      // 3: connected. 2: one approached the other. 1: accepted in one Moment. Each covers the next.
+      raw<number | null>`coalesce((
+        select 3 from connections c where c."memberKey" = ${viewer} and c."otherKey" = other.key
+      ), (
         select max(case
           when m."hostKey" = ${viewer} and theirs.state in ('requested', 'waitlisted', 'accepted') then 2
           when m."hostKey" = other.key and m."meetNow" = 1 and mine.state in ('invited', 'accepted') then 2
@@ -35,7 +34,7 @@ const selectMembers = prepared((sql, $: Slots<{ viewer: number; keys: number[] }
           and theirs."momentKey" = mine."momentKey" and theirs."memberKey" = other.key
           and m.key = theirs."momentKey"
           and (m."cancelledAt" is null or (mine.state = 'accepted' and theirs.state = 'accepted'))
-      )`.as('momentTie'),
+      ))`.as('tie'),
       raw<number | null>`(select d."seenAt" from dots d where d."memberKey" = other.key)`.as(
         'seenAt',
       ),
@@ -52,11 +51,11 @@ export async function loadRelationships(sql: Sql, viewer: number, keys: number[]
   return rows.map((member) => {
     const visibility = currentVisibility(member, now);
     const relationship: Relationship = {
-      connected: member.key === viewer || Boolean(member.connected),
+      connected: member.key === viewer || member.tie === 3,
       crossings: visibility === 'invisible' ? 0 : member.crossings,
       onMap: visibility === 'open' && member.seenAt !== null && member.seenAt >= now - DOT_LIFE_MS,
-      sameMoment: member.momentTie === 1,
-      approached: member.momentTie === 2,
+      sameMoment: member.tie === 1,
+      approached: member.tie === 2,
     };
     const photos = (member.photos?.split(',') ?? []).map((pair) => {
       const [id = '', blurredId = ''] = pair.split(' ');
