@@ -10,6 +10,7 @@ export const LINES = {
   invited: { en: 'Good idea, count me in. See you there!', fr: 'Bonne idée, j’en suis. À tout à l’heure !' },
   welcome: { en: 'Welcome, NAME! Look for the yellow scarf.', fr: 'Bienvenue, NAME ! Cherchez l’écharpe jaune.' },
   share: { en: 'Glad you’re coming. Here is the link if you’d like to bring someone:', fr: 'Merci de venir. Voici le lien si vous voulez amener quelqu’un :' },
+  whereabouts: { en: 'So that someone knows: I’ll be at PLACE from TIME.', fr: 'Pour que quelqu’un le sache : j’ai rendez-vous à TIME (PLACE).' },
   on_my_way: { en: 'On my way', fr: 'J’arrive' },
   running_late: { en: 'Running late', fr: 'J’ai du retard' },
 } satisfies Record<string, Line>;
@@ -32,7 +33,11 @@ const SMALL_TALK: Line[] = [
   { en: 'Have you seen the games night on the map? It’s a friendly crowd.', fr: 'Vous avez vu la soirée jeux sur la carte ? L’ambiance est très sympa.' },
 ];
 
-export function answerTo(message: string): Line {
+export function answerTo(message: string, alreadySaid: string[]): Line {
   const words = foldWords(message).join(' ');
-  return ANSWERS.find(([heard]) => heard.test(words))?.[1] ?? nth(SMALL_TALK, message.length);
+  const fitting = ANSWERS.find(
+    ([heard, line]) =>
+      heard.test(words) && !Object.values(line).some((said) => alreadySaid.includes(said)),
+  );
+  return fitting?.[1] ?? nth(SMALL_TALK, message.length);
 }

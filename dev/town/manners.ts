@@ -1,4 +1,5 @@
 import type { Moment } from '#core/moments/contract.ts';
+import { toWallTime } from '#core/moments/wall-time.ts';
 import { MINUTE } from '#core/time.ts';
 import { answerTo, LINES } from './lines.ts';
 import { isVisitor, languageOf, type Memory } from './memory.ts';
@@ -40,10 +41,25 @@ async function answerMessages(self: Self, memory: Memory, moments: Moment[]) {
       ? companyAt(moment).find((person) => !isVisitor(memory, person.id))
       : self;
     if (closed || !heard?.senderId || speaker?.id !== self.id) continue;
+    const said = items.map(({ body }) => body);
     await say(self, id, heard.id, {
-      body: answerTo(heard.body)[languageOf(memory, heard.senderId)],
+      body: answerTo(heard.body, said)[languageOf(memory, heard.senderId)],
     });
   }
+}
+
+/** A resident has no share sheet, so they write to a visitor whom they are connected with. */
+async function tellAFriend(self: Self, memory: Memory, moment: Moment) {
+  const going = companyAt(moment).map(({ id }) => id);
+  const friend = (await self.call('GET /threads')).items.find(
+    ({ person, closed }) =>
+      !closed && person && isVisitor(memory, person.id) && !going.includes(person.id),
+  );
+  if (!friend?.person) return;
+  const body = LINES.whereabouts[languageOf(memory, friend.person.id)]
+    .replace('TIME', toWallTime(Date.parse(moment.startsAt), moment.timeZone).time)
+    .replace('PLACE', () => moment.placeName);
+  await say(self, friend.id, moment.id, { body });
 }
 
 async function takePart(self: Self, memory: Memory, moment: Moment, now: number) {
@@ -71,6 +87,7 @@ async function takePart(self: Self, memory: Memory, moment: Moment, now: number)
   } else if (!hosting && Date.parse(moment.startsAt) - now <= SETS_OFF_MS) {
     const preset = self.index % 4 === 0 && !moment.meetNow ? 'running_late' : 'on_my_way';
     await say(self, threadId, preset, { preset, body: LINES[preset][memory.language] });
+    await tellAFriend(self, memory, moment);
   }
   for (const guest of others.filter((person) => hosting && isVisitor(memory, person.id))) {
     const body = LINES.welcome[languageOf(memory, guest.id)].replace(

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { HOUR, MINUTE } from '#core/time.ts';
+import { HOUR, MINUTE, toInstant } from '#core/time.ts';
 import { eventually } from '#dev/testing/eventually.ts';
 import { hostMoment } from '#dev/testing/moments.ts';
 import { startWorld } from '#dev/testing/world.ts';
@@ -124,6 +124,19 @@ test('after a restart the same regulars come clear, unlock and answer, with no n
   });
   await eventually(async () => expect(await saidIn(id)).toContain('invitez-moi'));
   expect(world.outbox.sent.mail).toHaveLength(codesSent);
+});
+
+test('a resident tells a friend where they are going', async () => {
+  const soon = {
+    ...MADISON,
+    placeName: 'The boathouse',
+    startsAt: toInstant(world.clock.now() + 10 * MINUTE),
+  };
+  const { params } = await hostMoment(world, await world.member(), soon);
+  for (let regular = 0; regular < 3; regular++) await town.sendResident(params.id);
+  await eventually(async () =>
+    expect(JSON.stringify(await ana.call('GET /threads'))).toContain('(The boathouse)'),
+  );
 });
 
 test('residents on a full Moment give their spots back, so its waitlist moves', async () => {
