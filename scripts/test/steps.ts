@@ -20,7 +20,7 @@ const browsers = Math.ceil(availableParallelism() / 2);
 /** Each takes about one core. They start in this order, the long ones first. */
 export const STEPS: Step[] = [
   { name: 'web', command: 'node scripts/test/web.ts' },
-  { name: 'postgres', ...jest('server'), needs: ['postgres'] },
+  { name: 'postgres', ...jest('server', 'server/src/'), needs: ['postgres'] },
   {
     name: 'browser',
     runner: 'playwright',

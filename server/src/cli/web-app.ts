@@ -36,9 +36,13 @@ async function buildInCopy(destination: string) {
   const packages = join(ROOT, 'node_modules');
   await cp(ROOT, copy.path, { recursive: true, filter: (path) => path !== packages });
   await cp(join(ROOT, LOCKFILE), join(copy.path, 'package-lock.json'));
-  await task('Getting the tools that build the web app', ['npm', 'ci', '--include=dev'], {
-    cwd: copy.path,
-  });
+  await task(
+    'Getting the tools that build the web app',
+    ['npm', 'ci', '--include=dev', '--prefer-offline'],
+    {
+      cwd: copy.path,
+    },
+  );
   await exportIn(copy.path);
   await rename(join(copy.path, BUILD), destination);
 }
