@@ -12,8 +12,11 @@ interface Runner {
 /** The way from a reader or writer straight to its driver, past Kysely's chain of promises. */
 export const runners = new WeakMap<Sql, Runner>();
 
+export const engineOf = (sql: Sql): Engine =>
+  sql.introspection instanceof SqliteIntrospector ? 'sqlite' : 'postgres';
+
 const throughKysely = (sql: Sql): Runner => ({
-  engine: sql.introspection instanceof SqliteIntrospector ? 'sqlite' : 'postgres',
+  engine: engineOf(sql),
   rowsOf: async (text, values) => (await sql.executeQuery(CompiledQuery.raw(text, values))).rows,
 });
 

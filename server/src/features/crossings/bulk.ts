@@ -1,10 +1,9 @@
-import { CompiledQuery, sql as raw, SqliteIntrospector } from 'kysely';
+import { CompiledQuery, sql as raw } from 'kysely';
 import type { Database, Sql } from '#server/db/database.ts';
+import { engineOf } from '#server/db/prepared.ts';
 
 /** Statements take a power of two of rows up to this, so that SQLite keeps only a few prepared. */
 const SQLITE_ROWS = 256;
-
-const isSqlite = (sql: Sql) => sql.introspection instanceof SqliteIntrospector;
 
 const repeat = (text: string, times: number) => Array<string>(times).fill(text).join();
 
@@ -41,7 +40,7 @@ export function bulk<Row = never>(columns: string[], statement: string) {
 
   return async (sql: Sql, values: number[], ...others: number[]) => {
     const rows: Row[] = [];
-    for (const query of (isSqlite(sql) ? sqlite : postgres)(values, others)) {
+    for (const query of { sqlite, postgres }[engineOf(sql)](values, others)) {
       rows.push(...(await sql.executeQuery<Row>(query)).rows);
     }
     return rows;
