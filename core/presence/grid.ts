@@ -1,4 +1,5 @@
 import { distance, METRES_PER_DEGREE, RADIANS, wrapLongitude, type Point } from '../geo.ts';
+import { upTo } from '../up-to.ts';
 
 /**
  * One fixed grid covers the Earth: rows 200 m tall, each cut into as many 200 m cells as fit round
@@ -73,12 +74,6 @@ export function boxAround({ lat, lng }: Point, radiusM: number): Box {
   if (south <= -90 || north >= 90) return { south, north, west: -180, east: 180 };
   const reach = Math.asin(Math.sin(radius * RADIANS) / Math.cos(lat * RADIANS)) / RADIANS;
   return { south, north, west: wrapLongitude(lng - reach), east: wrapLongitude(lng + reach) };
-}
-
-export function upTo(first: number, last: number): number[] {
-  const numbers = [];
-  for (let next = first; next <= last; next++) numbers.push(next);
-  return numbers;
 }
 
 export const rowsOf = ({ south, north }: Box) => upTo(rowOf(south), rowOf(north));

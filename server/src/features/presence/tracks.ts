@@ -1,7 +1,7 @@
 import { sql as raw, type SqlBool } from 'kysely';
-import { upTo } from '#core/presence/grid.ts';
 import { PackedPings, type StoredPing } from '#core/presence/packed-pings.ts';
 import { MINUTE } from '#core/time.ts';
+import { upTo } from '#core/up-to.ts';
 import type { Sql } from '#server/db/database.ts';
 import { prepared, type Slots } from '#server/db/prepared.ts';
 
