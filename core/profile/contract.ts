@@ -1,26 +1,32 @@
 import { z } from 'zod';
 import { byId, day, id, instant, lat, lng, requiredText, text } from '../contract/fields.ts';
 import type { ErrorTable, RouteTable } from '../contract/route.ts';
-import { LANGUAGES, SPOKEN_LANGUAGES } from '../languages.ts';
+import { LANGUAGES } from '../languages.ts';
 import { LIMITS } from '../limits.ts';
 import { VISIBILITY_MODES } from '../presence/visibility.ts';
-import { INTERESTS } from './interests.ts';
+import { byField, type About, type Field } from './about.ts';
 
-const choices = <Name extends string>(names: readonly [Name, ...Name[]], most: number) =>
-  z
-    .array(z.enum(names))
-    .max(most)
-    .overwrite((chosen) => [...new Set(chosen)]);
+export type { About };
 
-/** What a member says about themselves. `core/people/tiers.ts` says when others see each field. */
-export const about = z.object({
-  firstName: requiredText(LIMITS.text.firstName),
-  bio: text(LIMITS.text.bio),
-  interests: choices(INTERESTS, LIMITS.interests),
-  languages: choices(SPOKEN_LANGUAGES, LIMITS.spokenLanguages),
-  newInTown: z.boolean(),
-});
-export type About = z.infer<typeof about>;
+function schemaOf(field: Field): z.ZodType {
+  switch (field.kind) {
+    case 'name':
+      return requiredText(field.most);
+    case 'text':
+      return text(field.most);
+    case 'flag':
+      return z.boolean();
+    case 'choices':
+      return z
+        .array(z.enum(field.of))
+        .max(field.most)
+        .overwrite((chosen) => [...new Set(chosen)]);
+  }
+}
+
+export const about = z.object(
+  byField(schemaOf) as { [Name in keyof About]: z.ZodType<About[Name], About[Name]> },
+);
 
 const homeCity = z.object({ name: requiredText(LIMITS.text.placeName), lat, lng });
 export type HomeCity = z.infer<typeof homeCity>;

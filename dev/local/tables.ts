@@ -7,8 +7,8 @@ import type { Notification } from '#core/notifications/contract.ts';
 import type { Topic } from '#core/notifications/kinds.ts';
 import type { PersonDetail } from '#core/people/contract.ts';
 import { PARIS } from '#core/places/paris.ts';
-import { EMPTY_ABOUT } from '#core/profile/about.ts';
-import type { About, Me } from '#core/profile/contract.ts';
+import { EMPTY_ABOUT, type About } from '#core/profile/about.ts';
+import type { Me } from '#core/profile/contract.ts';
 import { HOUR, toInstant } from '#core/time.ts';
 
 export interface Neighbour

@@ -1,6 +1,6 @@
 import { fieldRefusal } from '#core/contract/errors.ts';
 import type { Language } from '#core/languages.ts';
-import { readAbout } from '#core/profile/about.ts';
+import { freeTexts, readAbout } from '#core/profile/about.ts';
 import { birthDateProblem } from '#core/profile/age.ts';
 import type { Viewer } from '#server/access/viewer.ts';
 import type { Context } from '#server/context.ts';
@@ -12,7 +12,7 @@ import { lockMember, profileChanged } from './members.ts';
 
 export async function saveProfile(ctx: Context, viewer: Viewer, profile: Body<'PUT /me/profile'>) {
   const { birthDate: givenBirthDate, homeCity, acceptTerms, ...about } = profile;
-  assertClean({ firstName: about.firstName, bio: about.bio });
+  assertClean({ firstName: about.firstName, ...freeTexts(about) });
   await transact(ctx, async (change) => {
     const member = await lockMember(change, viewer.key);
     const birthDate = givenBirthDate ?? member.birthDate;
