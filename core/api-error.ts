@@ -30,3 +30,7 @@ export class ApiError extends Error {
     this.body = body;
   }
 }
+
+/** The network or the server failed, and not the request: sent again, it may get through. */
+export const isWorthRetrying = (error: unknown) =>
+  error instanceof ApiError && (error.status === 0 || error.status >= 500);

@@ -11,3 +11,5 @@ export const dayNumber = (at: number) => Math.floor(at / DAY);
 
 /** `YYYY-MM-DD` on the UTC calendar. */
 export const toDay = (at: number) => toInstant(at).slice(0, 10);
+
+export const addDays = (day: string, days: number) => toDay(Date.parse(day) + days * DAY);

@@ -4,6 +4,9 @@ import type { Tables } from './tables.ts';
 export type Sql = Kysely<Tables>;
 export type Engine = 'sqlite' | 'postgres';
 
+/** Of an `integer` column, on PostgreSQL. */
+export const LARGEST_INTEGER = 2 ** 31 - 1;
+
 /** Hears the text of every statement. */
 export type OnQuery = (text: string) => void;
 

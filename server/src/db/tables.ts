@@ -13,6 +13,8 @@ interface ServerTables {
   migrations: { name: string };
   /** Whether the demo or a real town owns this database. */
   purpose: { name: 'demo' | 'serve' };
+  /** One row: the digest of the town's secret and, once that has changed, the first one's key for addresses. */
+  secret: { key: 1; digest: string; sealedAddressKey: string | null };
   jobs: { name: string; dueAt: number; runner: string | null; leaseUntil: number };
   rateLimits: { name: string; subject: string; used: number; resetsAt: number };
 }
