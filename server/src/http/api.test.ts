@@ -1,3 +1,6 @@
+import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
+import { promisify } from 'node:util';
 import { routes } from '#core/contract/routes.ts';
 import { LIMITS } from '#core/limits.ts';
 import { useWorld } from '#dev/testing/world.ts';
@@ -37,6 +40,27 @@ test.each([
     status,
     { code, message: expect.any(String) },
   ]);
+});
+
+test.each([
+  ['is too large', 413, async () => (await world.member({ onboarded: false })).token],
+  ['has an ended sign-in', 401, () => 'ended'],
+])('an upload that %s gets its %i, also if it is written whole first', async (_, status, token) => {
+  const bytes = LIMITS.photo.bytes + 1;
+  const head = [
+    'POST /api/me/photos HTTP/1.0',
+    `authorization: Bearer ${await token()}`,
+    'content-type: image/jpeg',
+    `content-length: ${bytes}\r\n\r\n`,
+  ];
+  const socket = connect(new URL(world.url).port, '127.0.0.1');
+  const write = promisify(socket.write.bind(socket));
+  const [answer] = await Promise.all([
+    text(socket.iterator({ destroyOnReturn: false })),
+    write(head.join('\r\n')),
+    write(Buffer.alloc(bytes)),
+  ]);
+  expect(answer).toContain(`HTTP/1.1 ${status}`);
 });
 
 test('a request that names JSON but has nothing to say is served', async () => {

@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import { ApiError } from '#core/api-error.ts';
 import { refusal } from '#core/contract/errors.ts';
 import { isDiskFull, isOrphan, isOutage, isOutOfRange } from '#server/db/faults.ts';
+import { sendAndLinger } from './linger.ts';
 
 const OUTAGE_RETRY_SECONDS = 5;
 
@@ -33,5 +34,5 @@ export const errorSender =
       log.error({ err: error, route: request.routeOptions.url }, 'request failed');
     }
     if (body.retryAfterSeconds) reply.header('retry-after', body.retryAfterSeconds);
-    void reply.code(status).type('application/json').send(JSON.stringify(body));
+    void sendAndLinger(reply.code(status).type('application/json'), JSON.stringify(body));
   };

@@ -1,33 +1,21 @@
-import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
 import { fieldRefusal } from '#core/contract/errors.ts';
 import type { Page } from '#core/contract/types.ts';
 import { LIMITS } from '#core/limits.ts';
 import type { Context } from '#server/context.ts';
+import { seal, unseal } from '#server/seal.ts';
 
 type Keyed = Pick<Context, 'keys'>;
-
-const CIPHER = 'aes-256-gcm';
-const NONCE_BYTES = 12;
-const TAG_BYTES = 16;
 
 /** Ask a query for this many rows: the extra one tells that a next page exists. */
 export const PAGE_ROWS = LIMITS.pageSize + 1;
 
 /** Encrypts where a page ended. Every number takes 8 bytes, so not even the length tells. */
-export function sealCursor({ keys }: Keyed, position: readonly number[]): string {
-  const nonce = randomBytes(NONCE_BYTES);
-  const cipher = createCipheriv(CIPHER, keys.cursors, nonce);
-  const sealed = [nonce, cipher.update(Float64Array.from(position)), cipher.final()];
-  return Buffer.concat([...sealed, cipher.getAuthTag()]).toString('base64url');
-}
+export const sealCursor = ({ keys }: Keyed, position: readonly number[]) =>
+  seal(keys.cursors, Float64Array.from(position));
 
-function unseal({ keys }: Keyed, cursor: string): Buffer | null {
-  const bytes = Buffer.from(cursor, 'base64url');
+function bytesOf({ keys }: Keyed, cursor: string): Buffer | null {
   try {
-    const nonce = bytes.subarray(0, NONCE_BYTES);
-    const cipher = createDecipheriv(CIPHER, keys.cursors, nonce, { authTagLength: TAG_BYTES });
-    cipher.setAuthTag(bytes.subarray(-TAG_BYTES));
-    return Buffer.concat([cipher.update(bytes.subarray(NONCE_BYTES, -TAG_BYTES)), cipher.final()]);
+    return unseal(keys.cursors, cursor);
   } catch {
     return null;
   }
@@ -40,7 +28,7 @@ export function openCursor<Name extends string>(
   ...names: Name[]
 ): Record<Name, number> | undefined {
   if (!cursor) return undefined;
-  const bytes = unseal(ctx, cursor);
+  const bytes = bytesOf(ctx, cursor);
   if (bytes?.length !== names.length * 8) throw fieldRefusal('cursor', 'invalid');
   const entries = names.map((name, index) => [name, bytes.readDoubleLE(index * 8)]);
   return Object.fromEntries(entries) as Record<Name, number>;
