@@ -14,7 +14,15 @@ export const LIMITS = {
   interests: 8,
   spokenLanguages: 6,
   /** In characters as people count them. */
-  text: { firstName: 40, bio: 300, title: 60, placeName: 80, message: 1000, note: 1000 },
+  text: {
+    firstName: 40,
+    bio: 300,
+    title: 60,
+    description: 500,
+    placeName: 80,
+    message: 1000,
+    note: 1000,
+  },
   socket: { frameBytes: 16 * KIB, perMember: 10, heartbeatMs: 25 * SECOND, backlogBytes: MIB },
 } as const;
 
