@@ -1,5 +1,6 @@
 import { createClients } from '#client/index.ts';
 import type { Clients } from '#core/clients.ts';
+import { KEPT_KEY } from '@/data/kept';
 import { provideServices } from '@/data/services';
 import { host } from '@/platform/host';
 
@@ -14,7 +15,7 @@ function chooseClients(): Clients {
   }
   if (!baseUrl) throw new Error('Set EXPO_PUBLIC_SERVER_URL to the address of your server.');
   const network = demo && { fetch: demo.fetch, WebSocket: demo.WebSocket };
-  return createClients({ ...device, ...network, baseUrl });
+  return createClients({ ...device, ...network, baseUrl, draftKeys: [KEPT_KEY] });
 }
 
 provideServices({

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { MINUTE } from '#core/time.ts';
 import { eventually } from '#dev/testing/eventually.ts';
 import { flakyLink } from '#dev/testing/flaky-link.ts';
 import { useWorld } from '#dev/testing/world.ts';
@@ -7,18 +8,22 @@ import { memoryStore } from './storage.ts';
 
 const world = useWorld();
 
+async function signIn(auth, email) {
+  const { challenge } = await auth.requestCode({ email });
+  await auth.verifyCode(challenge, world.outbox.codeSentTo(email));
+}
+
 async function signedInDevice() {
   const link = flakyLink();
   const stores = { storage: memoryStore(), tokenStore: memoryStore() };
   const launch = (changed?) =>
-    createClients({ baseUrl: world.url, ...link, ...stores, ...changed });
+    createClients({ baseUrl: world.url, ...link, ...stores, draftKeys: ['drafts'], ...changed });
   const clients = launch();
   const email = `${randomUUID()}@example.org`;
-  const { challenge } = await clients.auth.requestCode({ email });
-  await clients.auth.verifyCode(challenge, world.outbox.codeSentTo(email));
+  await signIn(clients.auth, email);
   const token = await stores.tokenStore.getItem('token');
   const elsewhere = createClients({ baseUrl: world.url, token }).data;
-  return { ...clients, ...stores, link, launch, token, elsewhere };
+  return { ...clients, ...stores, link, launch, email, token, elsewhere };
 }
 
 const signedOut = (data) => expect(data.call('GET /me')).rejects.toMatchObject({ status: 401 });
@@ -78,4 +83,49 @@ test('signing out offline works at once, and revokes the token at the next start
   link.down = false;
   expect(await launch().auth.restore()).toBeNull();
   await eventually(() => signedOut(elsewhere));
+});
+
+describe('what was unsent when a sign-in expired', () => {
+  async function expiredDevice() {
+    const device = await signedInDevice();
+    const { data, storage, link, elsewhere } = device;
+    link.down = true;
+    await data.outbox.send(randomUUID(), { body: 'In the metro' });
+    await storage.setItem('drafts', 'Half a thought');
+    await elsewhere.call('DELETE /auth/session');
+    link.down = false;
+    await signedOut(data);
+    // As the app does.
+    await storage.removeItem('drafts');
+    world.clock.advance(MINUTE);
+    const words = async () => [
+      ...data.outbox.get().map(({ body }) => body),
+      await storage.getItem('drafts'),
+    ];
+    expect(await words()).toEqual([null]);
+    return { ...device, words, [Symbol.dispose]: device.close };
+  }
+
+  test('comes back to the same member', async () => {
+    using device = await expiredDevice();
+    await signIn(device.auth, device.email);
+    await eventually(async () =>
+      expect(await device.words()).toEqual(['In the metro', 'Half a thought']),
+    );
+  });
+
+  test('is erased when someone else signs in', async () => {
+    using device = await expiredDevice();
+    await signIn(device.auth, `${randomUUID()}@example.org`);
+    await device.data.call('GET /me');
+    expect(await device.words()).toEqual([null]);
+    expect(await device.storage.getItem('set-aside')).toBeNull();
+  });
+
+  test('is erased by the sign-out that follows deleting an account', async () => {
+    using device = await expiredDevice();
+    expect(await device.storage.getItem('set-aside')).toContain('In the metro');
+    await device.auth.signOut();
+    expect(await device.storage.getItem('set-aside')).toBeNull();
+  });
 });

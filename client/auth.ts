@@ -1,10 +1,10 @@
 import type { AuthClient, KeyValueStore } from '#core/clients.ts';
 import { inTurn } from '#core/in-turn.ts';
+import { readJson } from '#core/stored-json.ts';
 import type { Credential, Credentials } from './credentials.ts';
 import { toApiError } from './failures.ts';
 import type { Http } from './http.ts';
 import type { ClientOptions } from './options.ts';
-import { readJson } from './storage.ts';
 
 /** A sign-in that has ended on this device, kept until the server has ended it too. */
 const TO_REVOKE = 'signed-out';
@@ -52,9 +52,12 @@ export function createAuth(
 
     async signOut() {
       const credential = await credentials.current();
-      if (!credential) return;
-      await tokenStore.setItem(TO_REVOKE, JSON.stringify(credential));
-      await credentials.end(credential);
+      if (credential) {
+        await tokenStore.setItem(TO_REVOKE, JSON.stringify(credential));
+        await credentials.end(credential);
+      }
+      // The server may have been first to end it, as when the member deletes their account.
+      await credentials.discardSetAside();
       await revokeIfPossible();
     },
   };

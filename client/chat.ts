@@ -35,7 +35,7 @@ export function createChat(parts: ChatParts) {
   }
 
   auth.onChange((session) => {
-    if (session) return;
+    if (session) return sender.reopen();
     stopFollowing();
     void Promise.allSettled([sender.clear(), history.clear()]);
   });

@@ -1,8 +1,10 @@
 import type { Failure } from '#core/api-error.ts';
 import type { KeyValueStore, Session } from '#core/clients.ts';
 import { inTurn } from '#core/in-turn.ts';
+import { readJson } from '#core/stored-json.ts';
 import type { ClientOptions } from './options.ts';
-import { readJson } from './storage.ts';
+import { OUTBOX_KEY } from './outbox-store.ts';
+import { createSetAside } from './set-aside.ts';
 import { emitter } from './watched.ts';
 
 const SESSION = 'session';
@@ -20,7 +22,8 @@ export type Credentials = ReturnType<typeof createCredentials>;
 
 /** Keeps who is signed in on this device. */
 export function createCredentials(storage: KeyValueStore, options: ClientOptions) {
-  const { tokenStore = storage, token: given } = options;
+  const { tokenStore = storage, token: given, draftKeys = [] } = options;
+  const setAside = createSetAside(storage, [OUTBOX_KEY, ...draftKeys]);
   const changes = emitter<[Session | null, Failure?]>();
   const queue = inTurn();
   /** `undefined` until read. A locked iPhone throws, and is asked again at the next call. */
@@ -40,9 +43,11 @@ export function createCredentials(storage: KeyValueStore, options: ClientOptions
     current: () => queue(read),
     held: () => held,
     onChange: changes.subscribe,
+    discardSetAside: () => queue(setAside.discard),
 
     begin: (next: Session, token: string | undefined) =>
       queue(async () => {
+        await setAside.returnTo(next);
         if (token) await tokenStore.setItem(TOKEN, token);
         await storage.setItem(SESSION, JSON.stringify(next));
         if (held) changes.emit(null);
@@ -55,6 +60,9 @@ export function createCredentials(storage: KeyValueStore, options: ClientOptions
       queue(async () => {
         if (credential !== held) return;
         held = null;
+        const ended = await session();
+        // A full device must still sign out.
+        if (refusal && ended) await setAside.keepFor(ended).catch(() => undefined);
         await storage.removeItem(SESSION);
         changes.emit(null, refusal);
         await tokenStore.removeItem(TOKEN);

@@ -1,7 +1,7 @@
 import type { Message } from '#core/chat/contract.ts';
 import type { KeyValueStore } from '#core/clients.ts';
 import { inTurn } from '#core/in-turn.ts';
-import { readJson } from './storage.ts';
+import { readJson } from '#core/stored-json.ts';
 
 const THREADS_KEPT = 30;
 const MESSAGES_KEPT = 50;

@@ -6,6 +6,8 @@ export interface ClientOptions {
   baseUrl: string;
   /** Holds who is signed in, the outbox and recent messages. By default, memory. */
   storage?: KeyValueStore;
+  /** Keys of `storage` that, like the outbox, come back to a member whose sign-in had expired. */
+  draftKeys?: string[];
   /** Holds the token. By default, `storage`. */
   tokenStore?: KeyValueStore;
   /** A token got elsewhere. */

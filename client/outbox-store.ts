@@ -1,21 +1,21 @@
 import type { KeyValueStore, UnsentMessage } from '#core/clients.ts';
 import { inTurn } from '#core/in-turn.ts';
-import { readJson } from './storage.ts';
+import { readJson } from '#core/stored-json.ts';
 import { watched } from './watched.ts';
 
-const KEY = 'outbox';
+export const OUTBOX_KEY = 'outbox';
 
 /** The unsent messages, in memory and on the device. */
 export function createOutboxStore(storage: KeyValueStore) {
   const unsent = watched<readonly UnsentMessage[]>([]);
   const queue = inTurn();
-  const read = async () => (await readJson<UnsentMessage[]>(storage, KEY)) ?? [];
+  const read = async () => (await readJson<UnsentMessage[]>(storage, OUTBOX_KEY)) ?? [];
   let saved = unsent.get();
 
-  const loaded = queue(async () => {
+  async function load() {
     saved = await read();
     unsent.set(saved);
-  });
+  }
 
   // Browser tabs share their storage, so whatever another tab has queued is kept.
   async function write() {
@@ -23,18 +23,18 @@ export function createOutboxStore(storage: KeyValueStore) {
     if (ours === saved) return;
     const known = new Set([...saved, ...ours].map(({ id }) => id));
     const theirs = (await read()).filter(({ id }) => !known.has(id));
-    await storage.setItem(KEY, JSON.stringify([...theirs, ...ours]));
+    await storage.setItem(OUTBOX_KEY, JSON.stringify([...theirs, ...ours]));
     saved = ours;
   }
 
   return {
     ...unsent,
-    loaded: loaded.catch(() => undefined),
+    load: () => queue(load).catch(() => undefined),
     /** On a full device the messages are still sent, from memory. */
     save: () => queue(write).catch(() => undefined),
     clear() {
       unsent.set([]);
-      return queue(() => storage.removeItem(KEY));
+      return queue(() => storage.removeItem(OUTBOX_KEY));
     },
   };
 }

@@ -22,6 +22,7 @@ const isRefusal = ({ status, code }: ApiError) =>
 /** Sends one message at a time, each under an id of its own, so that none overtakes or repeats. */
 export function createOutbox({ call, storage, newId, onSent }: OutboxParts) {
   const unsent = createOutboxStore(storage);
+  let opened = open();
   let closed = false;
   let nextTry: ReturnType<typeof setTimeout> | undefined;
   let nextExpiry: ReturnType<typeof setTimeout> | undefined;
@@ -92,8 +93,12 @@ export function createOutbox({ call, storage, newId, onSent }: OutboxParts) {
     });
   }
 
+  function open() {
+    return unsent.load().then(flush);
+  }
+
   async function change(edit: () => void) {
-    await unsent.loaded;
+    await opened;
     edit();
     flush();
     await unsent.save();
@@ -116,11 +121,11 @@ export function createOutbox({ call, storage, newId, onSent }: OutboxParts) {
     discard: (id) => change(() => remove([id])),
   };
 
-  void unsent.loaded.then(flush);
   return {
     outbox,
     flush,
     clear: unsent.clear,
+    reopen: () => void (opened = open()),
     /** For messages seen in their thread, whose own answer may have been lost. */
     confirm(messages: readonly Message[]) {
       remove(messages.map(({ id }) => id));

@@ -1,6 +1,6 @@
 import type { KeyValueStore } from '#core/clients.ts';
+import { readJson } from '#core/stored-json.ts';
 import { SECOND } from '#core/time.ts';
-import { readJson } from './storage.ts';
 
 const KEY = 'clock-offset';
 

@@ -8,13 +8,3 @@ export function memoryStore(): KeyValueStore {
     removeItem: (key) => Promise.resolve(void values.delete(key)),
   };
 }
-
-/** A value that was cut short when the device lost power counts as missing. */
-export async function readJson<Value>(storage: KeyValueStore, key: string): Promise<Value | null> {
-  const text = await storage.getItem(key);
-  try {
-    return JSON.parse(text ?? 'null') as Value | null;
-  } catch {
-    return null;
-  }
-}

@@ -1,8 +1,8 @@
-import { readJson } from '#client/storage.ts';
 import { emitter } from '#client/watched.ts';
 import { ApiError } from '#core/api-error.ts';
 import type { AuthClient, KeyValueStore, Session } from '#core/clients.ts';
 import { LIMITS } from '#core/limits.ts';
+import { readJson } from '#core/stored-json.ts';
 import { isNewcomer } from './tables.ts';
 
 const KEY = 'local-session';

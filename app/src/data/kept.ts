@@ -1,21 +1,25 @@
 import { useCallback, useEffect } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { create } from 'zustand';
+import { inTurn } from '#core/in-turn.ts';
+import { readJson } from '#core/stored-json.ts';
 import { services } from './services';
 
 /** The member's drafts and preferences: on this device only, and until they sign out. */
 const useKeptValues = create<Record<string, unknown>>(() => ({}));
 
-const KEY = 'kept';
+export const KEPT_KEY = 'kept';
 
-export async function openKept() {
-  const stored = await services.storage.getItem(KEY);
-  useKeptValues.setState(JSON.parse(stored ?? '{}') as Record<string, unknown>, true);
-}
+const inOrder = inTurn();
+
+const readStored = async () =>
+  (await readJson<Record<string, unknown>>(services.storage, KEPT_KEY)) ?? {};
+
+export const openKept = async () => useKeptValues.setState(await inOrder(readStored), true);
 
 export async function wipeKept() {
   useKeptValues.setState({}, true);
-  await services.storage.removeItem(KEY);
+  await inOrder(() => services.storage.removeItem(KEPT_KEY));
 }
 
 export const readKept = <Value>(key: string) => useKeptValues.getState()[key] as Value | undefined;
@@ -23,7 +27,11 @@ export const readKept = <Value>(key: string) => useKeptValues.getState()[key] as
 /** `undefined` forgets it. */
 export function keep(key: string, value: unknown) {
   useKeptValues.setState({ [key]: value });
-  void services.storage.setItem(KEY, JSON.stringify(useKeptValues.getState()));
+  // Browser tabs share their storage, so only this one value is replaced.
+  const write = async () =>
+    services.storage.setItem(KEPT_KEY, JSON.stringify({ ...(await readStored()), [key]: value }));
+  // On a full device it still lasts until the app closes.
+  inOrder(write).catch(() => undefined);
 }
 
 /** `useState` that survives leaving the screen and closing the app. */
