@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+import { globSync, readFileSync } from 'node:fs';
 import type { ExpoConfig } from 'expo/config';
 import { withInfoPlist } from 'expo/config-plugins';
 
@@ -43,6 +45,15 @@ const linkHosts = EXPO_PUBLIC_SERVER_URL.startsWith('https:')
   ? [new URL(EXPO_PUBLIC_SERVER_URL).hostname]
   : [];
 
+/** Changes with the contract, and so with the shape of any answer that a phone has stored. */
+const buildId = hash(
+  'sha1',
+  globSync('core/**/*.ts', { cwd: __dirname })
+    .sort()
+    .map((file) => readFileSync(`${__dirname}/${file}`, 'utf8'))
+    .join(),
+);
+
 const config: ExpoConfig = {
   name: APP_NAME,
   slug: 'proximity',
@@ -50,7 +61,11 @@ const config: ExpoConfig = {
   icon: asset('icon'),
   userInterfaceStyle: 'automatic',
   locales: { en: { ios: usageDescriptions(english) }, fr: { ios: usageDescriptions(french) } },
-  extra: { eas: { projectId: EAS_PROJECT_ID }, hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
+  extra: {
+    buildId,
+    eas: { projectId: EAS_PROJECT_ID },
+    hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY),
+  },
   web: { output: 'single' },
   ios: {
     bundleIdentifier: APP_ID,

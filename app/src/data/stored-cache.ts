@@ -6,14 +6,13 @@ import {
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
 import type { KeyValueStore } from '#core/clients.ts';
+import { buildId } from '@/platform/releases';
 import { cache, KEPT_FOR_MS } from './cache';
 import { isGone } from './failures';
 import { FIRST_PAGES } from './long-lists';
 import { services } from './services';
 
 const KEY = 'cache';
-/** Raise it when a stored answer or page changes shape: a copy in another format is discarded. */
-const FORMAT = 1;
 const MOST = { queries: 80, pages: FIRST_PAGES };
 
 function firstPages(data: unknown) {
@@ -63,7 +62,8 @@ export async function openStoredCache(memberId: string) {
       serialize,
       retry: removeOldestQuery,
     }),
-    buster: `${FORMAT} ${memberId}`,
+    // Another build's answers may lack fields that this one reads.
+    buster: `${buildId} ${memberId}`,
     maxAge: KEPT_FOR_MS,
     dehydrateOptions: {
       // An answer that could not be refreshed offline is still the best there is.

@@ -1,10 +1,12 @@
 import type * as native from './releases';
 
+/** The script's name holds a hash of all the app's code. */
+export const buildId = document.querySelector('body > script[src]')?.getAttribute('src') ?? '';
+
 /** A reload gets a release before its worker does, so a new worker alone proves nothing. */
 async function isOutdated() {
-  const running = document.querySelector('body > script[src]')?.getAttribute('src') ?? '';
   const page = await fetch('/index.html');
-  return !(await page.text()).includes(running);
+  return !(await page.text()).includes(buildId);
 }
 
 /** A first worker did not see the page's code load. Asking for it again lets the worker keep it. */
