@@ -1,8 +1,9 @@
 import { focusManager } from '@tanstack/react-query';
 import { addNetworkStateListener } from 'expo-network';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import type { Unsubscribe } from '#core/clients.ts';
 import { SECOND } from '#core/time.ts';
+import { useActive } from '@/platform/active';
 import { cache, refresh } from './cache';
 import { refreshAfter } from './changes';
 import { tick } from './now';
@@ -21,19 +22,20 @@ export const followHints = (memberId: string): Unsubscribe =>
 /** Keeps the socket, the cache and the clock true as the app and the network come and go. */
 export function followDevice(): Unsubscribe {
   const { data, demo } = services;
-  const isActive = () => Platform.OS === 'web' || AppState.currentState !== 'background';
+  // A phone's socket dies silently in the background. A hidden browser tab's goes on.
+  const mayConnect = () => Platform.OS === 'web' || useActive.getState();
 
   // A call is what finds out whether the server can be reached.
   function probe() {
-    if (!isActive()) return;
+    if (!mayConnect()) return;
     data.setActive(true);
     void refresh();
   }
 
   const network = addNetworkStateListener(probe);
-  const appState = AppState.addEventListener('change', (state) => {
-    data.setActive(isActive());
-    focusManager.setFocused(state === 'active');
+  const stopActive = useActive.subscribe((active) => {
+    data.setActive(mayConnect());
+    focusManager.setFocused(active);
     tick();
   });
   const timer = setInterval(tick, TICK_MS);
@@ -46,7 +48,7 @@ export function followDevice(): Unsubscribe {
 
   return () => {
     network.remove();
-    appState.remove();
+    stopActive();
     clearInterval(timer);
     stopAnswers();
     stopDemo?.();

@@ -14,3 +14,5 @@ export function tick() {
 
 /** The time by the server's clock, to within a minute. For the exact time, `services.data.now()`. */
 export const useNow = () => useClock();
+
+export const toServerTime = (deviceTime: number) => deviceTime + services.data.now() - Date.now();

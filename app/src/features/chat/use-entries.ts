@@ -1,13 +1,11 @@
 import { useEffect, useMemo, useRef } from 'react';
 import type { ThreadDetail } from '#core/chat/contract.ts';
 import { toInstant } from '#core/time.ts';
+import { toServerTime } from '@/data/now';
 import { useWatched } from '@/data/online';
 import { services } from '@/data/services';
 import type { Entry } from './entries';
 import { useUnsent } from './unsent';
-
-const byServerClock = (deviceTime: number) =>
-  toInstant(deviceTime + services.data.now() - Date.now());
 
 /** A thread's messages, followed by the member's unsent ones. */
 export function useEntries({ id, others }: ThreadDetail, myId: string) {
@@ -25,7 +23,11 @@ export function useEntries({ id, others }: ThreadDetail, myId: string) {
   const entries = useMemo<Entry[]>(
     () => [
       ...(messages ?? []),
-      ...unsent.map((own) => ({ ...own, senderId: myId, sentAt: byServerClock(own.queuedAt) })),
+      ...unsent.map((own) => ({
+        ...own,
+        senderId: myId,
+        sentAt: toInstant(toServerTime(own.queuedAt)),
+      })),
     ],
     [messages, unsent, myId],
   );
