@@ -2,6 +2,7 @@
 import { services } from '@/data/services';
 import { forgetWhereabouts, recordWithNoScreen } from '@/features/presence/device';
 import { i18n } from '@/i18n/i18n';
+import { announce } from '@/platform/announce';
 import { forgetPushes } from '@/platform/push';
 import { followReleases } from '@/platform/releases';
 import { toast } from '@/ui/toast';
@@ -11,6 +12,9 @@ recordWithNoScreen();
 services.auth.onChange((session) => {
   if (!session) void Promise.all([forgetWhereabouts(), forgetPushes()]);
 });
+
+const { online } = services.data;
+online.subscribe(() => online.get() || announce(i18n.t('common.offlineNotice')));
 
 followReleases((reload) =>
   toast(i18n.t('notifications.release.ready'), {

@@ -3,6 +3,7 @@ import { useImperativeHandle, useRef, useState, type ComponentRef } from 'react'
 import { ScrollView, StyleSheet } from 'react-native';
 import type { LongListProps } from './LongList';
 import { rowHeights } from './row-heights';
+import { Skippable } from './Skippable';
 
 const FIRST_ROWS = 15;
 /** Rows are added so many at a time, because the browser lays them out in one task. */
@@ -86,22 +87,24 @@ export function LongList<Item>(props: LongListProps<Item>) {
   const [above, below] = fromEnd ? gaps.reverse() : gaps;
   const [from, to] = toIndexes(first, end);
   return (
-    <ScrollView {...scrolling} ref={scroller} style={fromEnd && styles.fromEnd}>
-      <div style={filler}>{header}</div>
-      <div ref={rows}>
-        <div style={{ ...filler, height: above }} />
-        {items.slice(from, to).map((item, at) => (
-          <Cell
-            key={keyOf(item, from + at)}
-            item={item}
-            index={from + at}
-            renderItem={renderItem}
-          />
-        ))}
-        <div style={{ ...filler, height: below }} />
-      </div>
-      <div style={filler}>{footer}</div>
-    </ScrollView>
+    <Skippable long={count > FIRST_ROWS}>
+      <ScrollView {...scrolling} ref={scroller} style={fromEnd && styles.fromEnd}>
+        <div style={filler}>{header}</div>
+        <div ref={rows}>
+          <div style={{ ...filler, height: above }} />
+          {items.slice(from, to).map((item, at) => (
+            <Cell
+              key={keyOf(item, from + at)}
+              item={item}
+              index={from + at}
+              renderItem={renderItem}
+            />
+          ))}
+          <div style={{ ...filler, height: below }} />
+        </div>
+        <div style={filler}>{footer}</div>
+      </ScrollView>
+    </Skippable>
   );
 }
 

@@ -19,7 +19,9 @@ export function RefreshControl({
 
   function start(event: TouchEvent) {
     const atTop = event.currentTarget.lastElementChild?.scrollTop === 0;
-    startY.current = atTop ? fingerY(event) : undefined;
+    // React also brings here the touches in a sheet that the screen has opened.
+    const own = event.currentTarget.contains(event.target as Node);
+    startY.current = atTop && own ? fingerY(event) : undefined;
   }
 
   function move(event: TouchEvent) {

@@ -5,12 +5,8 @@ import type { ViewStyle } from 'react-native';
 export const setPageTitle = (_title: string) => {};
 export const setPageLanguage = (_language: string) => {};
 
-/** A phone's navigator moves the focus to a new screen, and puts the tabs behind it out of reach. */
-export const focusScreen = (_screen: unknown) => {};
+/** A phone's navigator puts the tabs behind a screen out of reach by itself. */
 export const outOfReach: ViewStyle = {};
-
-/** A phone's back button reaches a modal by itself. */
-export const onBrowserBack = (_listener: () => void) => () => {};
 
 /** Colours what lies behind the screens, which shows during transitions. */
 export function setPageColors(colors: { paper: string; teal: string }) {

@@ -1,28 +1,17 @@
 import type { GestureResponderEvent, PressableProps } from 'react-native';
 
-const DOUBLE_TAP = { withinMs: 300, withinPoints: 24 };
-
-let last = { at: 0, x: 0, y: 0 };
-
-/** Holds across controls: the first tap often puts another one under the finger. */
-export function isSecondTap(event?: GestureResponderEvent): boolean {
-  const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
-  // A screen reader's activation has no position.
-  if (!x || !y) return false;
-  const before = last;
-  last = { at: Date.now(), x, y };
-  return (
-    last.at - before.at < DOUBLE_TAP.withinMs &&
-    Math.hypot(x - before.x, y - before.y) < DOUBLE_TAP.withinPoints
-  );
-}
+export { followsTap as isSecondTap } from './double-tap';
 
 /** What only a browser needs to know about a control. */
 export const browserProps = (_control: {
   role: string;
   href?: string;
+  repeatable?: boolean;
   activate: () => void;
 }): PressableProps => ({});
 
 /** Takes a press on a link for the router. False when the browser should open it elsewhere. */
 export const claimLink = (_event?: GestureResponderEvent) => true;
+
+/** Whether the member has a mouse and keys, as opposed to fingers alone. */
+export const hasMouse = () => false;

@@ -1,33 +1,24 @@
 import type { KeyboardEvent, MouseEvent } from 'react';
 import type { GestureResponderEvent, PressableProps } from 'react-native';
+import { stepInGroup } from './arrow-keys';
+import { followsTap } from './double-tap';
 import type * as native from './press';
 
 const asClick = (event?: GestureResponderEvent) => event as MouseEvent | undefined;
 
-export const isSecondTap: typeof native.isSecondTap = (event) => (asClick(event)?.detail ?? 0) > 1;
+export const hasMouse = () => matchMedia('(pointer: fine)').matches;
 
-const ARROW_STEPS: Record<string, number> = {
-  ArrowLeft: -1,
-  ArrowUp: -1,
-  ArrowRight: 1,
-  ArrowDown: 1,
-};
+/** Every browser counts the clicks of a mouse, but not all count taps. */
+export const isSecondTap: typeof native.isSecondTap = (event) =>
+  (asClick(event)?.detail ?? 0) > 1 || (!hasMouse() && followsTap(event));
 
-/** Arrows only move the focus: passing over a choice such as Open must not make it. */
-function stepInGroup(event: KeyboardEvent<HTMLElement>) {
-  const step = ARROW_STEPS[event.key];
-  const group = event.currentTarget.closest('[role=radiogroup], [role=tablist]');
-  if (!step || !group || event.altKey || event.metaKey) return;
-  event.preventDefault();
-  const choices = [...group.querySelectorAll<HTMLElement>('[role=radio], [role=tab]')];
-  choices.at((choices.indexOf(event.currentTarget) + step) % choices.length)?.focus();
-}
-
-export const browserProps: typeof native.browserProps = ({ role, href, activate }) =>
+export const browserProps: typeof native.browserProps = ({ role, href, repeatable, activate }) =>
   ({
     href,
     onKeyDown(event: KeyboardEvent<HTMLElement>) {
       stepInGroup(event);
+      // A key held down would press whatever takes the focus next.
+      if (event.key === 'Enter' && event.repeat && !repeatable) event.preventDefault();
       // react-native-web answers the space bar on buttons only.
       if (event.key !== ' ' || role === 'button' || role === 'link') return;
       event.preventDefault();

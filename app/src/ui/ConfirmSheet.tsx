@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { useQuestion } from './confirm';
 import { SheetFrame } from './SheetFrame';
-import { Text } from './Text';
 
 export function ConfirmSheet() {
   const { t } = useTranslation();
@@ -12,6 +11,7 @@ export function ConfirmSheet() {
   return (
     <SheetFrame
       title={asked.title}
+      message={asked.message}
       onClose={decline}
       footer={
         <>
@@ -23,8 +23,6 @@ export function ConfirmSheet() {
           <Button kind="quiet" label={asked.cancelLabel ?? t('common.cancel')} onPress={decline} />
         </>
       }
-    >
-      <Text color="muted">{asked.message}</Text>
-    </SheetFrame>
+    />
   );
 }

@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Pages } from '@/data/pages';
 import { LongList } from '@/platform/LongList';
-import { RefreshControl } from '@/platform/RefreshControl';
-import { useTheme } from './theme';
 import { space } from './tokens';
 import { Unloaded } from './Unloaded';
-import { useAction } from './use-action';
+import { usePullToRefresh } from './use-pull-to-refresh';
 
 interface Props<Item> {
   pages: Pages<Item>;
@@ -21,8 +19,7 @@ interface Props<Item> {
 
 /** For a `Screen` with the `fixed` layout. Rows are reused as they scroll, so keep no state in them. */
 export function List<Item>({ pages, keyOf, renderItem, empty, header, footer }: Props<Item>) {
-  const { colors } = useTheme();
-  const pull = useAction(pages.refetch);
+  const refreshControl = usePullToRefresh();
   const { items, outdated } = pages;
   const unloaded = <Unloaded error={pages.error} retry={pages.refetch} />;
 
@@ -40,15 +37,7 @@ export function List<Item>({ pages, keyOf, renderItem, empty, header, footer }: 
       footer={<View style={styles.end}>{end()}</View>}
       onWantMore={() => void pages.loadMore()}
       onSight={pages.lookAt}
-      refreshControl={
-        <RefreshControl
-          refreshing={pull.busy}
-          onRefresh={pull.run}
-          tintColor={colors.teal}
-          colors={[colors.teal]}
-          progressBackgroundColor={colors.card}
-        />
-      }
+      refreshControl={refreshControl}
     />
   );
 }

@@ -4,17 +4,19 @@ import { use, useCallback, useRef, type ComponentRef, type ReactNode } from 'rea
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { focusScreen } from '@/platform/focus';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
 } from '@/platform/keyboard';
-import { focusScreen, setPageTitle } from '@/platform/page';
+import { setPageTitle } from '@/platform/page';
 import { OfflineNotice } from './OfflineNotice';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { Text } from './Text';
 import { makeStyles } from './theme';
 import { size, space } from './tokens';
+import { usePullToRefresh } from './use-pull-to-refresh';
 
 interface Props extends ScreenHeaderProps {
   /**
@@ -24,6 +26,8 @@ interface Props extends ScreenHeaderProps {
   layout?: 'scroll' | 'fixed' | 'bare';
   /** A slimmer column in a wide window, for a screen with no side rail. */
   narrow?: boolean;
+  /** Pulling a `scroll` layout down reads it again, as every `List` does. */
+  refreshable?: boolean;
   /** The main action. It stays in sight, above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -32,10 +36,12 @@ interface Props extends ScreenHeaderProps {
 /** Room kept between the keyboard and the focused field, for its error and the footer. */
 const ABOVE_KEYBOARD = 120;
 
-export function Screen({ layout = 'scroll', narrow, footer, children, ...header }: Props) {
+export function Screen(props: Props) {
+  const { layout = 'scroll', narrow, refreshable, footer, children, ...header } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const refreshControl = usePullToRefresh();
   const aboveTabs = use(BottomTabBarHeightContext) !== undefined;
   const bottom = aboveTabs ? 0 : insets.bottom;
   const pageTitle = t('common.pageTitle', { title: header.title });
@@ -67,6 +73,9 @@ export function Screen({ layout = 'scroll', narrow, footer, children, ...header 
         <>
           <KeyboardAwareScrollView
             tabIndex={0}
+            role="group"
+            aria-label={header.title}
+            refreshControl={refreshable ? refreshControl : undefined}
             bottomOffset={ABOVE_KEYBOARD}
             keyboardShouldPersistTaps="handled"
             style={styles.scroller}

@@ -1,10 +1,11 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { closeOnBack } from '@/platform/back';
+import { returnFocus } from '@/platform/focus';
 import { KeyboardAvoidingView } from '@/platform/keyboard';
-import { onBrowserBack } from '@/platform/page';
 import { IconButton } from './IconButton';
 import { Appear } from './motion';
 import { Text } from './Text';
@@ -14,8 +15,10 @@ import { Touch } from './Touch';
 
 export interface SheetFrameProps {
   title: string;
+  /** Comes first, and is read out with the title. */
+  message?: string;
   onClose: () => void;
-  children: ReactNode;
+  children?: ReactNode;
   /** Stays in sight under the content. */
   footer?: ReactNode;
   /** Keeps its full height whatever it holds, as search results need. */
@@ -26,22 +29,38 @@ export interface SheetFrameProps {
 
 /** A panel that rises from the bottom of a phone, and sits in the middle of a wide window. */
 export function SheetFrame(props: SheetFrameProps & { above?: ReactNode }) {
-  const { title, onClose, children, footer, tall, scroll = true, above } = props;
+  const { title, message, onClose, children, footer, tall, scroll = true, above } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const wide = useWide();
   const insets = useSafeAreaInsets();
-  useEffect(() => onBrowserBack(onClose), [onClose]);
+  const messageId = useId();
+  const close = useEffectEvent(onClose);
+  useEffect(() => closeOnBack(() => close()), []);
+  useEffect(() => returnFocus, []);
+
+  const content = (
+    <>
+      {!!message && (
+        <Text color="muted" id={messageId}>
+          {message}
+        </Text>
+      )}
+      {children}
+    </>
+  );
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-describedby={message && messageId}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
         behavior="padding"
+        onAccessibilityEscape={onClose}
         style={[styles.stage, wide && styles.wideStage, { paddingTop: insets.top + space.xl }]}
       >
         <Appear
@@ -60,10 +79,10 @@ export function SheetFrame(props: SheetFrameProps & { above?: ReactNode }) {
           </View>
           {scroll ? (
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-              {children}
+              {content}
             </ScrollView>
           ) : (
-            <View style={[styles.body, styles.fixedBody]}>{children}</View>
+            <View style={[styles.body, styles.fixedBody]}>{content}</View>
           )}
           {!!footer && <View style={styles.footer}>{footer}</View>}
         </Appear>

@@ -19,7 +19,7 @@ export function ToastLine() {
   const { shown } = useToast();
   const action = shown?.action;
   return (
-    <View aria-live="polite" style={[styles.stage, { bottom: insets.bottom + ABOVE_BOTTOM }]}>
+    <View style={[styles.stage, { bottom: insets.bottom + ABOVE_BOTTOM }]}>
       {shown && (
         <Appear key={shown.text} style={styles.toast}>
           <View testID="toast" style={styles.message}>

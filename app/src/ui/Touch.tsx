@@ -11,6 +11,8 @@ export interface Press {
   onPress?: () => unknown;
   /** A screen to open. */
   href?: string;
+  /** Opens `href` otherwise than as a new screen. */
+  open?: () => void;
   disabled?: boolean;
   /** Quick taps each count, as on a stepper. Otherwise a double tap acts once. */
   repeatable?: boolean;
@@ -26,7 +28,7 @@ interface Props extends Press, Omit<PressableProps, keyof Press | 'style' | 'chi
 
 /** What every control is made of. */
 export function Touch(props: Props) {
-  const { onPress, href, repeatable, style, activeStyle, children, ...rest } = props;
+  const { onPress, href, open, repeatable, style, activeStyle, children, ...rest } = props;
   const role = props.role ?? (href ? 'link' : 'button');
   const { run, busy } = useAction(() => onPress?.());
 
@@ -36,13 +38,14 @@ export function Touch(props: Props) {
     run();
     if (!href) return;
     dismissToast();
-    router.push(href);
+    if (open) open();
+    else router.push(href);
   }
 
   return (
     <Pressable
       {...rest}
-      {...browserProps({ role, href, activate })}
+      {...browserProps({ role, href, repeatable, activate })}
       role={role}
       aria-busy={busy}
       onPress={activate}

@@ -1,6 +1,6 @@
-import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 import { SECOND } from '#core/time.ts';
+import { announce } from '@/platform/announce';
 
 interface Toast {
   text: string;
@@ -21,6 +21,6 @@ export function dismissToast() {
 export function toast(text: string, options: Omit<Toast, 'text'> = {}) {
   clearTimeout(timer);
   useToast.setState({ shown: { text, ...options } });
-  AccessibilityInfo.announceForAccessibility(text);
+  announce(text);
   timer = setTimeout(dismissToast, (options.failure || options.action ? 7 : 4) * SECOND);
 }

@@ -1,10 +1,12 @@
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { ApiError } from '#core/api-error.ts';
+import { focusFirstError } from '@/platform/focus';
 import { useAction } from './use-action';
 
 /**
  * Checks the form, then saves it once. What the server says of a field appears beside that field,
- * found through `fieldFor` if the form names it otherwise; any other failure is a toast.
+ * found through `fieldFor` if the form names it otherwise; any other failure is a toast. The first
+ * field with an error takes the focus.
  */
 export function useSubmit<Form extends FieldValues>(
   form: UseFormReturn<Form>,
@@ -13,7 +15,7 @@ export function useSubmit<Form extends FieldValues>(
 ) {
   const { run, busy } = useAction(() =>
     form
-      .handleSubmit(save)()
+      .handleSubmit(save, focusFirstError)()
       .catch((error: unknown) => {
         const refused = Object.entries((error instanceof ApiError && error.body.fields) || {})
           .map(([name, code]) => [fieldFor[name] ?? (name as Path<Form>), code] as const)
@@ -22,6 +24,7 @@ export function useSubmit<Form extends FieldValues>(
         for (const [name, message] of refused) {
           form.setError(name, { message }, { shouldFocus: true });
         }
+        focusFirstError();
       }),
   );
   return { submit: run, busy };

@@ -1,10 +1,11 @@
+import type { ViewProps } from 'react-native';
 import { Icon, type Glyph } from '../Icon';
 import { Text } from '../Text';
 import { makeStyles } from '../theme';
 import { radius, size, space } from '../tokens';
 import { Touch, type Press } from '../Touch';
 
-interface Props extends Press {
+interface Props extends Press, Pick<ViewProps, 'onLayout'> {
   label: string;
   icon?: Glyph;
   selected?: boolean;

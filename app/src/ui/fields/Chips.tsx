@@ -1,13 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import type { LayoutChangeEvent } from 'react-native';
 import type { Glyph } from '../Icon';
-import { Stack } from '../Stack';
-import { useWide } from '../theme';
-import { space } from '../tokens';
 import { Chip } from './Chip';
-import { Field, type FieldProps, type ValueProps } from './Field';
+import { ChipGroup } from './ChipGroup';
+import type { ValueProps } from './Field';
 
 export interface Option<Value> {
   value: Value;
@@ -21,46 +19,18 @@ interface Look {
   scroll?: boolean;
 }
 
-interface GroupProps extends FieldProps, Look {
-  role: 'group' | 'radiogroup';
-  tally?: string;
-  children: ReactNode;
-}
-
-function Group({ role, scroll, children, ...field }: GroupProps) {
-  const oneLine = !useWide() && scroll;
-  const chips = (
-    <Stack row wrap={!oneLine} gap="sm" role={role} aria-label={field.label}>
-      {children}
-    </Stack>
-  );
-  return (
-    <Field {...field}>
-      {oneLine ? (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.bleed}
-          contentContainerStyle={styles.line}
-        >
-          {chips}
-        </ScrollView>
-      ) : (
-        chips
-      )}
-    </Field>
-  );
-}
-
 export interface ChoiceProps<Value> extends ValueProps<Value>, Look {
   options: readonly Option<Value>[];
 }
 
 /** One of several. */
 export function Choice<Value>({ options, value, onChange, tone, ...group }: ChoiceProps<Value>) {
+  const [first] = useState(value);
+  const [openAt, setOpenAt] = useState<number>();
+  const noteFirst = ({ nativeEvent }: LayoutChangeEvent) =>
+    setOpenAt(openAt ?? nativeEvent.layout.x);
   return (
-    <Group {...group} role="radiogroup">
+    <ChipGroup {...group} role="radiogroup" openAt={openAt}>
       {options.map(({ value: option, ...chip }) => (
         <Chip
           key={String(option)}
@@ -68,10 +38,11 @@ export function Choice<Value>({ options, value, onChange, tone, ...group }: Choi
           role="radio"
           tone={tone}
           selected={option === value}
+          onLayout={option === first ? noteFirst : undefined}
           onPress={() => onChange(option)}
         />
       ))}
-    </Group>
+    </ChipGroup>
   );
 }
 
@@ -93,7 +64,7 @@ export function Chips<Value>(props: ChipsProps<Value>) {
   );
   const full = most !== undefined && value.length >= most;
   return (
-    <Group {...group} role="group" tally={most ? `${value.length}/${most}` : undefined}>
+    <ChipGroup {...group} role="group" tally={most ? `${value.length}/${most}` : undefined}>
       {shown.map(({ value: option, ...chip }) => {
         const selected = value.includes(option);
         return (
@@ -117,11 +88,6 @@ export function Chips<Value>(props: ChipsProps<Value>) {
           onPress={() => setFirst(Infinity)}
         />
       )}
-    </Group>
+    </ChipGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  bleed: { flexGrow: 0, marginHorizontal: -space.lg, marginVertical: -space.xs },
-  line: { paddingHorizontal: space.lg, paddingVertical: space.xs },
-});

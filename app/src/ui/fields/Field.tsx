@@ -1,5 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useId, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Icon } from '../Icon';
 import { Stack } from '../Stack';
@@ -20,16 +20,26 @@ export interface ValueProps<Value> extends FieldProps {
   onChange: (value: Value) => unknown;
 }
 
+/** Ties a control to the hint or error under it. */
+interface Described {
+  'aria-invalid': boolean;
+  'aria-describedby': string | undefined;
+}
+
 interface Props extends FieldProps {
   /** A count at the end of the label's line. */
   tally?: string;
-  /** Lets the control name the hint or error as its description. */
-  noteId?: string;
-  children: ReactNode;
+  children: ReactNode | ((described: Described) => ReactNode);
 }
 
 /** A control with its label above it, and its hint or error below. */
-export function Field({ label, hideLabel, hint, error, tally, noteId, children }: Props) {
+export function Field({ label, hideLabel, hint, error, tally, children }: Props) {
+  const noteId = useId();
+  const described = {
+    'aria-invalid': !!error,
+    'aria-describedby': error || hint ? noteId : undefined,
+  };
+  // A phone does not read an alert out by itself.
   useEffect(() => {
     if (error) AccessibilityInfo.announceForAccessibility(error);
   }, [error]);
@@ -48,11 +58,11 @@ export function Field({ label, hideLabel, hint, error, tally, noteId, children }
           )}
         </Stack>
       )}
-      {children}
+      {typeof children === 'function' ? children(described) : children}
       {error ? (
-        <Stack row gap="xs" role="alert" id={noteId}>
+        <Stack row gap="xs">
           <Icon icon={CircleAlert} color="danger" size={16} />
-          <Text variant="small" color="danger" style={{ flex: 1 }}>
+          <Text role="alert" id={noteId} variant="small" color="danger" style={{ flex: 1 }}>
             {error}
           </Text>
         </Stack>

@@ -1,4 +1,4 @@
-import { useId, type ComponentRef, type Ref } from 'react';
+import type { ComponentRef, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { countCharacters } from '#core/text.ts';
 import { textStyles } from '../Text';
@@ -14,28 +14,28 @@ export interface InputProps extends ValueProps<string>, Omit<TextInputProps, 'va
 export function Input({ label, hideLabel, hint, error, limit, onChange, ...input }: InputProps) {
   const { colors } = useTheme();
   const styles = useBoxStyles();
-  const noteId = useId();
   const used = limit ? countCharacters(input.value) : 0;
   const tally = limit && used > limit * 0.6 ? `${used}/${limit}` : undefined;
   return (
-    <Field {...{ label, hideLabel, hint, error, tally, noteId }}>
-      <TextInput
-        aria-label={label}
-        aria-invalid={!!error}
-        aria-describedby={error || hint ? noteId : undefined}
-        placeholderTextColor={colors.muted}
-        cursorColor={colors.teal}
-        onChangeText={onChange}
-        {...input}
-        style={[
-          textStyles.body,
-          styles.box,
-          { color: colors.ink },
-          input.multiline && { minHeight: 112, verticalAlign: 'top' },
-          !!error && styles.invalid,
-          input.style,
-        ]}
-      />
+    <Field {...{ label, hideLabel, hint, error, tally }}>
+      {(described) => (
+        <TextInput
+          aria-label={label}
+          {...described}
+          placeholderTextColor={colors.muted}
+          cursorColor={colors.teal}
+          onChangeText={onChange}
+          {...input}
+          style={[
+            textStyles.body,
+            styles.box,
+            { color: colors.ink },
+            input.multiline && { minHeight: 112, verticalAlign: 'top' },
+            !!error && styles.invalid,
+            input.style,
+          ]}
+        />
+      )}
     </Field>
   );
 }

@@ -16,26 +16,28 @@ export function Segmented<Value>({ options, value, onChange, ...field }: Segment
   const styles = useStyles();
   return (
     <Field {...field}>
-      <View role="radiogroup" aria-label={field.label} style={styles.track}>
-        {options.map((option) => {
-          const selected = option.value === value;
-          const figure = selected ? 'onTeal' : 'ink';
-          return (
-            <Touch
-              key={String(option.value)}
-              role="radio"
-              aria-checked={selected}
-              onPress={() => onChange(option.value)}
-              style={[styles.segment, selected && styles.selected]}
-            >
-              {option.icon && <Icon icon={option.icon} color={figure} size={16} />}
-              <Text variant="label" color={figure} center style={styles.label}>
-                {option.label}
-              </Text>
-            </Touch>
-          );
-        })}
-      </View>
+      {(described) => (
+        <View {...described} role="radiogroup" aria-label={field.label} style={styles.track}>
+          {options.map((option) => {
+            const selected = option.value === value;
+            const figure = selected ? 'onTeal' : 'ink';
+            return (
+              <Touch
+                key={String(option.value)}
+                role="radio"
+                aria-checked={selected}
+                onPress={() => onChange(option.value)}
+                style={[styles.segment, selected && styles.selected]}
+              >
+                {option.icon && <Icon icon={option.icon} color={figure} size={16} />}
+                <Text variant="label" color={figure} center style={styles.label}>
+                  {option.label}
+                </Text>
+              </Touch>
+            );
+          })}
+        </View>
+      )}
     </Field>
   );
 }

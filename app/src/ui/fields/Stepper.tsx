@@ -2,6 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { announce } from '@/platform/announce';
 import { IconButton } from '../IconButton';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
@@ -20,30 +21,39 @@ export interface StepperProps extends ValueProps<number> {
 export function Stepper(props: StepperProps) {
   const { value, onChange, min, max, step = 1, format = String, children, ...field } = props;
   const { t } = useTranslation();
+
+  function move(by: number) {
+    const next = Math.max(min, Math.min(max, value + by));
+    void onChange(next);
+    announce(format(next));
+  }
+
   return (
     <Field {...field}>
-      <Stack row wrap role="group" aria-label={field.label}>
-        <IconButton
-          repeatable
-          kind="secondary"
-          icon={Minus}
-          label={t('common.decrease', { label: field.label })}
-          disabled={value <= min}
-          onPress={() => void onChange(Math.max(min, value - step))}
-        />
-        <Text variant="heading" center aria-live="polite" style={{ minWidth: size.target }}>
-          {format(value)}
-        </Text>
-        <IconButton
-          repeatable
-          kind="secondary"
-          icon={Plus}
-          label={t('common.increase', { label: field.label })}
-          disabled={value >= max}
-          onPress={() => void onChange(Math.min(max, value + step))}
-        />
-        {children}
-      </Stack>
+      {(described) => (
+        <Stack {...described} row wrap role="group" aria-label={field.label}>
+          <IconButton
+            repeatable
+            kind="secondary"
+            icon={Minus}
+            label={t('common.decrease', { label: field.label })}
+            disabled={value <= min}
+            onPress={() => move(-step)}
+          />
+          <Text variant="heading" center style={{ minWidth: size.target }}>
+            {format(value)}
+          </Text>
+          <IconButton
+            repeatable
+            kind="secondary"
+            icon={Plus}
+            label={t('common.increase', { label: field.label })}
+            disabled={value >= max}
+            onPress={() => move(step)}
+          />
+          {children}
+        </Stack>
+      )}
     </Field>
   );
 }

@@ -8,7 +8,6 @@ import { Touch } from '../Touch';
 import { Field, type ValueProps } from './Field';
 
 export interface SwitchProps extends ValueProps<boolean> {
-  disabled?: boolean;
   /** A box to tick, for consent. A switch is for a setting. */
   checkbox?: boolean;
 }
@@ -24,32 +23,34 @@ export function Tick({ checked, round }: { checked: boolean; round?: boolean }) 
 }
 
 /** The whole line can be pressed, label included. */
-export function Switch({ label, hint, error, value, onChange, disabled, checkbox }: SwitchProps) {
+export function Switch({ label, hint, error, value, onChange, checkbox }: SwitchProps) {
   const styles = useStyles();
   return (
     <Field label={label} hideLabel error={error}>
-      <Touch
-        role={checkbox ? 'checkbox' : 'switch'}
-        aria-checked={value}
-        disabled={disabled}
-        onPress={() => onChange(!value)}
-        style={styles.line}
-      >
-        {checkbox && <Tick checked={value} />}
-        <View style={styles.words}>
-          <Text variant={checkbox ? 'body' : 'strong'}>{label}</Text>
-          {!!hint && (
-            <Text variant="small" color="muted">
-              {hint}
-            </Text>
-          )}
-        </View>
-        {!checkbox && (
-          <View style={[styles.track, value && styles.on]}>
-            <View style={[styles.thumb, value && styles.thumbOn]} />
+      {(described) => (
+        <Touch
+          {...described}
+          role={checkbox ? 'checkbox' : 'switch'}
+          aria-checked={value}
+          onPress={() => onChange(!value)}
+          style={styles.line}
+        >
+          {checkbox && <Tick checked={value} />}
+          <View style={styles.words}>
+            <Text variant={checkbox ? 'body' : 'strong'}>{label}</Text>
+            {!!hint && (
+              <Text variant="small" color="muted">
+                {hint}
+              </Text>
+            )}
           </View>
-        )}
-      </Touch>
+          {!checkbox && (
+            <View style={[styles.track, value && styles.on]}>
+              <View style={[styles.thumb, value && styles.thumbOn]} />
+            </View>
+          )}
+        </Touch>
+      )}
     </Field>
   );
 }

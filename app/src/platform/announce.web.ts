@@ -1,0 +1,30 @@
+import { SECOND } from '#core/time.ts';
+
+/** A screen reader drops news when the focus moves, and misses any in a region that has just come. */
+const SETTLE_MS = 150;
+const KEPT_MS = 10 * SECOND;
+
+const region = document.body.appendChild(document.createElement('div'));
+region.id = 'announcements';
+region.setAttribute('aria-live', 'polite');
+
+function say(text: string) {
+  const line = region.appendChild(document.createElement('div'));
+  line.textContent = text;
+  setTimeout(() => line.remove(), KEPT_MS);
+}
+
+/** Nothing outside an open sheet is read. */
+function moveIntoReach() {
+  const host = [...document.querySelectorAll('[aria-modal]')].at(-1) ?? document.body;
+  if (region.parentElement === host) return;
+  region.replaceChildren();
+  host.append(region);
+}
+
+export function announce(text: string) {
+  setTimeout(() => {
+    moveIntoReach();
+    setTimeout(say, SETTLE_MS, text);
+  }, SETTLE_MS);
+}
