@@ -1,7 +1,10 @@
 import { Link } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
+import { isEmojiOnly } from '#core/chat/emoji.ts';
 import { splitLinks } from '#core/chat/links.ts';
+import { hasMouse } from '@/platform/press';
+import { font } from '@/platform/typeface';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
@@ -13,35 +16,46 @@ import { textOf } from './words';
 interface Props {
   entry: Entry;
   own: boolean;
-  /** The last of a run points at its sender. */
-  tail: boolean;
+  /** Of a run. The others lean on the one above. */
+  first: boolean;
+  textId: string;
   onPress: () => void;
 }
 
-function lookOf({ localState, preset }: Entry, own: boolean) {
+const [ROUND, TIGHT] = [20, 6];
+
+function cornersOf(own: boolean, first: boolean) {
+  const top = first ? ROUND : TIGHT;
+  return own
+    ? { borderTopRightRadius: top, borderBottomRightRadius: TIGHT }
+    : { borderTopLeftRadius: top, borderBottomLeftRadius: TIGHT };
+}
+
+function lookOf({ localState, preset, body }: Entry, own: boolean) {
   if (localState) return localState;
   if (preset) return 'preset';
+  if (isEmojiOnly(body)) return 'emoji';
   return own ? 'own' : 'other';
 }
 
-/** Not a button, since it may hold links. Keyboards and screen readers use the one beside it. */
-export function Bubble({ entry, own, tail, onPress }: Props) {
+/**
+ * Not a button, since it may hold links. A finger presses it for its options. A mouse selects its
+ * text and, like a keyboard or a screen reader, uses the button beside it.
+ */
+export function Bubble({ entry, own, first, textId, onPress }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const look = lookOf(entry, own);
-  return (
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      onPress={onPress}
-      onLongPress={onPress}
-      style={[styles.bubble, styles[look], tail && (own ? styles.ownTail : styles.otherTail)]}
-    >
+  const style = [styles.bubble, styles[look], cornersOf(own, first)];
+  const content = (
+    <>
+      {' '}
       {entry.preset && <Icon icon={PRESET_ICONS[entry.preset]} size={18} />}
       <Text
         variant={entry.preset ? 'strong' : 'body'}
         color={look === 'own' ? 'onTeal' : 'ink'}
-        style={styles.text}
+        id={textId}
+        style={[styles.text, look === 'emoji' && styles.large]}
       >
         {splitLinks(textOf(t, entry)).map(({ text, url }, at) =>
           url ? (
@@ -60,11 +74,21 @@ export function Bubble({ entry, own, tail, onPress }: Props) {
           ),
         )}
       </Text>
+    </>
+  );
+  if (hasMouse()) return <View style={style}>{content}</View>;
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={onPress}
+      onLongPress={onPress}
+      style={style}
+    >
+      {content}{' '}
     </Pressable>
   );
 }
-
-const TAIL_RADIUS = 6;
 
 const useStyles = makeStyles(({ colors }) => ({
   bubble: {
@@ -77,7 +101,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingVertical: space.sm,
     borderWidth: 1,
     borderColor: 'transparent',
-    borderRadius: 20,
+    borderRadius: ROUND,
     // A pile of accents stays inside its own message.
     overflow: 'hidden',
   },
@@ -86,8 +110,8 @@ const useStyles = makeStyles(({ colors }) => ({
   preset: { backgroundColor: colors.marigoldSoft },
   sending: { backgroundColor: colors.tealSoft },
   failed: { backgroundColor: colors.dangerSoft },
-  ownTail: { borderBottomRightRadius: TAIL_RADIUS },
-  otherTail: { borderBottomLeftRadius: TAIL_RADIUS },
+  emoji: { paddingHorizontal: 0, paddingVertical: 0 },
+  large: font(400, 40, 50),
   text: { flexShrink: 1, minWidth: 0 },
   link: { textDecorationLine: 'underline' },
 }));

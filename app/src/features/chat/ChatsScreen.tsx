@@ -1,31 +1,36 @@
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useTranslation } from 'react-i18next';
 import { usePages } from '@/data/pages';
-import { PushPrompt } from '@/features/notifications/PushPrompt';
 import { Empty } from '@/ui/Empty';
-import { List } from '@/ui/List';
 import { Screen } from '@/ui/Screen';
-import { ThreadRow } from './ThreadRow';
+import { Stack } from '@/ui/Stack';
+import { useWide } from '@/ui/theme';
+import { Panes } from './Panes';
+import { ThreadList } from './ThreadList';
+
+function NoneOpen() {
+  const { t } = useTranslation();
+  const title = t('chat.noneOpen.title');
+  return (
+    <Stack grow justify="center" role="complementary" aria-label={title}>
+      <Empty icon={MessagesSquare} title={title} text={t('chat.noneOpen.text')} />
+    </Stack>
+  );
+}
 
 export function ChatsScreen() {
   const { t } = useTranslation();
-  const threads = usePages('GET /threads');
+  const wide = useWide();
+  const { items, loaded } = usePages('GET /threads');
+  const hasNone = loaded && items.length === 0;
   return (
-    <Screen title={t('common.tabs.chats')} layout="fixed">
-      <List
-        pages={threads}
-        header={<PushPrompt />}
-        keyOf={({ id }) => id}
-        renderItem={(thread) => <ThreadRow thread={thread} />}
-        empty={
-          <Empty
-            icon={MessagesSquare}
-            title={t('chat.empty.title')}
-            text={t('chat.empty.text')}
-            action={{ label: t('chat.empty.action'), href: '/moments' }}
-          />
-        }
-      />
-    </Screen>
+    <Panes
+      list={
+        <Screen title={t('common.tabs.chats')} layout="fixed">
+          <ThreadList />
+        </Screen>
+      }
+      thread={wide && !hasNone && <NoneOpen />}
+    />
   );
 }

@@ -17,6 +17,7 @@ import { Stack } from '@/ui/Stack';
 import { radius, size } from '@/ui/tokens';
 import { PRESET_ICONS } from './presets';
 import { useTyped } from './unsent';
+import { titleOf } from './words';
 
 const isNear = ({ moment }: Thread, now: number) =>
   !!moment && now > Date.parse(moment.startsAt) - DAY && now < Date.parse(moment.endsAt);
@@ -59,7 +60,7 @@ export function Composer({ thread }: { thread: Thread }) {
             ref={field}
             multiline
             hideLabel
-            label={t('chat.composer.label')}
+            label={t(`chat.composer.label.${thread.kind}`, { name: titleOf(t, thread) })}
             placeholder={t('chat.composer.placeholder')}
             value={typed}
             onChange={(text) => setTyped(text || undefined)}

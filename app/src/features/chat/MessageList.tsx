@@ -10,6 +10,8 @@ import { makeStyles } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import type { Entry } from './entries';
 import { MessageRow } from './MessageRow';
+import { ThreadStart } from './ThreadStart';
+import { useFirstUnread } from './use-first-unread';
 
 interface Props {
   thread: ThreadDetail;
@@ -25,6 +27,7 @@ export function MessageList({ thread, entries, myId, loadEarlier, onOptions }: P
   const styles = useStyles();
   const list = useRef<LongListHandle>(null);
   const [farFromEnd, setFarFromEnd] = useState(false);
+  const firstUnread = useFirstUnread(thread, entries, myId);
   const latestSent = entries.findLast((entry) => entry.senderId === myId && !entry.localState);
 
   const last = entries.at(-1);
@@ -49,13 +52,16 @@ export function MessageList({ thread, entries, myId, loadEarlier, onOptions }: P
             previous={entries[index - 1]}
             next={entries[index + 1]}
             own={item.senderId === myId}
+            firstUnread={item === firstUnread}
             latestSent={item === latestSent}
             onOptions={onOptions}
           />
         )}
         header={
-          loadEarlier && (
+          loadEarlier ? (
             <Button small kind="quiet" label={t('chat.earlier')} onPress={loadEarlier} />
+          ) : (
+            <ThreadStart thread={thread} />
           )
         }
         footer={<View style={styles.end} />}

@@ -1,10 +1,9 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { memo, useState } from 'react';
+import { memo, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ThreadDetail } from '#core/chat/contract.ts';
-import { useNow } from '@/data/now';
-import { capitalize, clockTime, dayName, dayOf } from '@/i18n/times';
+import { clockTime } from '@/i18n/times';
 import { Avatar } from '@/ui/Avatar';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
@@ -13,6 +12,7 @@ import { Touch } from '@/ui/Touch';
 import { Bubble } from './Bubble';
 import { inOneRun, startsDay, type Entry } from './entries';
 import { MessageStatus } from './MessageStatus';
+import { Separator } from './Separator';
 import { senderName, senderOf } from './words';
 
 interface Props {
@@ -21,33 +21,27 @@ interface Props {
   previous: Entry | undefined;
   next: Entry | undefined;
   own: boolean;
+  firstUnread: boolean;
   latestSent: boolean;
   onOptions: (entry: Entry) => void;
 }
 
 const FACE = 28;
 
-function DaySeparator({ at }: { at: string }) {
-  const now = useNow();
-  return (
-    <Text variant="caption" color="muted" level={2} center style={styles.day}>
-      {capitalize(dayName(dayOf(at), now))}
-    </Text>
-  );
-}
-
 export const MessageRow = memo(function MessageRow(props: Props) {
-  const { thread, entry, previous, next, own, latestSent, onOptions } = props;
+  const { thread, entry, previous, next, own, firstUnread, latestSent, onOptions } = props;
   const { t } = useTranslation();
+  const textId = useId();
   const [pointedAt, setPointedAt] = useState(false);
-  const [first, last] = [!inOneRun(previous, entry), !inOneRun(entry, next)];
+  const [first, last] = [firstUnread || !inOneRun(previous, entry), !inOneRun(entry, next)];
+  const day = startsDay(entry, previous) ? entry.sentAt : undefined;
   const withFace = !own && thread.kind === 'moment';
   const name = own ? t('chat.names.you') : senderName(t, thread, entry);
   const sender = senderOf(thread, entry);
   const aside = [styles.aside, withFace && styles.besideFace];
   return (
     <View style={styles.row}>
-      {startsDay(entry, previous) && <DaySeparator at={entry.sentAt} />}
+      {(!!day || firstUnread) && <Separator day={day} news={firstUnread} />}
       <View testID="message" style={[first && styles.first, own && styles.own]}>
         {first && (
           <Text variant="caption" color="muted" spokenOnly={!withFace} style={withFace && aside}>
@@ -66,9 +60,16 @@ export const MessageRow = memo(function MessageRow(props: Props) {
               )}
             </View>
           )}
-          <Bubble entry={entry} own={own} tail={last} onPress={() => onOptions(entry)} />
+          <Bubble
+            entry={entry}
+            textId={textId}
+            own={own}
+            first={first}
+            onPress={() => onOptions(entry)}
+          />
           <Touch
             aria-label={t('chat.options.open', { time: clockTime(entry.sentAt) })}
+            aria-describedby={textId}
             onPress={() => onOptions(entry)}
             onFocus={() => setPointedAt(true)}
             onBlur={() => setPointedAt(false)}

@@ -22,7 +22,7 @@ export function MessageStatus({ thread, entry, latestSent }: Props) {
   if (entry.localState === 'failed') {
     return (
       <Stack row wrap gap="none" justify="flex-end">
-        <Text role="alert" variant="caption" color="danger">
+        <Text variant="caption" color="danger">
           {entry.refusal ? errorText(entry.refusal) : t('chat.status.failed')}
         </Text>
         {!thread.closed && (

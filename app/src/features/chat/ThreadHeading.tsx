@@ -2,13 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Thread } from '#core/chat/contract.ts';
 import { useNow } from '@/data/now';
-import { capitalize, dayAndTime } from '@/i18n/times';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { radius, size, space } from '@/ui/tokens';
 import { Touch } from '@/ui/Touch';
 import { ThreadFace } from './ThreadFace';
-import { titleOf } from './words';
+import { titleOf, whenAndWhere } from './words';
 
 /** Who or what the thread is with. It opens their profile, or the Moment. */
 export function ThreadHeading({ thread }: { thread: Thread }) {
@@ -24,11 +23,8 @@ export function ThreadHeading({ thread }: { thread: Thread }) {
           {titleOf(t, thread)}
         </Text>
         {moment && (
-          <Text variant="small" color="muted" numberOfLines={2}>
-            {capitalize(dayAndTime(moment.startsAt, now, moment.timeZone))}
-            {moment.placeName &&
-              !titleOf(t, thread).includes(moment.placeName) &&
-              ` · ${moment.placeName}`}
+          <Text variant="small" color="muted" numberOfLines={1}>
+            {whenAndWhere(moment, now)}
           </Text>
         )}
       </Stack>

@@ -1,4 +1,6 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Thread } from '#core/chat/contract.ts';
 import { useMe } from '@/data/me';
 import { useNow } from '@/data/now';
@@ -8,7 +10,8 @@ import { Row } from '@/ui/Row';
 import { Stack } from '@/ui/Stack';
 import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
-import type { Color } from '@/ui/tokens';
+import { makeStyles, useWide } from '@/ui/theme';
+import { radius, space, type Color } from '@/ui/tokens';
 import { ThreadFace } from './ThreadFace';
 import { useTyped, useUnsent } from './unsent';
 import { textOf, titleOf } from './words';
@@ -38,30 +41,41 @@ function usePreview({ id, lastMessage, unread, closed }: Thread): { text: string
   };
 }
 
-export function ThreadRow({ thread }: { thread: Thread }) {
+export function ThreadRow({ thread, openId }: { thread: Thread; openId?: string }) {
   const { t } = useTranslation();
   const now = useNow();
+  const styles = useStyles();
+  const wide = useWide();
   const { id, unread, closed, lastMessage } = thread;
   const preview = usePreview(thread);
   return (
-    <Row
-      href={`/chats/${id}`}
-      title={titleOf(t, thread)}
-      titleLines={1}
-      aside={lastMessage && shortTime(lastMessage.sentAt, now)}
-      leading={<ThreadFace thread={thread} size={56} />}
-      trailing={false}
-    >
-      <Stack row gap="sm">
-        {unread > 0 && <Text spokenOnly>{t('chat.row.unread', { count: unread })}</Text>}
-        <Stack grow>
-          <Text variant={unread > 0 ? 'label' : 'small'} color={preview.color} numberOfLines={1}>
-            {preview.text}
-          </Text>
+    <View style={[wide && styles.inPane, id === openId && styles.open]}>
+      <Row
+        href={`/chats/${id}`}
+        open={openId ? () => router.setParams({ id }) : undefined}
+        aria-current={id === openId ? 'page' : undefined}
+        title={titleOf(t, thread)}
+        titleLines={1}
+        aside={lastMessage && shortTime(lastMessage.sentAt, now)}
+        leading={<ThreadFace thread={thread} size={56} />}
+        trailing={false}
+      >
+        <Stack row gap="sm">
+          {unread > 0 && <Text spokenOnly>{t('chat.row.unread', { count: unread })}</Text>}
+          <Stack grow>
+            <Text variant={unread > 0 ? 'label' : 'small'} color={preview.color} numberOfLines={1}>
+              {preview.text}
+            </Text>
+          </Stack>
+          {closed && <Tag label={t('chat.row.closed')} />}
+          <Badge count={unread} />
         </Stack>
-        {closed && <Tag label={t('chat.row.closed')} />}
-        <Badge count={unread} />
-      </Stack>
-    </Row>
+      </Row>
+    </View>
   );
 }
+
+const useStyles = makeStyles(({ colors }) => ({
+  inPane: { marginHorizontal: space.xs, borderRadius: radius.card },
+  open: { backgroundColor: colors.tealSoft },
+}));

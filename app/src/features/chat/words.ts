@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Draft, Message, Thread, ThreadDetail } from '#core/chat/contract.ts';
 import { nameOf } from '#core/people/names.ts';
+import { capitalize, dayAndTime } from '@/i18n/times';
 
 export function titleOf(t: TFunction, { moment, person, closedReason }: Thread) {
   if (moment) return moment.title;
@@ -29,4 +30,10 @@ export function readState(t: TFunction, { others }: ThreadDetail, { sentAt }: Me
   if (others.length === 1) return t('chat.status.read');
   if (readers.length === others.length) return t('chat.status.readByAll');
   return t('chat.status.readBy', { names: readers.map(({ person }) => nameOf(person)).join(', ') });
+}
+
+/** "Today 19:00 · Corner Café". A title that names the place already is not repeated. */
+export function whenAndWhere(moment: NonNullable<Thread['moment']>, now: number) {
+  const when = capitalize(dayAndTime(moment.startsAt, now, moment.timeZone));
+  return moment.title.includes(moment.placeName) ? when : `${when} · ${moment.placeName}`;
 }

@@ -4,6 +4,8 @@ export const chat = {
     text: 'A chat opens when you connect with someone you’ve crossed, or join a Moment.',
     action: 'Find a Moment',
   },
+  noneOpen: { title: 'Choose a chat', text: 'Its messages will show here.' },
+  title: 'Chat: {{name}}',
   names: {
     deleted: 'Deleted user',
     closed: 'Closed chat',
@@ -21,14 +23,18 @@ export const chat = {
     unread_other: '{{count}} unread messages',
   },
   start: {
-    title: 'Say hello',
     direct: 'You and {{name}} are connected. Suggest a coffee or a walk.',
     moment: 'Everyone who is coming can read this chat. Say how to recognise you.',
   },
   messages: 'Messages',
+  news: 'New messages',
   earlier: 'Show earlier messages',
   latest: 'Go to the latest message',
-  composer: { label: 'Message', placeholder: 'Write a message', send: 'Send' },
+  composer: {
+    label: { direct: 'Message to {{name}}', moment: 'Message to everyone in {{name}}' },
+    placeholder: 'Write a message',
+    send: 'Send',
+  },
   tooLong_one: '{{count}} character too many',
   tooLong_other: '{{count}} characters too many',
   presets: { on_my_way: 'On my way', running_late: 'Running late' },
@@ -40,6 +46,7 @@ export const chat = {
     readBy: 'Read by {{names}}',
     readByAll: 'Read by everyone',
   },
+  failed: { text: 'Your message wasn’t sent.', show: 'Show' },
   retry: 'Retry',
   options: {
     open: 'Options for the message of {{time}}',

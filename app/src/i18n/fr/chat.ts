@@ -7,6 +7,8 @@ export const chat: Translation<typeof english> = {
     text: 'Une discussion s’ouvre quand une personne croisée devient un contact, ou quand vous rejoignez un Moment.',
     action: 'Trouver un Moment',
   },
+  noneOpen: { title: 'Choisissez une discussion', text: 'Ses messages s’afficheront ici.' },
+  title: 'Discussion\u00a0: {{name}}',
   names: {
     deleted: 'Compte supprimé',
     closed: 'Discussion fermée',
@@ -24,15 +26,19 @@ export const chat: Translation<typeof english> = {
     unread_other: '{{count}} messages non lus',
   },
   start: {
-    title: 'Dites bonjour',
     direct: '{{name}} et vous êtes en contact. Proposez un café ou une balade.',
     moment:
       'Toutes les personnes qui viennent lisent cette discussion. Dites comment vous reconnaître.',
   },
   messages: 'Messages',
+  news: 'Nouveaux messages',
   earlier: 'Voir les messages précédents',
   latest: 'Aller au dernier message',
-  composer: { label: 'Message', placeholder: 'Écrire un message', send: 'Envoyer' },
+  composer: {
+    label: { direct: 'Message pour {{name}}', moment: 'Message pour le groupe {{name}}' },
+    placeholder: 'Écrire un message',
+    send: 'Envoyer',
+  },
   tooLong_one: '{{count}} caractère de trop',
   tooLong_other: '{{count}} caractères de trop',
   presets: { on_my_way: 'J’arrive', running_late: 'J’ai du retard' },
@@ -44,6 +50,7 @@ export const chat: Translation<typeof english> = {
     readBy: 'Lu par {{names}}',
     readByAll: 'Lu par tout le monde',
   },
+  failed: { text: 'Votre message n’est pas parti.', show: 'Voir' },
   retry: 'Réessayer',
   options: {
     open: 'Options du message de {{time}}',
