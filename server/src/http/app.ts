@@ -7,7 +7,8 @@ import { LIMITS } from '#core/limits.ts';
 import { MINUTE } from '#core/time.ts';
 import type { Context } from '#server/context.ts';
 import { errorSender } from './errors.ts';
-import { serializerCompiler, validatorCompiler } from './schemas.ts';
+import { validatorCompiler } from './parse-requests.ts';
+import { serializerCompiler } from './write-answers.ts';
 
 const helmetFor = ({ MAP_TILES_URL }: Context['settings']) =>
   helmet({
