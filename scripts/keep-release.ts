@@ -9,6 +9,7 @@ import { scratchFolder } from '#dev/testing/scratch.ts';
 import { startWorld } from '#dev/testing/world.ts';
 import { sqliteFiles } from '#server/db/sqlite.ts';
 import { saveBackup } from '#server/ops/backup/save.ts';
+import { secretFile } from '#server/secret.ts';
 import manifest from '../package.json' with { type: 'json' };
 
 const release = join('dev/testing/releases', manifest.version);
@@ -23,7 +24,7 @@ await world.close();
 
 await mkdir(release, { recursive: true });
 await cp(join(data.path, 'photos'), join(release, 'photos'), { recursive: true });
-for (const file of [...Object.values(sqliteFiles(data.path)), backup]) {
+for (const file of [...Object.values(sqliteFiles(data.path)), secretFile(data.path), backup]) {
   await writeFile(join(release, `${basename(file)}.gz`), gzipSync(await readFile(file)));
 }
 await writeFile(

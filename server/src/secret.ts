@@ -1,16 +1,19 @@
-import { randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Settings } from './settings.ts';
 
-type Sources = Pick<Settings, 'SECRET' | 'DATA_DIR'>;
+export type SecretSources = Pick<Settings, 'SECRET' | 'DATA_DIR'>;
 
 export const secretFile = (dataDir: string) => join(dataDir, 'secret');
 
 export const newSecret = () => randomBytes(32).toString('base64url');
 
+/** Tells one secret from another, and gives neither away. */
+export const digestOf = (secret: string) => hash('sha256', secret);
+
 /** The `SECRET` setting, or else the one kept in the data folder. */
-export function findSecret({ SECRET, DATA_DIR }: Sources): string | undefined {
+export function findSecret({ SECRET, DATA_DIR }: SecretSources): string | undefined {
   const file = secretFile(DATA_DIR);
   return SECRET || (existsSync(file) && readFileSync(file, 'utf8').trim()) || undefined;
 }
@@ -22,5 +25,5 @@ export function keepSecret(dataDir: string, secret: string) {
 }
 
 /** Makes one if there is none. */
-export const loadSecret = (sources: Sources) =>
+export const loadSecret = (sources: SecretSources) =>
   findSecret(sources) ?? keepSecret(sources.DATA_DIR, newSecret());

@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { DestinationStream } from 'pino';
 import type { Context, Ports } from './context.ts';
+import type { OnQuery } from './db/database.ts';
 import { migrate } from './db/migrate.ts';
 import { openDatabase } from './db/open.ts';
 import { openBus } from './events/open-bus.ts';
@@ -12,16 +13,14 @@ import { mountOpenApi } from './http/openapi.ts';
 import { mountTypeface } from './http/page.ts';
 import { mountWebApp, type WebApp } from './http/web-app.ts';
 import { startScheduler, type Scheduler } from './jobs/scheduler.ts';
-import { deriveKeys } from './keyring.ts';
+import { openKeyring } from './keyring.ts';
 import { mountOps } from './ops/index.ts';
 import { createLogger } from './ops/log.ts';
-import { loadSecret } from './secret.ts';
 import type { Settings } from './settings.ts';
 
 export interface ServerOptions extends WebApp, Pick<Feature, 'mount'> {
   logTo?: DestinationStream;
-  /** Hears the text of every SQL statement. */
-  onQuery?: (text: string) => void;
+  onQuery?: OnQuery;
 }
 
 export interface Server {
@@ -45,7 +44,7 @@ export async function startServer(
     const db = opened.adopt(await openDatabase(settings, options.onQuery), (it) => it.close());
     await migrate(db);
     const events = opened.adopt(await openBus(settings, log), (it) => it.close());
-    const keys = deriveKeys(loadSecret(settings));
+    const keys = await openKeyring(db, settings);
     const ctx: Context = { ...ports, settings, keys, db, events, log, features };
 
     const everyJob = features.flatMap((feature) => feature.jobs ?? []);

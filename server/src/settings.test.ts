@@ -8,12 +8,14 @@ test('lists and addresses are read as people type them', () => {
       SMS_COUNTRIES: 'fr, ch',
       TRUST_PROXY: 'loopback 10.0.0.0/24',
       LOG_LEVEL: 'WARN',
+      TOWN_CENTRE: '47.218° N, 1.553° W',
     }),
   ).toMatchObject({
     PUBLIC_URL: 'https://town.example.org',
     SMS_COUNTRIES: ['FR', 'CH'],
     TRUST_PROXY: ['loopback', '10.0.0.0/24'],
     LOG_LEVEL: 'warn',
+    TOWN_CENTRE: { lat: 47.218, lng: -1.553 },
   });
 });
 
@@ -27,6 +29,8 @@ test.each([
   ['MAIL_FROM', 'Our Town'],
   ['SMS_COUNTRIES', 'France'],
   ['TRUST_PROXY', 'true'],
+  ['TOWN_CENTRE', 'Nantes'],
+  ['BACKUP_DAYS', '0'],
 ])('%s=%s is refused by name', (name, value) => {
   expect(() => readSettings({ [name]: value })).toThrow(`${name} must `);
 });

@@ -1,12 +1,14 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
+import { readPair } from './features/places/import/lists/degrees.ts';
 import { OperatorError } from './operator-error.ts';
 
 const text = z.string();
 
-const wholeNumber = (max: number) => {
-  const error = `must be a whole number from 0 to ${max}, in digits alone`;
-  return text.regex(/^\d+$/, error).transform(Number).pipe(z.number().max(max, error));
+const wholeNumber = (max: number, min = 0) => {
+  const error = `must be a whole number from ${min} to ${max}, in digits alone`;
+  const inRange = z.number().min(min, error).max(max, error);
+  return text.regex(/^\d+$/, error).transform(Number).pipe(inRange);
 };
 
 const listOf = (item: z.ZodType<string, string>) =>
@@ -17,12 +19,24 @@ const address = (protocol: RegExp, example: string) =>
 
 const webAddress = (example: string) => address(/^https?$/, example);
 
+/** A deleted account must have left the backups too by then. */
+const LONGEST_ERASURE_DAYS = 30;
+
 const ENCODED = '(percent-encode any % # / ? or @ in the password)';
 
 const proxy = z.union(
   [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])],
   'must list the addresses of your proxies: an IP address, a range such as 10.0.0.0/24, loopback or uniquelocal',
 );
+
+const point = text.transform((value, { addIssue }) => {
+  try {
+    return readPair(value);
+  } catch {
+    addIssue('must be a latitude and a longitude, such as 47.218, -1.553');
+    return z.NEVER;
+  }
+});
 
 const schema = z.object({
   PORT: wholeNumber(65_535).default(3000),
@@ -43,6 +57,12 @@ const schema = z.object({
     .optional(),
   /** Without it, one is made at first start and kept in the data folder. */
   SECRET: text.min(32, 'must be at least 32 random characters').optional(),
+  /** Only `proximity rekey` reads it. */
+  OLD_SECRET: text.optional(),
+
+  /** Without it, the server makes no backups of its own. */
+  BACKUP_DIR: text.optional(),
+  BACKUP_DAYS: wholeNumber(LONGEST_ERASURE_DAYS, 1).default(7),
 
   SMTP_URL: address(/^smtps?$/, `smtp://user:password@mail.example.org:587 ${ENCODED}`).optional(),
   MAIL_FROM: text
@@ -78,6 +98,7 @@ const schema = z.object({
     .default('https://tiles.openfreemap.org/planet'),
 
   TOWN_NAME: text.default('Proximity'),
+  TOWN_CENTRE: point.optional(),
   OPERATOR_NAME: text.optional(),
   OPERATOR_EMAIL: z.email('must be an e-mail address').optional(),
 
@@ -119,6 +140,10 @@ interface Lifted {
 
 export type Settings = z.infer<typeof schema> & { lifted?: Lifted };
 export type Environment = Record<string, string | undefined>;
+
+/** The e-mail address at which the operator is reached. */
+export const contactOf = ({ OPERATOR_EMAIL, MAIL_FROM }: Settings) =>
+  OPERATOR_EMAIL ?? MAIL_FROM?.replace(/.*<|>/g, '');
 
 /** Names every problem at once. It never repeats a value, since many are secret. */
 export function readSettings(env: Environment): Settings {

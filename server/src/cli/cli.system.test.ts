@@ -1,5 +1,6 @@
 import { readFile, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { eventually } from '#dev/testing/eventually.ts';
 import { freePort } from '#dev/testing/free-port.ts';
 import { startHttpMock } from '#dev/testing/http-mock.ts';
 import { startMachine } from '#dev/testing/machine.ts';
@@ -45,17 +46,30 @@ test("a second node starts only with the town's secret", async () => {
   await Promise.all([machine.serve(), machine.serve()]);
 
   await expect(machine.serve({ DATA_DIR: 'other' })).rejects.toThrow('Set SECRET');
+  const { stdout } = await machine.run(['doctor'], { SECRET: 'another'.repeat(5) });
+  expect(stdout).toMatch(/FIX +Database +This town has another secret/);
   const SECRET = await readFile(join(machine.folder, 'data/secret'), 'utf8');
   await machine.serve({ DATA_DIR: 'other', SECRET });
 });
 
-test('a SQLite town has one server at a time, and a killed one leaves no lock', async () => {
+test('a SQLite folder has one server at a time, and a killed one leaves no lock', async () => {
   await using machine = await startMachine();
-  const first = await machine.serve();
-  await expect(machine.serve()).rejects.toThrow('Another "proximity serve" is running');
+  const first = await machine.demo();
+  await expect(machine.demo()).rejects.toThrow('Proximity is running on the folder');
 
   await first.stop('SIGKILL');
-  expect((await fetch(`${(await machine.serve()).url}/readyz`)).status).toBe(200);
+  expect((await fetch(`${(await machine.demo()).url}/readyz`)).status).toBe(200);
+});
+
+test('with BACKUP_DIR, the server makes a backup that restores and can be rekeyed', async () => {
+  await using machine = await startMachine({ env: { BACKUP_DIR: 'backups' } });
+  const { printed } = await machine.serve();
+  await eventually(() => expect(printed.stdout).toContain('Backed up'));
+
+  const [file] = /backups.daily-[\d-]+\.backup/.exec(printed.stdout);
+  const moved = { DATA_DIR: 'restored', SECRET: 'another'.repeat(5) };
+  expect(await machine.run(['restore', file], moved)).toMatchObject(failure('set SECRET', 0));
+  expect((await machine.run(['rekey'], moved)).stdout).toContain('has its new secret');
 });
 
 test('init writes private settings that doctor accepts, and never overwrites them', async () => {
@@ -101,6 +115,9 @@ test('doctor tries each part, and names the setting to fix', async () => {
     TWILIO_AUTH_TOKEN: 'wrong',
     TWILIO_FROM: 'Town',
     SMS_COUNTRIES: 'FR',
+    BACKUP_DIR: '.env/backups',
+    WEB_ROOT: 'none',
+    PORT: new URL(twilio.url).port,
   });
   expect(code).toBe(1);
   expect(stdout).toMatch(/note Settings .*SMTP_ULR/);
@@ -111,6 +128,9 @@ test('doctor tries each part, and names the setting to fix', async () => {
   expect(stdout).toMatch(/FIX +SMS .*20003.*\n.*TWILIO_AUTH_TOKEN/);
   expect(stdout).toMatch(/FIX +Push .*503.*\n.*EXPO_ACCESS_TOKEN/);
   expect(stdout).toMatch(/FIX +HTTPS .*no location.*PUBLIC_URL/);
+  expect(stdout).toMatch(/FIX +Backups .*\n.*BACKUP_DIR/);
+  expect(stdout).toMatch(/FIX +Port .*EADDRINUSE.*\n.*PORT/);
+  expect(stdout).toMatch(/FIX +Web app +WEB_ROOT/);
 });
 
 test('a moderator is named by the address they sign in with, however it is typed', async () => {

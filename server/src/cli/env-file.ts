@@ -36,7 +36,9 @@ export function parseEnvFile(bytes: Uint8Array): Environment {
 export const readEnvFile = () => (existsSync(ENV_FILE) ? parseEnvFile(readFileSync(ENV_FILE)) : {});
 
 /** The environment wins over the file. */
-export const loadSettings = () => readSettings({ ...readEnvFile(), ...process.env });
+export const readEnvironment = (): Environment => ({ ...readEnvFile(), ...process.env });
+
+export const loadSettings = () => readSettings(readEnvironment());
 
 /** In the wrong folder, a command would work on a new, empty town and seem to have succeeded. */
 export function loadTownSettings() {

@@ -65,7 +65,8 @@ export async function init(given: Answers) {
   }
   sections.push(
     '# The reverse proxy that adds HTTPS. Only it may say which address a request came from.\nTRUST_PROXY=loopback',
-    `# Signs sign-ins. Changing it signs everyone out.\n${line('SECRET', townSecret())}`,
+    '# The server keeps a week of daily backups here.\nBACKUP_DIR=backups',
+    `# The town opens only with this. "proximity rekey" changes it.\n${line('SECRET', townSecret())}`,
     `# The bearer token that opens /metrics.\nMETRICS_TOKEN=${newSecret()}`,
   );
   await writeFile(ENV_FILE, `${sections.join('\n\n')}\n`, { mode: 0o600, flag: 'wx' });

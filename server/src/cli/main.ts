@@ -102,6 +102,17 @@ program
   .argument('<file>')
   .action(lazily(backups, 'restore'));
 
+program
+  .command('rekey')
+  .description("change the town's secret, which signs everyone out")
+  .option('--lost', 'do without the old secret')
+  .addHelpText(
+    'after',
+    '\nStop every server. In .env, rename SECRET to OLD_SECRET and add a new SECRET. Run this,' +
+      '\nthen start again. Every suspension holds, but with --lost those of deleted accounts end.',
+  )
+  .action(lazily(() => import('./rekey.ts'), 'rekey'));
+
 try {
   await program.parseAsync();
 } catch (error) {

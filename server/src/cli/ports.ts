@@ -1,10 +1,12 @@
 import { join } from 'node:path';
 import { diskPhotoStore } from '#server/adapters/disk-photos.ts';
+import { createPushSender } from '#server/adapters/push.ts';
 import { s3PhotoStore } from '#server/adapters/s3-photos.ts';
 import { smtpSender } from '#server/adapters/smtp.ts';
 import { twilioSender } from '#server/adapters/twilio.ts';
 import { OperatorError } from '#server/operator-error.ts';
-import type { Settings } from '#server/settings.ts';
+import { loadSecret } from '#server/secret.ts';
+import { contactOf, type Settings } from '#server/settings.ts';
 
 export function mailOf({ SMTP_URL, MAIL_FROM }: Settings) {
   if (SMTP_URL && MAIL_FROM) return smtpSender(SMTP_URL, MAIL_FROM);
@@ -20,7 +22,14 @@ export function smsOf(settings: Settings) {
   return twilioSender({ url: settings.TWILIO_URL, sid, token, from });
 }
 
-export function photosOf(settings: Settings) {
+export const pushOf = (settings: Settings) =>
+  createPushSender({
+    secret: loadSecret(settings),
+    contact: `mailto:${contactOf(settings)}`,
+    expoAccessToken: settings.EXPO_ACCESS_TOKEN,
+  });
+
+export function photoStoreOf(settings: Settings) {
   const { S3_ACCESS_KEY_ID: accessKeyId, S3_SECRET_ACCESS_KEY: secretAccessKey } = settings;
   const { S3_URL: url, S3_REGION: region } = settings;
   return url && accessKeyId && secretAccessKey

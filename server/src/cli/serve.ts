@@ -1,37 +1,29 @@
-import { createPushSender } from '#server/adapters/push.ts';
-import { OperatorError } from '#server/operator-error.ts';
-import { findSecret, loadSecret } from '#server/secret.ts';
 import { startServer } from '#server/server.ts';
-import { claimData } from './database.ts';
-import { ENV_FILE, loadSettings } from './env-file.ts';
+import { CHECKS } from './checks/index.ts';
+import { claimData } from './claim.ts';
+import { startDailyBackups } from './daily-backups.ts';
+import { loadSettings } from './env-file.ts';
 import { releaseMemoryWhenIdle } from './idle-memory.ts';
-import { mailOf, photosOf, smsOf } from './ports.ts';
-import { becomeSoleServer } from './sole-server.ts';
+import { mailOf, photoStoreOf, pushOf, smsOf } from './ports.ts';
 import { stopOnSignal } from './stop.ts';
 import { webRootOf } from './web-app.ts';
 
 export async function serve() {
   const settings = loadSettings();
-  const mail = mailOf(settings);
-  // First, so that a newer release does not migrate the database under a server that still runs.
-  const lock = settings.DATABASE_URL ? null : becomeSoleServer(settings.DATA_DIR);
-  await claimData(settings, 'serve');
-  if (settings.DATABASE_URL && !findSecret(settings)) {
-    throw new OperatorError(
-      `This town has a secret already, and every node needs the same one. Set SECRET to it: it is in the first node's ${ENV_FILE}, or in the file "secret" of its DATA_DIR. A new SECRET signs everyone out.`,
-    );
-  }
-
-  const push = createPushSender({
-    secret: loadSecret(settings),
-    contact: `mailto:${settings.OPERATOR_EMAIL ?? settings.MAIL_FROM?.replace(/.*<|>/g, '')}`,
-    expoAccessToken: settings.EXPO_ACCESS_TOKEN,
-  });
+  for (const check of CHECKS) await check.require?.(settings);
+  const lock = await claimData(settings, 'serve');
   const server = await startServer(
     settings,
-    { clock: Date, mail, sms: smsOf(settings), push, photos: photosOf(settings) },
+    {
+      clock: Date,
+      mail: mailOf(settings),
+      sms: smsOf(settings),
+      push: pushOf(settings),
+      photos: photoStoreOf(settings),
+    },
     { webRoot: await webRootOf(settings) },
   );
+  const backups = startDailyBackups(server.ctx);
 
   const { log } = server.ctx;
   if (!settings.PUBLIC_URL?.startsWith('https:')) {
@@ -40,8 +32,9 @@ export async function serve() {
   releaseMemoryWhenIdle();
   stopOnSignal(async () => {
     log.info('Stopping');
+    backups?.stop();
     await server.close();
-    lock?.release();
+    lock?.[Symbol.dispose]();
     log.info('Stopped');
   });
   log.info({ url: server.url, database: server.ctx.db.engine }, 'Ready');

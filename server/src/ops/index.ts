@@ -1,6 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 import { refusal } from '#core/contract/errors.ts';
 import type { Context } from '#server/context.ts';
+import { keysOf, WRONG_SECRET } from '#server/keyring.ts';
+import { findSecret } from '#server/secret.ts';
 import { drainOnClose } from './drain.ts';
 import { shedOverload } from './overload.ts';
 
@@ -26,13 +28,15 @@ export async function mountOps(app: FastifyInstance, ctx: Context) {
     });
   }
 
+  const secret = findSecret(settings);
   app.get('/healthz', () => ({ status: 'ok' }));
   app.get('/readyz', async () => {
     try {
-      await ctx.db.read.selectFrom('migrations').select('name').limit(1).execute();
+      // Also takes out of service a node that was left running through a change of secret.
+      if (!(await keysOf(ctx.db.read, secret))) throw new Error(WRONG_SECRET);
       return { status: 'ok' };
     } catch (err) {
-      log.warn({ err }, 'The database does not answer');
+      log.warn({ err }, 'Not ready');
       throw refusal('unavailable', { retryAfterSeconds: 2 });
     }
   });

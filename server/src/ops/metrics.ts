@@ -4,6 +4,7 @@ import { refusal } from '#core/contract/errors.ts';
 import { SECOND } from '#core/time.ts';
 import type { Context } from '#server/context.ts';
 import { isSameSecret } from '#server/same-secret.ts';
+import { latestDaily } from './backup/daily.ts';
 
 const OUTBOX_TABLES = ['notices', 'pushQueue', 'mailQueue'] as const;
 
@@ -62,10 +63,22 @@ function measureBacklog({ db, clock }: Context, registry: Registry) {
   };
 }
 
+function measureBackups(folder: string, registry: Registry) {
+  new Gauge({
+    name: 'proximity_backup_age_seconds',
+    help: 'How long ago the latest daily backup was made.',
+    registers: [registry],
+    async collect() {
+      this.set(((await latestDaily(folder))?.ageMs ?? Infinity) / SECOND);
+    },
+  });
+}
+
 export function mountMetrics(app: FastifyInstance, ctx: Context, token: string) {
   const registry = new Registry();
   collectDefaultMetrics({ register: registry });
   measureTraffic(app, registry);
+  if (ctx.settings.BACKUP_DIR) measureBackups(ctx.settings.BACKUP_DIR, registry);
   const refreshBacklog = measureBacklog(ctx, registry);
 
   app.get('/metrics', async ({ headers }, reply) => {

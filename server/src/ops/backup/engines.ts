@@ -3,7 +3,7 @@ import type { Database, Engine, Sql } from '#server/db/database.ts';
 import type { Row } from './format.ts';
 import type { Table } from './schema.ts';
 
-const PAGE_ROWS = 2000;
+const ROWS_PER_PAGE = 2000;
 
 /** What a backup must ask of each engine in its own words. */
 interface Dialect {
@@ -35,7 +35,8 @@ export const DIALECTS: Record<Engine, Dialect> = {
     async *pages(sql, table) {
       const page: Row[] = [];
       const rows = sql.selectFrom(raw<Row>`(${allRows(table)})`.as('rows')).selectAll();
-      for await (const row of rows.stream()) if (page.push(row) === PAGE_ROWS) yield page.splice(0);
+      for await (const row of rows.stream())
+        if (page.push(row) === ROWS_PER_PAGE) yield page.splice(0);
       if (page.length > 0) yield page;
     },
     lastKey: (sql, table) =>
@@ -56,7 +57,7 @@ export const DIALECTS: Record<Engine, Dialect> = {
     async *pages(sql, table) {
       await raw`declare backup no scroll cursor for ${allRows(table)}`.execute(sql);
       const next = async () =>
-        (await raw<Row>`fetch ${raw.lit(PAGE_ROWS)} backup`.execute(sql)).rows;
+        (await raw<Row>`fetch ${raw.lit(ROWS_PER_PAGE)} backup`.execute(sql)).rows;
       for (let page = await next(); page.length > 0; page = await next()) yield page;
       await raw`close backup`.execute(sql);
     },

@@ -1,5 +1,3 @@
-import { hash } from 'node:crypto';
-
 export type Row = Record<string, string | number | Buffer | null>;
 
 /** `backup.json`. Beside it are `tables/NAME/PAGE.json` and `photos/NAME`. */
@@ -13,8 +11,6 @@ export interface Manifest {
   /** Absent if the backup was taken without the town's settings. */
   secretDigest?: string;
 }
-
-export const digestOf = (secret?: string) => secret && hash('sha256', secret);
 
 export const MANIFEST = 'backup.json';
 export const PHOTOS = 'photos/';

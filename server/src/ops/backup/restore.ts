@@ -5,11 +5,12 @@ import type { Database, Engine, Sql } from '#server/db/database.ts';
 import { migrate } from '#server/db/migrate.ts';
 import { migrations } from '#server/db/migrations/index.ts';
 import { requireFile } from '#server/given-file.ts';
+import { keysOf, recordSecret } from '#server/keyring.ts';
 import { OperatorError } from '#server/operator-error.ts';
 import { findSecret, keepSecret, secretFile } from '#server/secret.ts';
 import { openArchive, type Archive } from './archive.ts';
 import { DIALECTS } from './engines.ts';
-import { decodePage, digestOf, MANIFEST, pageName, PHOTOS, type Manifest } from './format.ts';
+import { decodePage, MANIFEST, pageName, PHOTOS, type Manifest } from './format.ts';
 import { migrationsNamed, tablesOf } from './schema.ts';
 import { eachPhoto, type Town } from './town.ts';
 
@@ -97,16 +98,17 @@ export async function restoreBackup(town: Town, file: string) {
   using archive = openArchive(file);
   const manifest = JSON.parse(archive.read(MANIFEST).toString()) as Manifest;
 
-  return await DIALECTS[db.engine].writeAll(db, async (...files) => {
-    await restoreTables(town, archive, manifest, files);
+  return await DIALECTS[db.engine].writeAll(db, async (main, crossings) => {
+    await restoreTables(town, archive, manifest, [main, crossings]);
     const photoFiles = await restorePhotos(town, archive);
     if (manifest.secret) await restoreSecret(settings.DATA_DIR, manifest.secret);
-    const digest = digestOf(findSecret(settings));
+    // Release 0.1.0 recorded its secret only in the manifest.
+    if (manifest.secretDigest) await recordSecret(main, manifest.secretDigest);
     return {
       createdAt: manifest.createdAt,
-      members: await countMembers(files[0]),
+      members: await countMembers(main),
       photoFiles,
-      sameSecret: digest !== undefined && digest === manifest.secretDigest,
+      sameSecret: (await keysOf(main, findSecret(settings))) !== null,
       holdsSecret: manifest.secret !== undefined,
     };
   });

@@ -1,24 +1,17 @@
 import { existsSync } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
-import { sql as raw } from 'kysely';
-import type { Database, Sql } from '#server/db/database.ts';
 import { OperatorError } from '#server/operator-error.ts';
-import { findSecret } from '#server/secret.ts';
+import { digestOf, findSecret } from '#server/secret.ts';
+import { appliedMigrations } from '../stored-schema.ts';
 import { createArchive, type NewArchive } from './archive.ts';
 import { DIALECTS } from './engines.ts';
-import { digestOf, encodePage, MANIFEST, pageName, type Manifest } from './format.ts';
+import { encodePage, MANIFEST, pageName, type Manifest } from './format.ts';
 import { FILES_OF, savePhotos, type PhotoPage } from './save-photos.ts';
 import { migrationsNamed, tablesOf } from './schema.ts';
 import type { Town } from './town.ts';
 
 /** Where members have been or have looked, and codes that expire in minutes. */
 export const LEFT_OUT = ['tracks', 'pingRounds', 'dots', 'mapSquares', 'challenges'];
-
-async function appliedMigrations(sql: Sql, { engine }: Database) {
-  const others = engine === 'sqlite' ? raw`union select name from crossed.migrations` : raw``;
-  const { rows } = await raw<{ name: string }>`select name from migrations ${others}`.execute(sql);
-  return rows.map(({ name }) => name);
-}
 
 const saveTables = ({ db, progress }: Town, archive: NewArchive) =>
   db.read.transaction().execute(async (sql) => {
@@ -59,7 +52,7 @@ async function saveTo(town: Town, file: string) {
     migrations,
     tables,
     secret: town.settings.SECRET ? undefined : secret,
-    secretDigest: digestOf(secret),
+    secretDigest: secret && digestOf(secret),
   };
   archive.add(MANIFEST, Buffer.from(JSON.stringify(manifest)));
   archive.commit();

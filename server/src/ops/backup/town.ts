@@ -1,4 +1,3 @@
-import { sql as raw } from 'kysely';
 import type { Context } from '#server/context.ts';
 
 export interface Town extends Pick<Context, 'db' | 'photos' | 'settings'> {
@@ -16,13 +15,4 @@ export async function eachPhoto<Photo>(
     for (const photo of photos) await copy(photo);
   };
   await Promise.all(Array.from({ length: PHOTOS_AT_ONCE }, copyRest));
-}
-
-export async function hasTables({ db }: Pick<Town, 'db'>) {
-  const { rows } = await (
-    db.engine === 'sqlite'
-      ? raw`select 1 from sqlite_schema where name = 'members'`
-      : raw`select 1 where to_regclass('members') is not null`
-  ).execute(db.read);
-  return rows.length > 0;
 }
