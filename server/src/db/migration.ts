@@ -1,4 +1,9 @@
-import { sql, type ColumnDefinitionBuilder, type CreateTableBuilder } from 'kysely';
+import {
+  sql,
+  type ColumnDefinitionBuilder,
+  type CreateTableBuilder,
+  type RawBuilder,
+} from 'kysely';
 import type { Engine, Sql } from './database.ts';
 
 type Column = ColumnDefinitionBuilder;
@@ -15,10 +20,13 @@ export const pointsTo = (table: string) => (column: Column) =>
   column.references(`${table}.key`).onDelete('set null');
 
 /** The few places where the two engines' DDL differs. */
-export function migrationKit({ schema }: Sql, engine: Engine) {
+export function migrationKit(db: Sql, engine: Engine) {
+  const { schema } = db;
   const sqlite = engine === 'sqlite';
   return {
     schema,
+    /** A statement that fills or changes rows. */
+    run: (statement: RawBuilder<unknown>) => ({ execute: () => statement.execute(db) }),
     /** A table whose integer `key` is never used twice. */
     keyedTable: (name: string) =>
       schema

@@ -11,6 +11,9 @@ import { places } from './009-places.ts';
 import { notifications } from './010-notifications.ts';
 import { moderation } from './011-moderation.ts';
 import { momentVersions } from './012-moment-versions.ts';
+import { momentEditions } from './013-moment-editions.ts';
+import { secret } from './015-secret.ts';
+import { safety } from './014-safety.ts';
 
 /** In order. A released migration is never edited: add another. */
 export const migrations: Record<string, Migration> = {
@@ -26,4 +29,7 @@ export const migrations: Record<string, Migration> = {
   '010-notifications': notifications,
   '011-moderation': moderation,
   '012-moment-versions': momentVersions,
+  '013-moment-editions': momentEditions,
+  '014-safety': safety,
+  '015-secret': secret,
 };

@@ -13,7 +13,7 @@ import { openCursor, PAGE_ROWS, toPage } from '#server/http/paging.ts';
 import { memberThreads } from './membership.ts';
 import { toMessage, type MessageRow } from './messages.ts';
 import { unreadCount } from './unread.ts';
-import { visibleTo } from './visible.ts';
+import { senderIdFor, visibleTo } from './visible.ts';
 
 const lastVisibleMessage = raw<number>`(
   select messages.key from messages
@@ -33,7 +33,8 @@ const threadRows = (sql: Sql) =>
     .select([partnerKey.as('partnerKey'), unreadCount.as('unread')])
     .select(['moments.id as momentId', 'title', 'moments.activity', 'placeName', 'timeZone'])
     .select(['startsAt', 'endsAt', 'cancelledAt'])
-    .select(['last.id', 'sender.id as senderId', 'body', 'preset', 'sentAt']);
+    .select(['last.id', 'body', 'preset', 'sentAt'])
+    .select(senderIdFor(sql, raw.ref('mine.memberKey'), 'last.id'));
 
 const selectPage = prepared((sql, $: Slots<{ viewer: number; activeAt: number; key: number }>) =>
   threadRows(sql)

@@ -21,6 +21,16 @@ export interface ChatTables {
     /** Orders the member's list. A message hidden from them does not move it. */
     activeAt: number;
   };
+  /** A stretch of time that a member spent in a thread. It tells who has dealt with whom. */
+  threadSpells: {
+    key: Generated<number>;
+    /** Names the member to their acquaintances. In a direct thread, both take the thread's id. */
+    id: string;
+    threadKey: number;
+    memberKey: number;
+    joinedAt: number;
+    leftAt: number | null;
+  };
   messages: {
     key: Generated<number>;
     id: string;

@@ -9,12 +9,17 @@ interface ThreadRef {
 
 const pair = (a: number, b: number) => ({ memberA: Math.min(a, b), memberB: Math.max(a, b) });
 
-async function addMembers(change: Change, thread: ThreadRef, memberKeys: number[]) {
-  const seat = { threadKey: thread.key, readUpTo: 0, activeAt: change.now };
-  await change.sql
+async function addMembers(change: Change, thread: ThreadRef, memberKeys: number[], id: string) {
+  const { sql, now } = change;
+  const seats = memberKeys.map((memberKey) => ({ threadKey: thread.key, memberKey }));
+  await sql
     .insertInto('threadMembers')
-    .values(memberKeys.map((memberKey) => ({ ...seat, memberKey })))
+    .values(seats.map((seat) => ({ ...seat, readUpTo: 0, activeAt: now })))
     .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  await sql
+    .insertInto('threadSpells')
+    .values(seats.map((seat) => ({ ...seat, id, joinedAt: now })))
     .execute();
   change.hint(memberKeys, 'thread', thread.id);
 }
@@ -29,7 +34,7 @@ export async function openDirectThread(change: Change, a: number, b: number) {
     )
     .returning(['key', 'id'])
     .executeTakeFirstOrThrow();
-  await addMembers(change, thread, [a, b]);
+  await addMembers(change, thread, [a, b], thread.id);
   return thread.id;
 }
 
@@ -71,17 +76,37 @@ const momentThread = ({ sql }: Change, momentKey: number) =>
     .executeTakeFirstOrThrow();
 
 export async function joinMomentThread(change: Change, momentKey: number, memberKey: number) {
-  await addMembers(change, await momentThread(change, momentKey), [memberKey]);
+  await addMembers(change, await momentThread(change, momentKey), [memberKey], randomUUID());
+}
+
+/** Makes the member an acquaintance of those in the thread, without letting them in. */
+export async function introduceToMomentThread(
+  change: Change,
+  momentKey: number,
+  memberKey: number,
+) {
+  const { key: threadKey } = await momentThread(change, momentKey);
+  await change.sql
+    .insertInto('threadSpells')
+    .values({ id: randomUUID(), threadKey, memberKey, joinedAt: change.now, leftAt: change.now })
+    .execute();
 }
 
 /** The member's unread count and subscriptions go too. Their messages stay. */
 export async function leaveMomentThread(change: Change, momentKey: number, memberKey: number) {
   const thread = await momentThread(change, momentKey);
+  const seat = { threadKey: thread.key, memberKey };
   const { numDeletedRows } = await change.sql
     .deleteFrom('threadMembers')
-    .where((where) => where.and({ threadKey: thread.key, memberKey }))
+    .where((where) => where.and(seat))
     .executeTakeFirst();
   if (!numDeletedRows) return;
+  await change.sql
+    .updateTable('threadSpells')
+    .set({ leftAt: change.now })
+    .where((where) => where.and(seat))
+    .where('leftAt', 'is', null)
+    .execute();
   change.emit({ type: 'access', members: [memberKey] });
   change.hint([memberKey], 'thread', thread.id);
 }

@@ -11,6 +11,7 @@ import type { Context } from '#server/context.ts';
 import type { Sql } from '#server/db/database.ts';
 import { spend } from '#server/db/rate-limits.ts';
 import { transact, type Change } from '#server/events/change.ts';
+import { introduceToMomentThread } from '#server/features/chat/threads.ts';
 import { welcome } from '#server/features/moments/guests.ts';
 import { openMoment } from '#server/features/moments/hosting.ts';
 import { locate } from '#server/features/moments/plan.ts';
@@ -88,6 +89,8 @@ export async function meetNow(ctx: Context, viewer: Viewer, personId: string, ch
     if (await declinedLately(change, viewer.key, guestKey)) {
       await roster.move(guestKey, 'declined', { standing: 'welcome' });
     } else await welcome(roster, viewer.key, [{ key: guestKey }]);
+    // Answered or not, it lets the guest report its sender later.
+    await introduceToMomentThread(change, roster.moment.key, guestKey);
     await roster.settle();
     return roster.moment.id;
   });
