@@ -29,6 +29,27 @@ export function readPhone(typed: string, region = '') {
   return phone;
 }
 
+/** An e-mail address, or a phone number with its + code. */
+export function parseAddress(typed: string) {
+  try {
+    return isEmail(typed) ? readEmail(typed) : readPhone(typed).number;
+  } catch {
+    return undefined;
+  }
+}
+
 /** Stands for an address in rows that outlive its account. */
 export const hashAddress = ({ keys }: Pick<Context, 'keys'>, address: string) =>
   createHmac('sha256', keys.addresses).update(address).digest('base64url');
+
+/** Mail providers ignore what follows a + in a name, and Gmail ignores its dots too. */
+function mailboxOf(address: string) {
+  const [name = '', domain] = address.replace(/(?<=.)\+.*@/, '@').split('@');
+  if (domain === undefined) return address;
+  const gmail = domain === 'gmail.com' || domain === 'googlemail.com';
+  return gmail ? `${name.replaceAll('.', '')}@gmail.com` : `${name}@${domain}`;
+}
+
+/** The same for every spelling of an address that reaches one inbox. */
+export const hashMailbox = (ctx: Pick<Context, 'keys'>, address: string) =>
+  hashAddress(ctx, mailboxOf(address));

@@ -1,3 +1,5 @@
+import { ApiError } from '#core/api-error.ts';
+import { refusal } from '#core/contract/errors.ts';
 import { LIMITS } from '#core/limits.ts';
 import { HOUR } from '#core/time.ts';
 import type { Viewer } from '#server/access/viewer.ts';
@@ -17,9 +19,8 @@ const selectSessions = prepared((sql, $: Slots<{ ids: string[] }>) =>
     .leftJoin('moderators', 'moderators.address', 'members.address')
     .select(['members.key', 'members.id', 'language', 'visibility', 'openUntil', 'onboardedAt'])
     .select(['sessions.key as sessionKey', 'lastUsedAt', 'moderators.address as moderatorAddress'])
-    .select('sessions.id as sessionId')
-    .where($.includes('ids', 'sessions.id'))
-    .where('suspendedAt', 'is', null),
+    .select(['sessions.id as sessionId', 'suspendedAt'])
+    .where($.includes('ids', 'sessions.id')),
 );
 
 const findSession = gathered(async (sql: Sql, ids: string[]) => {
@@ -28,7 +29,17 @@ const findSession = gathered(async (sql: Sql, ids: string[]) => {
   return ids.map((id) => byId.get(id));
 });
 
-/** The member that a token signs in, unless it is forged, revoked, idle or suspended. */
+/** A 401, as for any sign-in that has ended, but with the moderator's reason. */
+async function suspensionOf({ db }: Context, memberKey: number) {
+  const suspension = await db.read
+    .selectFrom('suspensions')
+    .select('reason')
+    .where('memberKey', '=', memberKey)
+    .executeTakeFirst();
+  return new ApiError(401, refusal('suspended', suspension).body);
+}
+
+/** The member that a token signs in, unless it is forged, revoked or idle. Throws if suspended. */
 export async function authenticate(
   ctx: Context,
   token: string | undefined,
@@ -37,6 +48,7 @@ export async function authenticate(
   const row = id && (await findSession(ctx.db.read, id));
   const now = ctx.clock.now();
   if (!row || now - row.lastUsedAt >= LIMITS.signInIdleMs) return null;
+  if (row.suspendedAt !== null) throw await suspensionOf(ctx, row.key);
 
   if (now - row.lastUsedAt >= TOUCH_MS) {
     await ctx.db

@@ -1,13 +1,14 @@
 import type { authRoutes } from '#core/auth/contract.ts';
 import { assertOwnOrigin, clearTokenCookie, setTokenCookie } from '#server/http/credentials.ts';
 import type { Handlers } from '#server/http/handler.ts';
+import { contactOf } from '#server/settings.ts';
 import { sendCode } from './codes.ts';
 import { endSignIn, listSignIns, signIn } from './sessions.ts';
 
 export const handlers: Handlers<typeof authRoutes> = {
   'GET /server': ({ settings, sms }) => ({
     name: settings.TOWN_NAME,
-    contact: settings.OPERATOR_EMAIL ?? null,
+    contact: contactOf(settings) ?? null,
     phoneSignIn: sms !== undefined,
   }),
 

@@ -5,23 +5,34 @@ import { LIMITS } from '#core/limits.ts';
 import { toInstant } from '#core/time.ts';
 import type { Viewer } from '#server/access/viewer.ts';
 import type { Context } from '#server/context.ts';
+import type { Sql } from '#server/db/database.ts';
 import { transact } from '#server/events/change.ts';
 import type { Body } from '#server/http/handler.ts';
-import { hashAddress } from './address.ts';
+import { hashAddress, hashMailbox } from './address.ts';
 import { redeemCode } from './codes.ts';
 import { signToken } from './tokens.ts';
+
+/** Another spelling of a suspended address opens no account. One that has an account keeps it. */
+async function refuseSuspended(ctx: Context, sql: Sql, address: string) {
+  const account = sql.selectFrom('members').select('key').where('address', '=', address);
+  const suspension = await sql
+    .selectFrom('suspensions')
+    .select('reason')
+    .where(({ eb, not, exists }) =>
+      eb.or([
+        eb('addressHash', '=', hashAddress(ctx, address)),
+        eb('mailboxHash', '=', hashMailbox(ctx, address)).and(not(exists(account))),
+      ]),
+    )
+    .executeTakeFirst();
+  if (suspension) throw refusal('suspended', suspension);
+}
 
 /** The first sign-in of an address makes its account. */
 export async function signIn(ctx: Context, proof: Body<'POST /auth/session'>) {
   const sessionId = randomUUID();
   const member = await redeemCode(ctx, proof, async ({ sql, now }, { address, language }) => {
-    const suspension = await sql
-      .selectFrom('suspensions')
-      .select('reason')
-      .where('addressHash', '=', hashAddress(ctx, address))
-      .executeTakeFirst();
-    if (suspension) throw refusal('suspended', suspension);
-
+    await refuseSuspended(ctx, sql, address);
     const found = await sql
       .insertInto('members')
       .values({ id: randomUUID(), address, language, createdAt: now })

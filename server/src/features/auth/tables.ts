@@ -22,5 +22,10 @@ export interface AuthTables {
   /** By address, so that an operator can name a moderator who has not signed up yet. */
   moderators: { address: string };
   /** By the address's keyed hash, so that a suspension outlives the account and names nobody. */
-  suspensions: { addressHash: string; memberKey: number | null; reason: string };
+  suspensions: {
+    addressHash: string;
+    mailboxHash: string;
+    memberKey: number | null;
+    reason: string;
+  };
 }
