@@ -9,3 +9,6 @@ export const MODERATOR_ACTIONS = [
   'reinstate',
 ] as const;
 export type ModeratorAction = (typeof MODERATOR_ACTIONS)[number];
+
+/** How many of the messages before a reported one go with it. */
+export const QUOTED_MESSAGES = 10;

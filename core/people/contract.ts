@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { byId, day, id, list, paged } from '../contract/fields.ts';
 import type { ErrorTable, RouteTable } from '../contract/route.ts';
+import { ACTIVITIES } from '../moments/activities.ts';
 import { about } from '../profile/contract.ts';
 
 /** Another member as the viewer may see them. Optional fields are there only once revealed. */
@@ -32,13 +33,26 @@ export type PersonDetail = z.infer<typeof personDetail>;
 const blocked = z.object({
   /** The block's own id. A block made through a Moment must not give the member's. */
   id,
-  /** The name or initial that the blocker knew at the time, or "?". */
+  /** The name or initial that the blocker knew at the time. */
   label: z.string(),
   day,
   /** Coming Moments that both had joined before the block. */
   sharedMoments: z.array(z.object({ id, title: z.string() })),
 });
 export type Blocked = z.infer<typeof blocked>;
+
+/** Someone the member has shared a chat with, whether or not the two can still see each other. */
+const acquaintance = z.object({
+  /** Good only for a report or a block. For a direct chat, it is the thread's id. */
+  id,
+  /** Their first name while the member may see it, and otherwise their initial. */
+  name: z.string(),
+  photoUrl: z.string().optional(),
+  day,
+  /** Absent for a direct chat. It has its title while the member may see the Moment. */
+  moment: z.object({ id, activity: z.enum(ACTIVITIES), title: z.string().optional() }).optional(),
+});
+export type Acquaintance = z.infer<typeof acquaintance>;
 
 const blocking = { access: 'member', params: byId, response: blocked } as const;
 
@@ -67,6 +81,14 @@ export const peopleRoutes = {
     access: 'member',
     params: byId,
   },
+  'GET /acquaintances': {
+    summary:
+      'Whom the member has shared each chat with, newest chat first, to report or block them',
+    access: 'member',
+    query: paged.extend({ momentId: id.optional() }),
+    response: list(acquaintance),
+  },
+  'PUT /acquaintances/:id/block': { summary: 'Block an acquaintance', ...blocking },
   'PUT /people/:id/block': { summary: 'Block a member, silently and both ways', ...blocking },
   'PUT /moments/:id/block': { summary: "Block a Moment's host", ...blocking },
   'PUT /messages/:id/block': {

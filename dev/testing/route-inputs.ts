@@ -61,6 +61,11 @@ const CONTENTS: { [K in RouteKey]?: (about: About) => Omit<RouteInput<K>, 'param
   'POST /people/:id/report': report,
   'POST /messages/:id/report': report,
   'POST /moments/:id/report': report,
+  'POST /acquaintances/:id/report': report,
+  'POST /blocks/:id/report': report,
+  'POST /moderation/reports': ({ personId }) => ({
+    body: { who: `/people/${personId}`, note: 'A complaint by mail.' },
+  }),
   'POST /moderation/reports/:id/actions': () => ({ body: { action: 'dismiss' } }),
 };
 

@@ -122,6 +122,9 @@ const SET_UP: Partial<Record<RouteKey, SetUp>> = {
     const other = await world.member();
     return { id: (await say(other, (await world.connect(me, other)).threadId, 'Hello')).id };
   },
+  'PUT /acquaintances/:id/block': async ({ world, me }) => ({
+    id: (await world.connect(me, await world.member())).threadId,
+  }),
   'DELETE /people/:id/block': async (stage) => (await blocked(stage)).person,
   'DELETE /blocks/:id': async (stage) => (await blocked(stage)).block,
   'POST /requests/:id/accept': joinRequest,
@@ -157,6 +160,7 @@ const SET_UP: Partial<Record<RouteKey, SetUp>> = {
   'POST /free/:id/meet': freePair,
 
   'POST /moments/:id/report': strangersMoment,
+  'POST /blocks/:id/report': async (stage) => (await blocked(stage)).block,
   'GET /moderation/reports/:id': openReport,
   'GET /moderation/photos/:id': async (stage) => ({ id: (await openReport(stage)).photos[0]?.id }),
   'POST /moderation/reports/:id/actions': openReport,
@@ -177,6 +181,7 @@ export async function validCall(
     people: friend.id,
     moments: stage.momentId,
     threads: stage.threadId,
+    acquaintances: stage.threadId,
     messages: stage.messageId,
   };
   const { caller, id = onStage[area], body } = (await SET_UP[route]?.(stage)) ?? {};

@@ -32,6 +32,7 @@ const KNOW_SENDER: ByThing = {
   directMessage: ['connected', 'blocking', 'blocked', 'suspended'],
   groupMessage: ['guest', 'suspended'],
 };
+const HAD_A_CHAT: ByThing = { directThread: KNOW_SENDER.directMessage, profile: NOBODY };
 
 /** Who may learn that each of the canary's things exists. To anyone else it must look missing. */
 export const AWARE: ByThing = {
@@ -83,6 +84,7 @@ export const EXPECTATIONS: Record<RouteKey, Expectation> = {
   'GET /history': { ...members, lists: [...CROSSED, 'connected'] },
   'GET /requests': { ...members, lists: ['connected'] },
   'GET /blocks': { ...members, lists: NOBODY },
+  'GET /acquaintances': { ...members, lists: NOBODY },
   'GET /notifications': members,
   'GET /moments': { ...members, lists: ['guest'] },
   'GET /moments/mine': { ...members, lists: ['guest', 'fellowGuest', 'connected'] },
@@ -105,6 +107,8 @@ export const EXPECTATIONS: Record<RouteKey, Expectation> = {
   'GET /moderation/reports/:id': { report: ['moderator'], reveals: EVIDENCE },
   'GET /moderation/photos/:id': { reportPhoto: ['moderator'], firstPhoto: NOBODY },
   'GET /moderation/log': { own: ['moderator'] },
+  // The evidence is that of the earlier report.
+  'POST /moderation/reports': { own: ['moderator'], lists: NOBODY, reveals: EVIDENCE },
   'POST /moderation/reports/:id/actions': { report: ['moderator'], reveals: EVIDENCE },
 
   'PUT /threads/:id/read': READ_THREAD,
@@ -112,6 +116,8 @@ export const EXPECTATIONS: Record<RouteKey, Expectation> = {
   'POST /people/:id/report': { profile: [...ACQUAINTED, 'blocking'] },
   'POST /messages/:id/report': KNOW_SENDER,
   'POST /moments/:id/report': REACH_HOST,
+  'POST /acquaintances/:id/report': HAD_A_CHAT,
+  'POST /blocks/:id/report': { block: NOBODY },
   'POST /people/:id/unlock': { profile: [...CROSSED, 'connected'] },
   'DELETE /people/:id/unlock': { profile: ACQUAINTED },
   'POST /requests/:id/accept': { request: NOBODY },
@@ -138,6 +144,7 @@ export const EXPECTATIONS: Record<RouteKey, Expectation> = {
   'PUT /people/:id/block': { profile: [...ACQUAINTED, 'blocking'], undo: true },
   'PUT /moments/:id/block': { ...REACH_HOST, reveals: ['firstName'], undo: true },
   'PUT /messages/:id/block': { ...KNOW_SENDER, undo: true },
+  'PUT /acquaintances/:id/block': { ...HAD_A_CHAT, undo: true },
   'POST /moments/:id/leave': { ...REACH_HOST, undo: true },
   'POST /free/:id/meet': { profile: ['tier0'] },
 

@@ -1,6 +1,7 @@
 import { offset } from '#core/geo.ts';
 import { DAY, HOUR, MINUTE, toInstant } from '#core/time.ts';
 import { hostMoment } from '../moments.ts';
+import { deskOf } from '../reports.ts';
 import { PARIS, type Member, type World } from '../world.ts';
 import { hatchCanary } from './canary.ts';
 
@@ -20,23 +21,14 @@ export const beFree = (member: Member) =>
 
 /** Has a Connection report a member, and gives the report as a moderator sees it. */
 export async function report(world: World, member: Member) {
-  const moderator = await world.member({ moderator: true });
+  const moderator = deskOf(await world.member({ moderator: true }));
   await world.connect(moderator, member);
-  await moderator.call('POST /people/:id/report', {
-    params: { id: member.id },
-    body: { reason: 'other', note: moderator.id },
-  });
-  const { items } = await moderator.call('GET /moderation/reports');
-  const params = { id: items.find(({ note }) => note === moderator.id)?.id ?? '' };
-  return { moderator, ...(await moderator.call('GET /moderation/reports/:id', { params })) };
+  return { moderator, ...(await moderator.report(moderator, 'people', member.id)) };
 }
 
 export async function suspend(world: World, member: Member) {
-  const { moderator, id } = await report(world, member);
-  await moderator.call('POST /moderation/reports/:id/actions', {
-    params: { id },
-    body: { action: 'suspend', reason: 'Unkind.' },
-  });
+  const found = await report(world, member);
+  await found.moderator.decide(found, 'suspend');
 }
 
 async function befriend({ world, canary, viewer }: Pair) {

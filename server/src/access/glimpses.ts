@@ -46,20 +46,6 @@ export async function loadSeated(
   );
 }
 
-/** The names of the hosts whom the viewer can reach. */
-export async function loadGlimpses(
-  ctx: Pick<Context, 'db'>,
-  viewer: number,
-  hosts: (number | null)[],
-) {
-  const glimpses = await loadSeated(ctx, viewer, hosts, hosts);
-  return new Map(
-    [...glimpses].flatMap(([key, { firstName }]) =>
-      firstName ? [[key, { firstName }] as const] : [],
-    ),
-  );
-}
-
 /** The id of a host's first photo, for `readPhoto` behind a URL of the Moment's own. */
 export async function glimpsePhotoId(
   { db }: Pick<Context, 'db'>,

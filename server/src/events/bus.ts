@@ -3,7 +3,7 @@ import type { Hint } from '#core/hints.ts';
 /** Events hold keys and ids alone, so they can cross nodes and carry nothing private. */
 export type ServerEvent =
   | { type: 'hint'; to: number[]; hint: Hint }
-  | { type: 'message'; threadKey: number; messageKey: number }
+  | { type: 'message'; threadKey: number }
   /** What these members may see has shrunk: check their sign-ins and subscriptions again. */
   | { type: 'access'; members: number[] }
   /** Events from other nodes may have been lost: whoever relies on them must catch up. */

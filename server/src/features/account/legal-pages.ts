@@ -2,14 +2,15 @@ import type { FastifyInstance } from 'fastify';
 import type { Context } from '#server/context.ts';
 import { html } from '#server/http/html.ts';
 import { pageLanguage, sendPage } from '#server/http/page.ts';
+import { contactOf } from '#server/settings.ts';
 import { legalEn } from './legal-en.ts';
 import { legalFr } from './legal-fr.ts';
 
 const TEXTS = { en: legalEn, fr: legalFr };
 
 export function mountLegalPages(app: FastifyInstance, ctx: Context) {
-  const { TOWN_NAME, OPERATOR_NAME = TOWN_NAME, OPERATOR_EMAIL, MAIL_FROM } = ctx.settings;
-  const email = OPERATOR_EMAIL ?? MAIL_FROM?.match(/[^\s<]+@[^\s>]+/)?.[0];
+  const { TOWN_NAME, OPERATOR_NAME = TOWN_NAME } = ctx.settings;
+  const email = contactOf(ctx.settings);
   const contact = html`<p>
     ${OPERATOR_NAME}${email && html`, <a href="mailto:${email}">${email}</a>`}
   </p>`;

@@ -1,7 +1,6 @@
-import { sql as raw } from 'kysely';
+import { sql as raw, type Expression } from 'kysely';
 import type { chatRoutes, Message } from '#core/chat/contract.ts';
 import { MESSAGES_PER_PAGE, type Preset } from '#core/chat/rules.ts';
-import { refusal } from '#core/contract/errors.ts';
 import { toInstant } from '#core/time.ts';
 import type { Viewer } from '#server/access/viewer.ts';
 import type { Context } from '#server/context.ts';
@@ -9,7 +8,7 @@ import type { Sql } from '#server/db/database.ts';
 import { prepared, type Slots } from '#server/db/prepared.ts';
 import type { Call } from '#server/http/handler.ts';
 import { requireThread } from './membership.ts';
-import { visibleTo } from './visible.ts';
+import { senderIdFor, visibleTo } from './visible.ts';
 
 export interface MessageRow extends Omit<Message, 'preset' | 'sentAt'> {
   preset: Preset | null;
@@ -25,13 +24,14 @@ export const toMessage = (row: MessageRow): Message => ({
   sentAt: toInstant(row.sentAt),
 });
 
-export const messageRows = (sql: Sql) =>
+/** Name the `reader` of any message that may be older than their arrival. */
+export const messageRows = (sql: Sql, reader?: Expression<number>) =>
   sql
     .selectFrom('messages')
     .innerJoin('threads', 'threads.key', 'messages.threadKey')
     .leftJoin('members as sender', 'sender.key', 'messages.senderKey')
-    .select(['messages.id', 'threads.id as threadId', 'sender.id as senderId'])
-    .select(['body', 'preset', 'sentAt']);
+    .select(['messages.id', 'threads.id as threadId', 'body', 'preset', 'sentAt'])
+    .select(reader ? senderIdFor(sql, reader, 'messages.id') : 'sender.id as senderId');
 
 interface Span {
   viewer: number;
@@ -42,7 +42,7 @@ interface Span {
 
 const pageIn = (order: 'asc' | 'desc') =>
   prepared((sql, $: Slots<Span>) =>
-    messageRows(sql)
+    messageRows(sql, $('viewer'))
       .where('messages.threadKey', '=', $('threadKey'))
       .where('sentAt', '>', $('after'))
       .where('sentAt', '<', $('before'))
@@ -69,15 +69,3 @@ export async function listMessages(ctx: Context, viewer: Viewer, id: string, que
   const last = rows.length > items.length ? items.at(-1) : undefined;
   return { items, next: last?.sentAt ?? null };
 }
-
-/** For a report or a block, so also a message whose sender has since blocked the viewer. */
-export const messageEvidence = (ctx: Context, viewer: Viewer, messageId: string) =>
-  messageRows(ctx.db.read)
-    .innerJoin('threadMembers as mine', 'mine.threadKey', 'threads.key')
-    .clearSelect()
-    .select(['senderKey', 'body', 'sentAt'])
-    .where('messages.id', '=', messageId)
-    .where('mine.memberKey', '=', viewer.key)
-    .where('senderKey', '!=', viewer.key)
-    .$narrowType<{ senderKey: number }>()
-    .executeTakeFirstOrThrow(() => refusal('not_found'));

@@ -46,7 +46,7 @@ const insertMessage = prepared((sql, $: Slots<NewMessage>) =>
       sentAt: $('sentAt'),
     })
     .onConflict((conflict) => conflict.column('id').doNothing())
-    .returning('key'),
+    .returning('key as messageKey'),
 );
 
 /** Raises the thread in the lists of those who can see the message, the sender included. */
@@ -87,10 +87,16 @@ async function send(change: Change, sending: Sending) {
   if (partnerGone || hasClosed(thread.closesAt, now)) throw refusal('thread_closed');
   await spend(change, 'messages', senderKey);
 
-  const subject = { threadKey, messageKey: stored.key };
-  change.emit({ type: 'message', ...subject });
+  change.emit({ type: 'message', threadKey });
   change.hint(readers, 'thread', threadId);
-  await notify(change, { to, kind: 'message', actorKey: senderKey, momentKey, ...subject });
+  await notify(change, {
+    to,
+    kind: 'message',
+    actorKey: senderKey,
+    momentKey,
+    threadKey,
+    ...stored,
+  });
   return toMessage(message);
 }
 

@@ -1,117 +1,18 @@
 import { fieldRefusal, refusal } from '#core/contract/errors.ts';
-import type { ModeratorAction } from '#core/moderation/reports.ts';
 import type { Viewer } from '#server/access/viewer.ts';
 import type { Context } from '#server/context.ts';
-import { transact, type Change } from '#server/events/change.ts';
-import { isEmail } from '#server/features/auth/address.ts';
-import { removeMoment, withdrawFromMoments } from '#server/features/moments/safety.ts';
-import { notify, queueMail, type Detail } from '#server/features/notifications/notify.ts';
-import { deletePhotos } from '#server/features/profile/photos.ts';
-import type { Body } from '#server/http/handler.ts';
-import type { Mail } from '#server/ports/mail.ts';
-import { findCase } from './queries.ts';
+import { transact } from '#server/events/change.ts';
+import { notify } from '#server/features/notifications/notify.ts';
+import { effects, type Decision } from './effects.ts';
 import { forgetDeleted } from './forget.ts';
-import { texts } from './texts.ts';
-
-type Decision = Body<'POST /moderation/reports/:id/actions'>;
-type Case = Awaited<ReturnType<typeof findCase>> & Decision;
-
-/** A suspended member has no sign-in, and so no inbox or push. */
-async function writeTo(change: Change, ctx: Context, mail: Mail, memberKey: number) {
-  if (isEmail(mail.to)) return queueMail(change, mail, memberKey);
-  change.afterCommit(async () =>
-    ctx.sms
-      ?.send({ to: mail.to, text: mail.text })
-      .catch((err: unknown) => ctx.log.error({ err }, 'SMS not sent')),
-  );
-}
-
-const tellInApp = (change: Change, { report, reason }: Case, action: Detail['action']) =>
-  notify(change, {
-    to: report.targetKey === null ? [] : [report.targetKey],
-    kind: 'moderation',
-    detail: { action, reason },
-  });
-
-const setSuspendedAt = (
-  { sql }: Change,
-  who: { address: string } | { key: number },
-  suspendedAt: number | null,
-) =>
-  sql
-    .updateTable('members')
-    .set({ suspendedAt })
-    .where((eb) => eb.and(who))
-    .returning(['key', 'address', 'language'])
-    .executeTakeFirst();
-
-const effects: Record<
-  ModeratorAction,
-  (change: Change, ctx: Context, found: Case) => Promise<void>
-> = {
-  dismiss: () => Promise.resolve(),
-
-  async suspend(change, ctx, found) {
-    const { report, reason } = found;
-    // By address: the member may have deleted their account and signed up again since the report.
-    const member = await setSuspendedAt(
-      change,
-      { address: report.targetAddress ?? '' },
-      change.now,
-    );
-    await change.sql
-      .insertInto('suspensions')
-      .values({ addressHash: report.targetHash, memberKey: member?.key ?? null, reason })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-    if (!member) return;
-    await change.sql.deleteFrom('sessions').where('memberKey', '=', member.key).execute();
-    change.emit({ type: 'access', members: [member.key] });
-    await withdrawFromMoments(change, member.key);
-    const letter = texts[member.language].suspended(reason, ctx.settings.OPERATOR_EMAIL);
-    await writeTo(change, ctx, { to: member.address, ...letter }, member.key);
-  },
-
-  async reinstate(change, ctx, found) {
-    const lifted = await change.sql
-      .deleteFrom('suspensions')
-      .where('addressHash', '=', found.report.targetHash)
-      .returning('memberKey')
-      .executeTakeFirst();
-    const member =
-      lifted?.memberKey && (await setSuspendedAt(change, { key: lifted.memberKey }, null));
-    if (!member) return;
-    const letter = texts[member.language].reinstated(found.reason);
-    await writeTo(change, ctx, { to: member.address, ...letter }, member.key);
-    await tellInApp(change, found, 'reinstated');
-  },
-
-  async remove_photo(change, ctx, found) {
-    const id = found.photos.find((photo) => photo.id === found.photoId)?.originalId;
-    const memberKey = found.report.targetKey;
-    if (!id || !memberKey) throw fieldRefusal('photoId', 'invalid');
-    await deletePhotos(change, ctx, { memberKey, id });
-    await tellInApp(change, found, 'photo_removed');
-  },
-
-  async remove_moment(change, _ctx, found) {
-    const { momentKey } = found.report;
-    if (momentKey === null) return;
-    await removeMoment(change, momentKey);
-    await change.sql
-      .updateTable('reports')
-      .set({ momentKey: null })
-      .where('momentKey', '=', momentKey)
-      .execute();
-    await tellInApp(change, found, 'moment_removed');
-  },
-};
+import { record } from './log.ts';
+import { findCase } from './queries.ts';
 
 export async function actOnReport(ctx: Context, viewer: Viewer, id: string, decision: Decision) {
   const { action, reason } = decision;
   if (action !== 'dismiss' && !reason) throw fieldRefusal('reason', 'required');
   await transact(ctx, async (change) => {
-    const { sql, now: createdAt } = change;
+    const { sql } = change;
     const thisReport = sql.updateTable('reports').where('id', '=', id);
     // Holds the row, so that two moderators take turns.
     await thisReport.set({ id }).execute();
@@ -119,14 +20,15 @@ export async function actOnReport(ctx: Context, viewer: Viewer, id: string, deci
     if (!found.actions.includes(action)) throw refusal('already_handled');
 
     await effects[action](change, ctx, { ...found, ...decision });
-    if (action !== 'reinstate') {
-      await thisReport.set({ state: action === 'dismiss' ? 'dismissed' : 'actioned' }).execute();
+    const { key, about, reporterKey } = found.report;
+    // Lifting a suspension answers an appeal, but not a member's report.
+    if (action !== 'reinstate' || about === 'lookup') {
+      const state = action === 'dismiss' ? 'dismissed' : 'actioned';
+      await thisReport.set({ state }).execute();
+      const to = reporterKey === null || state === found.report.state ? [] : [reporterKey];
+      await notify(change, { to, kind: 'moderation', detail: { action: `report_${state}` } });
     }
-    const { key } = found.report;
-    await sql
-      .insertInto('moderationLog')
-      .values({ moderatorKey: viewer.key, reportKey: key, action, reason, createdAt })
-      .execute();
+    await record(change, viewer, { reportKey: key, action, reason });
     await forgetDeleted(change, ctx, { key });
     change.afterCommit(() => ctx.db.scrub());
   });

@@ -1,14 +1,15 @@
 import { refusal } from '#core/contract/errors.ts';
-import type { Evidence, Report } from '#core/moderation/contract.ts';
+import type { Evidence, QuotedMessage, Report } from '#core/moderation/contract.ts';
 import type { Person } from '#core/people/contract.ts';
 import { nameOf } from '#core/people/names.ts';
+import { freeTexts } from '#core/profile/about.ts';
 import { toInstant } from '#core/time.ts';
-import { glimpsePhotoId, loadGlimpses } from '#server/access/glimpses.ts';
-import { loadPeople, requirePerson } from '#server/access/people.ts';
+import { glimpsePhotoId } from '#server/access/glimpses.ts';
+import { requirePerson } from '#server/access/people.ts';
 import type { Viewer } from '#server/access/viewer.ts';
 import type { Context } from '#server/context.ts';
-import { messageEvidence } from '#server/features/chat/messages.ts';
-import { momentEvidence } from '#server/features/moments/safety.ts';
+import { lastHeard, leadUpTo, type Heard } from '#server/features/chat/evidence.ts';
+import { requireAcquaintance, requireHost, requireSender } from '#server/features/people/behind.ts';
 import { findBlock } from '#server/features/people/blocks.ts';
 
 /** What a report is about, taken through the gate as the reporter: a moderator sees no more. */
@@ -17,50 +18,67 @@ export interface Reported {
   targetKey: number;
   momentKey?: number;
   evidence: Evidence;
+  conversation?: QuotedMessage[];
   /** The ids, clear or blurred, of the photos that the reporter could see. */
   photoIds: string[];
 }
 
-type Gather = (ctx: Context, viewer: Viewer, id: string) => Promise<Reported>;
+export type Gather = (ctx: Context, viewer: Viewer, id: string) => Promise<Reported>;
 
-const profileOf = (person: Person) => ({
-  evidence: { name: nameOf(person), bio: person.bio },
-  photoIds: person.photos.map(({ url }) => url.slice(url.lastIndexOf('/') + 1)),
-});
+/** A member as the reporter knows them: by a profile or only by a name, and perhaps from one chat. */
+interface Known {
+  key: number;
+  name: string;
+  person?: Person;
+  threadKey?: number;
+}
+
+async function quote(ctx: Context, viewer: Viewer, heard: Heard | undefined) {
+  if (!heard) return {};
+  return {
+    message: { body: heard.body, sentAt: toInstant(heard.sentAt) },
+    conversation: await leadUpTo(ctx, viewer, heard),
+  };
+}
+
+async function aboutMember(ctx: Context, viewer: Viewer, known: Known): Promise<Reported> {
+  const { key, name, person } = known;
+  const { message, conversation } = await quote(ctx, viewer, await lastHeard(ctx, viewer, known));
+  return {
+    about: 'person',
+    targetKey: key,
+    evidence: { name, ...(person && freeTexts(person)), message },
+    conversation,
+    photoIds: person?.photos.map(({ url }) => url.slice(url.lastIndexOf('/') + 1)) ?? [],
+  };
+}
 
 export const reportedPerson: Gather = async (ctx, viewer, id) => {
   // Blocking first must not cost a member their right to report.
-  const block = await findBlock(ctx, viewer, id);
-  if (block)
-    return {
-      about: 'person',
-      targetKey: block.blockedKey,
-      evidence: { name: block.label },
-      photoIds: [],
-    };
+  const block = await findBlock(ctx, viewer, 'members.id', id);
+  if (block) return reportedBlocked(ctx, viewer, block.id);
   const { key, person } = await requirePerson(ctx, viewer, id);
-  return { about: 'person', targetKey: key, ...profileOf(person) };
+  return aboutMember(ctx, viewer, { key, name: nameOf(person), person });
 };
 
+export const reportedBlocked: Gather = async (ctx, viewer, id) => {
+  const block = await findBlock(ctx, viewer, 'blocks.id', id);
+  if (!block) throw refusal('not_found');
+  return aboutMember(ctx, viewer, { key: block.blockedKey, name: block.label });
+};
+
+export const reportedAcquaintance: Gather = async (ctx, viewer, id) =>
+  aboutMember(ctx, viewer, await requireAcquaintance(ctx, viewer, id));
+
 export const reportedMessage: Gather = async (ctx, viewer, id) => {
-  const { senderKey, body, sentAt } = await messageEvidence(ctx, viewer, id);
-  const sender = (await loadPeople(ctx, viewer.key, [senderKey])).get(senderKey);
-  const evidence = { name: sender && nameOf(sender), message: { body, sentAt: toInstant(sentAt) } };
-  return { about: 'message', targetKey: senderKey, evidence, photoIds: [] };
+  const { key: targetKey, name, heard } = await requireSender(ctx, viewer, id);
+  const { message, conversation } = await quote(ctx, viewer, heard);
+  return { about: 'message', targetKey, evidence: { name, message }, conversation, photoIds: [] };
 };
 
 export const reportedMoment: Gather = async (ctx, viewer, id) => {
-  const { key, hostKey, title, placeName } = await momentEvidence(ctx, viewer, id);
-  const [found] = await loadGlimpses(ctx, viewer.key, [hostKey]);
-  if (!found) throw refusal('not_found');
-  const [targetKey, { firstName }] = found;
+  const { key: targetKey, name, momentKey, moment } = await requireHost(ctx, viewer, id);
   const photoId = await glimpsePhotoId(ctx, viewer.key, targetKey);
-  const evidence = { name: firstName, moment: { title, placeName } };
-  return {
-    about: 'moment',
-    targetKey,
-    momentKey: key,
-    evidence,
-    photoIds: photoId ? [photoId] : [],
-  };
+  const photoIds = photoId ? [photoId] : [];
+  return { about: 'moment', targetKey, momentKey, evidence: { name, moment }, photoIds };
 };

@@ -3,6 +3,8 @@ import type { Change } from '#server/events/change.ts';
 import { photoFile } from '#server/features/profile/photo-files.ts';
 import { discardFiles } from '#server/features/profile/stray-files.ts';
 
+const REPORTERS_WORDS = { note: '', conversation: '[]' };
+
 /**
  * Erases what decided reports hold of a member who is being deleted or, given one report, of its
  * members who already were. An open report keeps its evidence.
@@ -18,9 +20,9 @@ export async function forgetDeleted(
       ? reports.where('key', '=', which.key).where(side, 'is', null)
       : reports.where(side, '=', which.memberKey);
   };
-  await decided('reporterKey').set({ note: '' }).execute();
+  await decided('reporterKey').set(REPORTERS_WORDS).execute();
   const emptied = await decided('targetKey')
-    .set({ note: '', evidence: '{}', targetAddress: null })
+    .set({ ...REPORTERS_WORDS, evidence: '{}', targetAddress: null })
     .returning('key')
     .execute();
   for (const { key } of emptied) {

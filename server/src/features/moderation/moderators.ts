@@ -1,15 +1,13 @@
 import type { Database } from '#server/db/database.ts';
-import { isEmail, readEmail, readPhone } from '#server/features/auth/address.ts';
+import { isEmail, parseAddress } from '#server/features/auth/address.ts';
 import { OperatorError } from '#server/operator-error.ts';
 
 function addressOf(typed: string) {
-  try {
-    return isEmail(typed) ? readEmail(typed) : readPhone(typed).number;
-  } catch {
-    throw new OperatorError(
-      `${typed} is neither an e-mail address nor a phone number with its + code.`,
-    );
-  }
+  const address = parseAddress(typed);
+  if (address) return address;
+  throw new OperatorError(
+    `${typed} is neither an e-mail address nor a phone number with its + code.`,
+  );
 }
 
 /** Gives the line to show the operator, as `removeModerator` does. */

@@ -1,7 +1,7 @@
 import type { InferResult } from 'kysely';
 import { refusal } from '#core/contract/errors.ts';
 import { LIMITS } from '#core/limits.ts';
-import type { Evidence, Report, ReportDetail } from '#core/moderation/contract.ts';
+import type { Evidence, QuotedMessage, Report, ReportDetail } from '#core/moderation/contract.ts';
 import { MODERATOR_ACTIONS, type ModeratorAction } from '#core/moderation/reports.ts';
 import { toInstant } from '#core/time.ts';
 import type { Viewer } from '#server/access/viewer.ts';
@@ -9,6 +9,7 @@ import type { Context } from '#server/context.ts';
 import type { Sql } from '#server/db/database.ts';
 import { readPhoto } from '#server/features/profile/photo-files.ts';
 import { openCursor, PAGE_ROWS, toPage } from '#server/http/paging.ts';
+import { logAbout } from './log.ts';
 
 /** A moderator neither reads nor decides a report about themselves. */
 const reportsFor = (sql: Sql, moderator: Viewer) =>
@@ -17,7 +18,7 @@ const reportsFor = (sql: Sql, moderator: Viewer) =>
     .leftJoin('suspensions', 'addressHash', 'targetHash')
     .selectAll('reports')
     .select('addressHash')
-    .where((eb) => eb('targetKey', 'is', null).or('targetKey', '!=', moderator.key));
+    .where('targetKey', 'is distinct from', moderator.key);
 
 type Row = InferResult<ReturnType<typeof reportsFor>>[number];
 
@@ -78,13 +79,9 @@ export async function findCase(sql: Sql, viewer: Viewer, id: string) {
   return { report, photos, actions: MODERATOR_ACTIONS.filter((action) => possible[action]) };
 }
 
-export async function loadReport(
-  { db }: Context,
-  viewer: Viewer,
-  id: string,
-): Promise<ReportDetail> {
-  const { report, photos, actions } = await findCase(db.read, viewer, id);
-  const earlier = await reportsFor(db.read, viewer)
+export async function loadReport(ctx: Context, viewer: Viewer, id: string): Promise<ReportDetail> {
+  const { report, photos, actions } = await findCase(ctx.db.read, viewer, id);
+  const earlier = await reportsFor(ctx.db.read, viewer)
     .where('targetHash', '=', report.targetHash)
     .where('key', '!=', report.key)
     .orderBy('key', 'desc')
@@ -92,6 +89,7 @@ export async function loadReport(
     .execute();
   return {
     ...toReport(report),
+    conversation: JSON.parse(report.conversation) as QuotedMessage[],
     photos: photos.map((photo) => ({
       id: photo.id,
       url: `/api/moderation/photos/${photo.id}`,
@@ -99,6 +97,7 @@ export async function loadReport(
     })),
     actions,
     earlier: earlier.map(toReport),
+    log: await logAbout(ctx, viewer, report.targetHash),
   };
 }
 
@@ -108,34 +107,6 @@ export async function loadReportPhoto(ctx: Context, viewer: Viewer, id: string) 
     .where('reportPhotos.id', '=', id)
     .executeTakeFirstOrThrow(() => refusal('not_found'));
   return readPhoto(ctx, id);
-}
-
-export async function listLog(ctx: Context, cursor?: string) {
-  const found = await ctx.db.read
-    .selectFrom('moderationLog as log')
-    .innerJoin('reports', 'reports.key', 'reportKey')
-    .leftJoin('members', 'members.key', 'moderatorKey')
-    .select([
-      'log.key',
-      'action',
-      'log.reason',
-      'log.createdAt',
-      'reports.id as reportId',
-      'address',
-    ])
-    .where('log.key', '<', openCursor(ctx, cursor, 'key')?.key ?? Number.MAX_SAFE_INTEGER)
-    .orderBy('log.key', 'desc')
-    .limit(PAGE_ROWS)
-    .execute();
-  const { rows, next } = toPage(ctx, found, (row) => [row.key]);
-  const items = rows.map(({ action, reason, reportId, address, createdAt }) => ({
-    action,
-    reason,
-    reportId,
-    moderator: address,
-    at: toInstant(createdAt),
-  }));
-  return { items, next };
 }
 
 export async function reportsMadeBy({ db }: Context, viewer: Viewer) {

@@ -52,7 +52,7 @@ export async function fileReport(
   reported: Reported,
   { reason, note }: Body<'POST /people/:id/report'>,
 ) {
-  const { about, targetKey, momentKey = null, evidence } = reported;
+  const { about, targetKey, momentKey = null, evidence, conversation = [] } = reported;
   if (targetKey === viewer.key) throw refusal('forbidden');
   const copies = await copyPhotos(ctx, reported);
   const files = Object.fromEntries(copies.map(({ id, bytes }) => [photoFile(id), bytes]));
@@ -74,6 +74,7 @@ export async function fileReport(
         rank: reason === 'unsafe' ? 0 : 1,
         note,
         evidence: JSON.stringify(evidence),
+        conversation: JSON.stringify(conversation),
         state: 'open',
         createdAt: change.now,
       })

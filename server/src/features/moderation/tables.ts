@@ -1,6 +1,5 @@
 import type { Generated } from 'kysely';
-import type { Report } from '#core/moderation/contract.ts';
-import type { ModeratorAction } from '#core/moderation/reports.ts';
+import type { LogEntry, Report } from '#core/moderation/contract.ts';
 
 export interface ModerationTables {
   reports: Pick<Report, 'id' | 'about' | 'reason' | 'note' | 'state'> & {
@@ -13,6 +12,8 @@ export interface ModerationTables {
     momentKey: number | null;
     /** `Evidence`, as JSON. */
     evidence: string;
+    /** `QuotedMessage[]`, as JSON. */
+    conversation: Generated<string>;
     /** 0 for "unsafe", else 1: the queue's order. */
     rank: number;
     createdAt: number;
@@ -23,7 +24,7 @@ export interface ModerationTables {
     key: Generated<number>;
     moderatorKey: number | null;
     reportKey: number;
-    action: ModeratorAction;
+    action: LogEntry['action'];
     reason: string;
     createdAt: number;
   };

@@ -9,7 +9,8 @@ export interface Detail {
   /** With `friend_free`. */
   activity?: Activity;
   /** With `moderation`. */
-  action?: 'photo_removed' | 'moment_removed' | 'reinstated';
+  action?:
+    'photo_removed' | 'moment_removed' | 'reinstated' | 'report_actioned' | 'report_dismissed';
   reason?: string;
 }
 

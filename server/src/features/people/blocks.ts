@@ -4,14 +4,13 @@ import { refusal } from '#core/contract/errors.ts';
 import type { Blocked } from '#core/people/contract.ts';
 import { nameOf } from '#core/people/names.ts';
 import { toDay } from '#core/time.ts';
-import { loadGlimpses } from '#server/access/glimpses.ts';
-import { loadPeople, memberKeyOf, requirePerson } from '#server/access/people.ts';
+import { memberKeyOf, requirePerson } from '#server/access/people.ts';
+import { reachable } from '#server/access/reachable.ts';
 import type { Viewer } from '#server/access/viewer.ts';
 import type { Context } from '#server/context.ts';
 import { spend } from '#server/db/rate-limits.ts';
 import { transact } from '#server/events/change.ts';
-import { messageEvidence } from '#server/features/chat/messages.ts';
-import { momentEvidence, separateInMoments } from '#server/features/moments/safety.ts';
+import { separateInMoments } from '#server/features/moments/safety.ts';
 import { openCursor, PAGE_ROWS, toPage } from '#server/http/paging.ts';
 import { disconnect } from './connections.ts';
 import type { PeopleTables } from './tables.ts';
@@ -42,59 +41,63 @@ async function shaperFor({ db, clock }: Context, blocks: Block[]) {
 
 const shape = async (ctx: Context, block: Block) => (await shaperFor(ctx, [block]))(block);
 
-const block = (ctx: Context, blockerKey: number, blockedKey: number, label: string) =>
-  transact(ctx, async (change) => {
-    if (blockedKey === blockerKey) throw refusal('forbidden');
+export async function block(
+  ctx: Context,
+  { key: blockerKey }: Viewer,
+  { key: blockedKey, name: label }: { key: number; name: string },
+) {
+  if (blockedKey === blockerKey) throw refusal('forbidden');
+  const made = await transact(ctx, async (change) => {
     await disconnect(change, blockerKey, blockedKey);
     await withdraw(change, blockerKey, blockedKey);
     await withdraw(change, blockedKey, blockerKey);
-    const sharedMoments = JSON.stringify(await separateInMoments(change, blockerKey, blockedKey));
+    const shared = JSON.stringify(await separateInMoments(change, blockerKey, blockedKey));
     change.emit({ type: 'access', members: [blockerKey, blockedKey] });
     change.hint([blockerKey], 'person');
     return change.sql
       .insertInto('blocks')
-      .values({
+      .values((eb) => ({
         id: randomUUID(),
         blockerKey,
         blockedKey,
         label,
-        sharedMoments,
+        // Blocking back must not tell a blocked member where the other will be.
+        sharedMoments: eb
+          .case()
+          .when(reachable(blockerKey, blockedKey))
+          .then(shared)
+          .else('[]')
+          .end(),
         createdAt: change.now,
-      })
+      }))
       .onConflict((conflict) =>
         conflict.columns(['blockerKey', 'blockedKey']).doUpdateSet({ blockerKey }),
       )
       .returningAll()
       .executeTakeFirstOrThrow();
   });
+  return shape(ctx, made);
+}
 
-export const findBlock = ({ db }: Context, viewer: Viewer, personId: string) =>
+export const findBlock = (
+  { db }: Context,
+  viewer: Viewer,
+  by: 'members.id' | 'blocks.id',
+  id: string,
+) =>
   db.read
     .selectFrom('blocks')
     .innerJoin('members', 'members.key', 'blockedKey')
     .selectAll('blocks')
     .where('blockerKey', '=', viewer.key)
-    .where('members.id', '=', personId)
+    .where(by, '=', id)
     .executeTakeFirst();
 
 export async function blockPerson(ctx: Context, viewer: Viewer, id: string) {
-  const already = await findBlock(ctx, viewer, id);
+  const already = await findBlock(ctx, viewer, 'members.id', id);
   if (already) return shape(ctx, already);
   const { key, person } = await requirePerson(ctx, viewer, id);
-  return shape(ctx, await block(ctx, viewer.key, key, nameOf(person)));
-}
-
-export async function blockHost(ctx: Context, viewer: Viewer, momentId: string) {
-  const { hostKey } = await momentEvidence(ctx, viewer, momentId);
-  const [host] = await loadGlimpses(ctx, viewer.key, [hostKey]);
-  if (!host) throw refusal('not_found');
-  return shape(ctx, await block(ctx, viewer.key, host[0], host[1].firstName));
-}
-
-export async function blockSender(ctx: Context, viewer: Viewer, messageId: string) {
-  const { senderKey } = await messageEvidence(ctx, viewer, messageId);
-  const sender = (await loadPeople(ctx, viewer.key, [senderKey])).get(senderKey);
-  return shape(ctx, await block(ctx, viewer.key, senderKey, sender ? nameOf(sender) : '?'));
+  return block(ctx, viewer, { key, name: nameOf(person) });
 }
 
 /** Restores no Connection. Undoing a block that is not there is no error. */

@@ -24,7 +24,7 @@ export function createHub(ctx: Context) {
 
   const peersOf = (memberKeys: number[]) => memberKeys.flatMap((key) => byMember.get(key) ?? []);
 
-  const inTurn = (peer: Peer, work: () => Promise<void> | void) =>
+  const enqueue = (peer: Peer, work: () => Promise<void> | void) =>
     peer
       .inTurn(async () => (peer.open ? work() : undefined))
       .catch((err: unknown) => {
@@ -94,16 +94,16 @@ export function createHub(ctx: Context) {
   }
 
   return {
-    receive: (peer: Peer, frame: ClientFrame) => inTurn(peer, () => answer(peer, frame)),
+    receive: (peer: Peer, frame: ClientFrame) => enqueue(peer, () => answer(peer, frame)),
 
     hear: (event: ServerEvent) => {
       if (event.type === 'message') void rooms.deliver(event.threadKey);
       if (event.type === 'hint') {
-        for (const peer of peersOf(event.to)) void inTurn(peer, () => hint(peer, event.hint));
+        for (const peer of peersOf(event.to)) void enqueue(peer, () => hint(peer, event.hint));
       }
       if (event.type === 'access') {
         accessChanges += 1;
-        for (const peer of peersOf(event.members)) void inTurn(peer, () => recheck(peer));
+        for (const peer of peersOf(event.members)) void enqueue(peer, () => recheck(peer));
       }
       if (event.type === 'gap') {
         for (const peer of [...byMember.values()].flat()) peer.close('events_missed');

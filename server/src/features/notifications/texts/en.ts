@@ -8,6 +8,8 @@ export const en: Wording = {
   actions: {
     photo_removed: 'A moderator removed one of your photos',
     moment_removed: 'A moderator removed your Moment',
+    report_actioned: 'A moderator acted on your report. Thank you',
+    report_dismissed: 'A moderator read your report and closed it',
     reinstated: 'Your account is active again',
   },
   kinds: {

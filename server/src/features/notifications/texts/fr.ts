@@ -8,6 +8,8 @@ export const fr: Wording = {
   actions: {
     photo_removed: 'La modération a retiré l’une de vos photos',
     moment_removed: 'La modération a retiré votre Moment',
+    report_actioned: 'La modération a donné suite à votre signalement. Merci',
+    report_dismissed: 'La modération a lu votre signalement et l’a classé',
     reinstated: 'Votre compte est de nouveau actif',
   },
   kinds: {
