@@ -10,6 +10,7 @@ import {
   paged,
   queryPoint,
   requiredText,
+  text,
 } from '../contract/fields.ts';
 import type { ErrorTable, RouteTable } from '../contract/route.ts';
 import { SPOKEN_LANGUAGES } from '../languages.ts';
@@ -28,6 +29,7 @@ export type Venue = z.infer<typeof venue>;
 const draft = venue.extend({
   activity,
   title: requiredText(LIMITS.text.title),
+  description: text(LIMITS.text.description).optional(),
   startsAt: instant,
   endsAt: instant.optional(),
   spots: z.int().min(SPOTS.min).max(SPOTS.max),
@@ -50,6 +52,8 @@ export type Said = z.infer<typeof said>;
 export const moment = draft.extend({
   id,
   title: z.string(),
+  /** Never in a list. At a dropped pin, only for those accepted or invited. */
+  description: z.string().optional(),
   /** Empty once the host's account is deleted or a moderator has removed the Moment. */
   placeName: z.string(),
   /** The position is the grid cell of a dropped pin, until the viewer is accepted. */
@@ -78,6 +82,8 @@ export const moment = draft.extend({
   stayInTouchUntil: instant.optional(),
   /** The guest who is asked to take over as host. Only they and the host see it. */
   offeredTo: id.optional(),
+  /** What "Host again" made of this Moment, for those accepted here who may see it. */
+  next: z.object({ id, startsAt: instant }).optional(),
   /** For the host, in the order they came. `id` answers a request under `/requests`. */
   pending: z
     .array(z.object({ id, state: z.enum(['requested', 'waitlisted', 'invited']), person }))
@@ -138,8 +144,10 @@ export const momentsRoutes = {
   },
   'POST /moments/:id/cancel': act('Cancel a Moment, tell everyone and lock its chat'),
   'POST /moments/:id/again': {
-    ...act('Copy a Moment to a new date, and invite its guests who are Connections'),
-    body: draft.partial().extend({ startsAt: instant }),
+    ...act(
+      'Copy a Moment to a new date. Invites `personIds`, or else its guests who are Connections',
+    ),
+    body: draft.extend(people(MOST_WAITING).shape).partial().extend({ startsAt: instant }),
   },
   'POST /moments/:id/join': act('Take a spot, ask the host for one, or accept an invitation'),
   'POST /moments/:id/waitlist': act('Wait for a spot. If one is free, this is the same as joining'),

@@ -2,28 +2,36 @@ import type { MomentDraft } from '#core/moments/contract.ts';
 import { HOUR, toInstant } from '#core/time.ts';
 import { PARIS, type Member, type World } from './world.ts';
 
-/** A public auto Moment at a dropped pin, three hours from now. */
-export const momentDraft = (world: World, changes?: Partial<MomentDraft>): MomentDraft => ({
+type Changes = Partial<MomentDraft> & { startsInMs?: number };
+
+/** A public auto Moment at a dropped pin. */
+export const momentDraft = (
+  world: World,
+  { startsInMs = 3 * HOUR, ...changes }: Changes = {},
+): MomentDraft => ({
   activity: 'coffee',
   title: 'Coffee and a chat',
   placeName: 'Corner Café',
   ...PARIS,
-  startsAt: toInstant(world.clock.now() + 3 * HOUR),
+  startsAt: toInstant(world.clock.now() + startsInMs),
   spots: 4,
   acceptance: 'auto',
   audience: 'public',
   ...changes,
 });
 
-/** Hosts a Moment and has the guests ask to join. What it gives is the input of the Moment's routes. */
+/**
+ * Hosts a Moment and has the guests ask to join, in order. What it gives is the input of the
+ * Moment's routes, and its `path` is the Moment's screen.
+ */
 export async function hostMoment(
   world: World,
   host: Member,
-  changes?: Partial<MomentDraft>,
+  changes?: Changes,
   guests: Member[] = [],
 ) {
   const { id } = await host.call('POST /moments', { body: momentDraft(world, changes) });
-  const moment = { params: { id } };
+  const moment = { params: { id }, path: `/moments/${id}` };
   for (const guest of guests) await guest.call('POST /moments/:id/join', moment);
   return moment;
 }

@@ -27,6 +27,7 @@ export async function calendarFile(
   const { revision } = await requireMoment(ctx.db.read, viewer.key, id, now);
   const moment = await loadMoment(ctx, viewer.key, id);
   const url = `${origin}/moments/${id}`;
+  const about = moment.description ?? ACTIVITY_NAMES[viewer.language][moment.activity];
   const calendar = new ICalCalendar({ prodId: '//Proximity//Moments//EN' });
   calendar.createEvent({
     id,
@@ -35,7 +36,7 @@ export async function calendarFile(
     start: new Date(moment.startsAt),
     end: new Date(moment.endsAt),
     summary: printable(moment.title),
-    description: `${ACTIVITY_NAMES[viewer.language][moment.activity]}\n${url}`,
+    description: `${printable(about)}\n${url}`,
     location: {
       ...(moment.placeName && { title: printable(moment.placeName) }),
       geo: { lat: moment.lat, lon: moment.lng },

@@ -42,7 +42,7 @@ export async function editMoment(
   id: string,
   asked: Partial<MomentDraft>,
 ) {
-  assertClean({ title: asked.title, placeName: asked.placeName });
+  assertClean({ title: asked.title, placeName: asked.placeName, description: asked.description });
   const place = await newPlace(ctx, asked);
   await actOn(ctx, hostKey, id, async (roster) => {
     const { change, moment } = roster;

@@ -3,7 +3,7 @@ import { exportMoments } from './export.ts';
 import { meetupsJob } from './meetups.ts';
 import { handlers } from './routes.ts';
 import { eraseFromMoments } from './safety.ts';
-import { mountSharePage } from './share-page.ts';
+import { mountSharePage } from './share/routes.ts';
 import { lifecycleJob } from './steps.ts';
 
 export const moments: Feature = {

@@ -23,13 +23,7 @@ async function enter(roster: Roster, memberKey: number, willWait: boolean) {
     throw refusal('too_many_waiting');
   }
   await spend(change, 'joins', memberKey);
-  await roster.move(memberKey, to);
-  if (to === 'waitlisted') return;
-  await roster.tell(
-    [moment.hostKey],
-    to === 'accepted' ? 'guest_joined' : 'join_request',
-    memberKey,
-  );
+  await (to === 'waitlisted' ? roster.move(memberKey, to) : roster.admit(memberKey, to));
 }
 
 export const join = (roster: Roster, memberKey: number) => enter(roster, memberKey, false);

@@ -7,6 +7,14 @@ import type { Context } from '#server/context.ts';
 import { selectById, selectByKeys, selectOthers, selectOwn, type FoundMoment } from './queries.ts';
 import { forBrowser, forParticipant, seatedIn, type Part } from './shape.ts';
 
+/** The next editions of these Moments that the viewer may see, by their own keys. */
+async function loadEditions(ctx: Context, viewerKey: number, rows: FoundMoment[]) {
+  const keys = distinct(rows.map(({ nextKey }) => nextKey));
+  const viewing = { viewerKey, keys, now: ctx.clock.now() };
+  const editions = keys.length === 0 ? [] : await selectByKeys(ctx.db.read, viewing);
+  return new Map(editions.map((edition) => [edition.key, edition]));
+}
+
 async function loadParts(ctx: Context, viewerKey: number, rows: FoundMoment[]) {
   if (rows.length === 0) return new Map<number, Part>();
   const owns = await selectOwn(ctx.db.read, { viewerKey, keys: rows.map(({ key }) => key) });
@@ -19,9 +27,17 @@ async function loadParts(ctx: Context, viewerKey: number, rows: FoundMoment[]) {
     ...others.map(({ memberKey }) => memberKey),
     ...rows.filter(({ key }) => invited.includes(key)).map(({ hostKey }) => hostKey),
   ]);
+  const editions = await loadEditions(
+    ctx,
+    viewerKey,
+    rows.filter(({ key }) => seated.includes(key)),
+  );
   const byMoment = Map.groupBy(others, ({ momentKey }) => momentKey);
   return new Map<number, Part>(
-    owns.map((own) => [own.momentKey, { own, others: byMoment.get(own.momentKey) ?? [], people }]),
+    owns.map((own) => [
+      own.momentKey,
+      { own, others: byMoment.get(own.momentKey) ?? [], people, editions },
+    ]),
   );
 }
 
@@ -54,9 +70,9 @@ export async function loadMoments(ctx: Context, viewerKey: number, among: Keys) 
   return shapeMoments(ctx, viewerKey, rows);
 }
 
-export async function loadMoment(ctx: Context, viewerKey: number, id: string) {
+export async function loadMoment(ctx: Context, viewerKey: number, id: string): Promise<Moment> {
   const rows = await selectById(ctx.db.read, { viewerKey, id, now: ctx.clock.now() });
   const [moment] = (await shapeMoments(ctx, viewerKey, rows)).values();
   if (!moment) throw refusal('not_found');
-  return moment;
+  return { ...moment, description: rows[0]?.description || undefined };
 }

@@ -8,7 +8,7 @@ import { momentVisibleTo } from './visible.ts';
 /** Later than any start, so that past Moments rank after coming ones, and in reverse. */
 const HORIZON = 2 ** 50;
 
-const ownMoments = ({ db }: Context, viewerKey: number) =>
+export const ownMoments = ({ db }: Context, viewerKey: number) =>
   db.read
     .selectFrom('participations')
     .innerJoin('moments', 'moments.key', 'momentKey')

@@ -1,7 +1,7 @@
 import { sql as raw, type Expression, type SqlBool } from 'kysely';
 import type { Sql } from '#server/db/database.ts';
 import { prepared, type Slots } from '#server/db/prepared.ts';
-import { momentVisibleTo } from './visible.ts';
+import { descriptionFor, momentVisibleTo } from './visible.ts';
 
 export interface Viewing {
   viewerKey: number;
@@ -15,9 +15,10 @@ export const hasPart = (viewer: Expression<number>) =>
 
 /** All that a browser's view is made from, and whether the viewer is more than a browser. */
 const momentColumns = (viewer: Expression<number>) => [
-  ...(['moments.key', 'moments.id', 'hostKey', 'heirKey', 'moments.activity', 'title'] as const),
-  ...(['placeName', 'lat', 'lng', 'droppedPin', 'timeZone', 'moments.startsAt', 'endsAt'] as const),
-  ...(['spots', 'acceptance', 'audience', 'meetNow', 'moments.language', 'cancelledAt'] as const),
+  ...(['moments.key', 'moments.id', 'hostKey', 'heirKey', 'nextKey', 'moments.activity'] as const),
+  ...(['title', 'placeName', 'lat', 'lng', 'droppedPin', 'moments.language'] as const),
+  ...(['timeZone', 'moments.startsAt', 'endsAt', 'cancelledAt'] as const),
+  ...(['spots', 'acceptance', 'audience', 'meetNow'] as const),
   raw<string | null>`(
     select '[' || string_agg(cast(p."memberKey" as text), ',') || ']'
     from participations p where p."momentKey" = moments.key and p.state = 'accepted'
@@ -35,11 +36,14 @@ export const selectByKeys = prepared((sql, $: Slots<Viewing & { keys: number[] }
   visibleMoments(sql, $).where($.includes('keys', 'moments.key')),
 );
 
-export const selectById = prepared((sql, $: Slots<Viewing & { id: string }>) =>
-  visibleMoments(sql, $).where('moments.id', '=', $('id')),
-);
+export type FoundMoment = Awaited<ReturnType<typeof selectByKeys>>[number];
 
-export type FoundMoment = Awaited<ReturnType<typeof selectById>>[number];
+/** Only one Moment at a time comes with its description, which would double the size of a list. */
+export const selectById = prepared((sql, $: Slots<Viewing & { id: string }>) =>
+  visibleMoments(sql, $)
+    .select(descriptionFor($('viewerKey')))
+    .where('moments.id', '=', $('id')),
+);
 
 /** The viewer's own part in these Moments. */
 export const selectOwn = prepared((sql, $: Slots<{ viewerKey: number; keys: number[] }>) =>

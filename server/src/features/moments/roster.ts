@@ -3,6 +3,7 @@ import { refusal } from '#core/contract/errors.ts';
 import { nextPromotion, type Door } from '#core/moments/capacity.ts';
 import { INVOLVED, momentState, type ParticipationState } from '#core/moments/lifecycle.ts';
 import type { Kind } from '#core/notifications/kinds.ts';
+import { DAY } from '#core/time.ts';
 import type { Change } from '#server/events/change.ts';
 import { joinMomentThread, leaveMomentThread } from '#server/features/chat/threads.ts';
 import { notify } from '#server/features/notifications/notify.ts';
@@ -88,7 +89,7 @@ export class Roster {
   async move(
     memberKey: number,
     state: ParticipationState,
-    also: Partial<Pick<Participation, 'standing' | 'turn' | 'said' | 'metAt'>> = {},
+    also: Partial<Pick<Participation, 'standing' | 'turn' | 'said' | 'metAt' | 'hostToldAt'>> = {},
   ) {
     const { change, moment } = this;
     const before = this.of(memberKey);
@@ -106,6 +107,15 @@ export class Roster {
     this.#outdate();
   }
 
+  /** Seats a guest or files their request. The host hears of each guest at most once a day. */
+  async admit(memberKey: number, state: 'accepted' | 'requested', also: { turn?: number } = {}) {
+    const { now } = this.change;
+    const isNews = (this.of(memberKey)?.hostToldAt ?? 0) <= now - DAY;
+    await this.move(memberKey, state, isNews ? { ...also, hostToldAt: now } : also);
+    const kind = state === 'accepted' ? 'guest_joined' : 'join_request';
+    if (isNews) await this.tell([this.moment.hostKey], kind, memberKey);
+  }
+
   tell(to: (number | null)[], kind: Kind, actorKey?: number) {
     const readers = to.filter((key) => key !== null);
     return notify(this.change, { to: readers, kind, actorKey, momentKey: this.moment.key });
@@ -116,8 +126,7 @@ export class Roster {
     for (let next = this.#nextInLine(); next; next = this.#nextInLine()) {
       const { memberKey, state, turn } = next.member;
       const seated = next.to === 'accepted';
-      await this.move(memberKey, next.to, seated ? {} : { turn });
-      await this.tell([this.moment.hostKey], seated ? 'guest_joined' : 'join_request', memberKey);
+      await this.admit(memberKey, next.to, seated ? {} : { turn });
       if (!seated) continue;
       await this.tell([memberKey], state === 'waitlisted' ? 'waitlist_promoted' : 'join_accepted');
     }
@@ -139,6 +148,7 @@ export class Roster {
       standing: null,
       metAt: null,
       wishedAt: null,
+      hostToldAt: null,
       ...this.of(memberKey),
       state,
       turn: lastTurn + 1,

@@ -1,3 +1,4 @@
+import { refusal } from '#core/contract/errors.ts';
 import { ACTIVITY_NAMES } from '#core/moments/activities.ts';
 import { INVOLVED, isInvolved } from '#core/moments/lifecycle.ts';
 import type { Viewer } from '#server/access/viewer.ts';
@@ -6,7 +7,7 @@ import type { Change } from '#server/events/change.ts';
 import { callOff } from './hosting.ts';
 import { Roster } from './roster.ts';
 import { outdateMomentsOf } from './versions.ts';
-import { publicPoint, requireMoment } from './visible.ts';
+import { descriptionFor, publicPoint, visibleMoment } from './visible.ts';
 
 /** The Moments, not yet over, in which a member holds a spot or still may. */
 const comingMoments = ({ sql, now }: Change, memberKey: number) =>
@@ -68,7 +69,8 @@ async function blank(roster: Roster) {
     .where('key', '=', moment.hostKey)
     .executeTakeFirst();
   const title = ACTIVITY_NAMES[host?.language ?? 'en'][moment.activity];
-  await roster.update({ title, placeName: '', ...publicPoint(moment), audience: 'invite' });
+  const words = { title, description: '', placeName: '' };
+  await roster.update({ ...words, ...publicPoint(moment), audience: 'invite' });
   await roster.settle();
 }
 
@@ -85,12 +87,8 @@ export async function eraseFromMoments(change: Change, memberKey: number) {
   for (const which of await hosted.execute()) await blank(await Roster.lock(change, which));
 }
 
-export async function momentEvidence(ctx: Context, viewer: Viewer, id: string) {
-  const { key, hostKey, title, placeName } = await requireMoment(
-    ctx.db.read,
-    viewer.key,
-    id,
-    ctx.clock.now(),
-  );
-  return { key, hostKey, title, placeName };
-}
+/** What the host wrote, as far as the viewer may read it. */
+export const momentEvidence = (ctx: Context, viewer: Viewer, id: string) =>
+  visibleMoment(ctx.db.read, viewer.key, id, ctx.clock.now())
+    .select(['key', 'hostKey', 'title', 'placeName', descriptionFor(viewer.key)])
+    .executeTakeFirstOrThrow(() => refusal('not_found'));

@@ -62,11 +62,12 @@ export function forBrowser(
   };
 }
 
-/** A viewer's part in one Moment, and the people whom it lets them see. */
+/** A viewer's part in one Moment, and the people and next editions that it lets them see. */
 export interface Part {
   own: Own;
   others: Other[];
   people: Map<number, Person>;
+  editions: Map<number, FoundMoment>;
 }
 
 /** The host's id goes only to those who already know the name behind it. */
@@ -101,6 +102,7 @@ function prompts(row: FoundMoment, own: Own, alone: boolean, now: number): Parti
 function forAccepted(row: FoundMoment, part: Part, now: number): Partial<Moment> {
   const { own, others, people } = part;
   const hosting = row.hostKey === own.memberKey;
+  const next = part.editions.get(row.nextKey ?? 0);
   const seats = others.filter(({ state }) => state === 'accepted');
   const participants = hostFirst(
     row,
@@ -118,6 +120,7 @@ function forAccepted(row: FoundMoment, part: Part, now: number): Partial<Moment>
     hosting,
     threadId: own.threadId,
     attended: own.metAt !== null,
+    next: next && { id: next.id, startsAt: toInstant(next.startsAt) },
     ...knownHost(row, part),
     ...prompts(row, own, participants.length < 2, now),
     ...(hosting && { pending: pendingIn(row, part, now) }),

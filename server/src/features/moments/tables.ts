@@ -19,9 +19,13 @@ export interface MomentsTables {
     hostKey: number | null;
     /** The guest who is asked to take over. */
     heirKey: number | null;
+    /** The Moment that "Host again" last made of this one. */
+    nextKey: number | null;
     meetNow: 0 | 1;
     activity: Activity;
     title: string;
+    /** Empty when there is none. Read it through `descriptionFor`. */
+    description: Generated<string>;
     placeName: string;
     lat: number;
     lng: number;
@@ -59,6 +63,8 @@ export interface MomentsTables {
     metAt: number | null;
     /** When they answered the stay-in-touch prompt. */
     wishedAt: number | null;
+    /** When the host last heard that they joined, or asked to. */
+    hostToldAt: number | null;
   };
   /** A public Moment has a row in each 5 km square that it can be seen from, while it is listed. */
   listings: Direction & {

@@ -32,13 +32,21 @@ export function momentVisibleTo(
   )`;
 }
 
+/** A description can give an address away, so at a dropped pin only the host's guests read it. */
+export const descriptionFor = (viewer: number | Expression<number>) =>
+  raw<string>`case when moments."droppedPin" = 0 or exists (
+    select 1 from participations own
+    where own."momentKey" = moments.key and own."memberKey" = ${viewer}
+      and own.state in ('accepted', 'invited')
+  ) then moments.description else '' end`.as('description');
+
+export const visibleMoment = (sql: Sql, viewerKey: number, id: string, now: number) =>
+  sql.selectFrom('moments').where('id', '=', id).where(momentVisibleTo(viewerKey, now));
+
 /** Hidden and missing look the same. */
 export const requireMoment = (sql: Sql, viewerKey: number, id: string, now: number) =>
-  sql
-    .selectFrom('moments')
+  visibleMoment(sql, viewerKey, id, now)
     .selectAll()
-    .where('id', '=', id)
-    .where(momentVisibleTo(viewerKey, now))
     .executeTakeFirstOrThrow(() => refusal('not_found'));
 
 /** Where a Moment is for anyone not accepted. Every filter and alert uses this point alone. */
