@@ -76,6 +76,12 @@ export const people = {
   },
   'GET /connections': (store) =>
     page(store.people.filter((one) => one.connected).map((one) => toPerson(one))),
+  'GET /acquaintances': (store) =>
+    page(
+      store.people
+        .filter((one) => one.connected)
+        .map(({ id, firstName }) => ({ id, name: firstName, photoUrl: id, day: today() })),
+    ),
   'GET /blocks': () => page([]),
   'GET /requests': (store) =>
     page(

@@ -10,6 +10,7 @@ export { HistoryScreen } from '@/features/history/HistoryScreen';
 export { BlockedScreen } from '@/features/moderation/BlockedScreen';
 export { ConsoleScreen } from '@/features/moderation/ConsoleScreen';
 export { ReportScreen } from '@/features/moderation/ReportScreen';
+export { ReportSomeoneScreen } from '@/features/moderation/ReportSomeoneScreen';
 export { AlertsScreen } from '@/features/moments/AlertsScreen';
 export { StayInTouchScreen } from '@/features/moments/StayInTouchScreen';
 export { MomentScreen } from '@/features/moments/detail/MomentScreen';

@@ -48,7 +48,7 @@ function SignInRow({ id, device, createdAt, lastUsedAt, current }: SignIn) {
 export function SignInsScreen() {
   const { t } = useTranslation();
   return (
-    <Screen title={t('account.signIns.title')} back="/settings">
+    <Screen title={t('account.signIns.title')} back="/settings" refreshable>
       <Text color="muted">{t('account.signIns.how')}</Text>
       <Loaded read={useRead('GET /me/sign-ins', undefined, { staleTime: 0 })}>
         {({ items }) => (

@@ -1,4 +1,6 @@
+import Flag from 'lucide-react-native/icons/flag';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Blocked } from '#core/people/contract.ts';
 import { initialOf } from '#core/text.ts';
@@ -9,12 +11,16 @@ import { Avatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
 import { confirm } from '@/ui/confirm';
 import { Empty } from '@/ui/Empty';
+import { IconButton } from '@/ui/IconButton';
 import { List } from '@/ui/List';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+import { toast } from '@/ui/toast';
+import { ReportSheet } from './ReportSheet';
 
-function BlockedRow({ id, label: name, day, sharedMoments }: Blocked) {
+function BlockedRow({ block, onReport }: { block: Blocked; onReport: () => void }) {
+  const { id, label: name, day, sharedMoments } = block;
   const { t } = useTranslation();
   const label = t('moderation.blocked.unblock');
 
@@ -32,7 +38,16 @@ function BlockedRow({ id, label: name, day, sharedMoments }: Blocked) {
       leading={<Avatar initial={initialOf(name)} size={44} />}
       title={name}
       subtitle={t('moderation.blocked.since', { date: fullDate(day) })}
-      trailing={<Button small kind="secondary" label={label} onPress={unblock} />}
+      actions={
+        <>
+          <IconButton
+            icon={Flag}
+            label={t('moderation.report.title.person', { name })}
+            onPress={onReport}
+          />
+          <Button small kind="secondary" label={label} onPress={unblock} />
+        </>
+      }
     >
       {sharedMoments.map((moment) => (
         <Text key={moment.id} variant="small" color="danger">
@@ -45,12 +60,14 @@ function BlockedRow({ id, label: name, day, sharedMoments }: Blocked) {
 
 export function BlockedScreen() {
   const { t } = useTranslation();
+  const [reporting, setReporting] = useState<Blocked>();
+  const close = () => setReporting(undefined);
   return (
     <Screen title={t('moderation.blocked.title')} back="/settings" layout="fixed">
       <List
         pages={usePages('GET /blocks')}
         keyOf={({ id }) => id}
-        renderItem={(block) => <BlockedRow {...block} />}
+        renderItem={(block) => <BlockedRow block={block} onReport={() => setReporting(block)} />}
         empty={
           <Empty
             icon={ShieldCheck}
@@ -59,6 +76,16 @@ export function BlockedScreen() {
           />
         }
       />
+      {reporting && (
+        <ReportSheet
+          subject={{ kind: 'block', id: reporting.id, name: reporting.label }}
+          onClose={close}
+          onSent={() => {
+            close();
+            toast(t('moderation.report.sent'));
+          }}
+        />
+      )}
     </Screen>
   );
 }

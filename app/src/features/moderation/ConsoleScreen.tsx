@@ -1,19 +1,19 @@
-import Gavel from 'lucide-react-native/icons/gavel';
+import { router, useLocalSearchParams } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserSearch from 'lucide-react-native/icons/user-search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MINUTE } from '#core/time.ts';
-import { useNow } from '@/data/now';
 import { usePages } from '@/data/pages';
-import { dayAndTime } from '@/i18n/times';
 import { Empty } from '@/ui/Empty';
 import { Segmented } from '@/ui/fields/Segmented';
+import { IconButton } from '@/ui/IconButton';
 import { List } from '@/ui/List';
-import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
-import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
+import { LogRow } from './LogRow';
+import { LookUpSheet } from './LookUpSheet';
 import { ReportRow } from './ReportRow';
 
 const VIEWS = ['open', 'decided', 'log'] as const;
@@ -43,22 +43,11 @@ function Reports({ state }: { state: 'open' | 'decided' }) {
 }
 
 function Log() {
-  const { t } = useTranslation();
-  const now = useNow();
   return (
     <List
       pages={usePages('GET /moderation/log', {}, FRESH)}
       keyOf={(_entry, index) => String(index)}
-      renderItem={({ action, reason, moderator, reportId, at }) => (
-        <Row
-          href={`/moderation/${reportId}`}
-          icon={Gavel}
-          title={t(`moderation.actions.${action}.done`)}
-          subtitle={`${moderator ?? t('moderation.console.unnamed')} · ${dayAndTime(at, now)}`}
-        >
-          {!!reason && <Text variant="small">{reason}</Text>}
-        </Row>
-      )}
+      renderItem={(entry) => <LogRow entry={entry} />}
       empty={<Nothing view="log" />}
     />
   );
@@ -66,20 +55,34 @@ function Log() {
 
 export function ConsoleScreen() {
   const { t } = useTranslation();
-  const [view, setView] = useState<(typeof VIEWS)[number]>('open');
+  const params = useLocalSearchParams<{ view?: string }>();
+  const view = VIEWS.find((one) => one === params.view) ?? 'open';
+  const [lookingUp, setLookingUp] = useState(false);
   const options = VIEWS.map((value) => ({ value, label: t(`moderation.console.views.${value}`) }));
   return (
-    <Screen title={t('moderation.console.title')} back="/settings" layout="fixed">
+    <Screen
+      title={t('moderation.console.title')}
+      back="/settings"
+      layout="fixed"
+      actions={
+        <IconButton
+          icon={UserSearch}
+          label={t('moderation.lookUp.title')}
+          onPress={() => setLookingUp(true)}
+        />
+      }
+    >
       <View style={{ paddingHorizontal: space.lg, paddingBottom: space.sm }}>
         <Segmented
           label={t('moderation.console.title')}
           hideLabel
           options={options}
           value={view}
-          onChange={setView}
+          onChange={(chosen) => router.setParams({ view: chosen })}
         />
       </View>
       {view === 'log' ? <Log /> : <Reports state={view} />}
+      {lookingUp && <LookUpSheet onClose={() => setLookingUp(false)} />}
     </Screen>
   );
 }

@@ -2,10 +2,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ModeratorAction } from '#core/moderation/reports.ts';
 import { act } from '@/data/act';
+import { readKept, useDraft } from '@/data/kept';
 import { Button } from '@/ui/Button';
 import { TextField } from '@/ui/form';
 import { Sheet } from '@/ui/Sheet';
-import { Text } from '@/ui/Text';
 import { toast } from '@/ui/toast';
 import { useSubmit } from '@/ui/use-submit';
 
@@ -25,12 +25,15 @@ const isSanction = (action: ModeratorAction) => action !== 'dismiss' && action !
 
 export function DecisionSheet({ reportId: id, action, photoId, name, onClose }: Props) {
   const { t } = useTranslation();
-  const form = useForm({ defaultValues: { reason: '' } });
+  const draftKey = `decision:${id}:${action}`;
+  const form = useForm({ defaultValues: readKept<{ reason: string }>(draftKey) ?? { reason: '' } });
+  const draft = useDraft(draftKey, form);
   const { submit, busy } = useSubmit(form, async ({ reason }) => {
     await act('POST /moderation/reports/:id/actions', {
       params: { id },
       body: { action, photoId, reason },
     });
+    draft.discard();
     onClose();
     toast(t(`moderation.actions.${action}.done`));
   });
@@ -39,6 +42,7 @@ export function DecisionSheet({ reportId: id, action, photoId, name, onClose }: 
   return (
     <Sheet
       title={[label, name].filter(Boolean).join(' · ')}
+      message={t(`moderation.actions.${action}.what`)}
       onClose={onClose}
       footer={
         <Button
@@ -49,13 +53,13 @@ export function DecisionSheet({ reportId: id, action, photoId, name, onClose }: 
         />
       }
     >
-      <Text color="muted">{t(`moderation.actions.${action}.what`)}</Text>
       <TextField
         control={form.control}
         name="reason"
         label={
           action === 'dismiss' ? t('moderation.console.logNote') : t('moderation.console.reason')
         }
+        hint={isSanction(action) ? t('moderation.console.reasonHint') : undefined}
         multiline
       />
     </Sheet>

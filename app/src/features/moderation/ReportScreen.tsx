@@ -1,21 +1,18 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import type { Evidence, ReportDetail } from '#core/moderation/contract.ts';
-import { useNow } from '@/data/now';
+import type { ReportDetail } from '#core/moderation/contract.ts';
 import { useRead } from '@/data/read';
-import { dayAndTime } from '@/i18n/times';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Loaded } from '@/ui/Loaded';
-import { Photo } from '@/ui/Photo';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-import { radius } from '@/ui/tokens';
 import { DecisionSheet, type Decision } from './DecisionSheet';
+import { Evidence } from './Evidence';
+import { LogRow } from './LogRow';
 import { ReportRow } from './ReportRow';
 
 const KINDS = {
@@ -26,60 +23,30 @@ const KINDS = {
   reinstate: 'secondary',
 } as const;
 
-function EvidenceCard({ name, bio, message, moment }: Evidence) {
-  const { t } = useTranslation();
-  const now = useNow();
-  const words = bio ?? message?.body ?? moment?.title;
-  const detail = message ? dayAndTime(message.sentAt, now) : moment?.placeName;
-  return (
-    <Card>
-      <Text variant="strong">{name ?? t('moderation.console.unnamed')}</Text>
-      {!!words && <Text selectable>{words}</Text>}
-      {!!detail && (
-        <Text variant="small" color="muted">
-          {detail}
-        </Text>
-      )}
-    </Card>
-  );
-}
-
-type Offer = (decision: Decision) => ReactElement;
-
-function Case({ report, offer }: { report: ReportDetail; offer: Offer }) {
+function Past({ report: { id, earlier, log } }: { report: ReportDetail }) {
   const { t } = useTranslation();
   return (
     <>
-      <Card flush>
-        <ReportRow report={report} linked={false} />
-      </Card>
-      {!!report.note && (
-        <Section title={t('moderation.console.note')}>
-          <Text selectable>{report.note}</Text>
-        </Section>
-      )}
-      <Section title={t('moderation.console.evidence')} hint={t('moderation.console.evidenceHint')}>
-        <EvidenceCard {...report.evidence} />
-        <Stack row wrap align="flex-start">
-          {report.photos.map(({ id, url, removable }) => (
-            <Stack key={id} gap="sm" style={styles.photoColumn}>
-              <Photo url={url} label={t('moderation.console.photo')} style={styles.photo} />
-              {removable && offer({ action: 'remove_photo', photoId: id })}
-            </Stack>
-          ))}
-        </Stack>
-      </Section>
       <Section title={t('moderation.console.earlier')}>
-        {report.earlier.length === 0 ? (
+        {earlier.length === 0 ? (
           <Text color="muted">{t('moderation.console.noEarlier')}</Text>
         ) : (
           <Card flush>
-            {report.earlier.map((earlier) => (
-              <ReportRow key={earlier.id} report={earlier} />
+            {earlier.map((other) => (
+              <ReportRow key={other.id} report={other} />
             ))}
           </Card>
         )}
       </Section>
+      {log.length > 0 && (
+        <Section title={t('moderation.console.past')}>
+          <Card flush>
+            {log.map((entry, index) => (
+              <LogRow key={index} entry={entry} linked={entry.reportId !== id} />
+            ))}
+          </Card>
+        </Section>
+      )}
     </>
   );
 }
@@ -89,13 +56,13 @@ export function ReportScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const read = useRead('GET /moderation/reports/:id', { params: { id } }, { staleTime: 0 });
   const [decision, setDecision] = useState<Decision>();
-  const offer: Offer = (offered) => (
+  const offer = (offered: Decision) => (
     <Button
       key={offered.action}
       kind={KINDS[offered.action]}
       small={offered.action === 'remove_photo'}
       label={t(`moderation.actions.${offered.action}.label`)}
-      style={styles.action}
+      style={{ flexGrow: 1 }}
       onPress={() => setDecision(offered)}
     />
   );
@@ -105,6 +72,7 @@ export function ReportScreen() {
     <Screen
       title={t('moderation.console.report')}
       back="/moderation"
+      refreshable
       footer={
         actions.length > 0 && (
           <Stack row wrap gap="sm">
@@ -113,7 +81,25 @@ export function ReportScreen() {
         )
       }
     >
-      <Loaded read={read}>{(report) => <Case report={report} offer={offer} />}</Loaded>
+      <Loaded read={read}>
+        {(report) => (
+          <>
+            <Card flush>
+              <ReportRow report={report} linked={false} />
+            </Card>
+            {!!report.note && (
+              <Section title={t('moderation.console.note')}>
+                <Text selectable>{report.note}</Text>
+              </Section>
+            )}
+            <Evidence
+              report={report}
+              offerRemoval={(photoId) => offer({ action: 'remove_photo', photoId })}
+            />
+            <Past report={report} />
+          </>
+        )}
+      </Loaded>
       {decision && (
         <DecisionSheet
           {...decision}
@@ -125,9 +111,3 @@ export function ReportScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { flexGrow: 1 },
-  photoColumn: { width: 168 },
-  photo: { width: '100%', aspectRatio: 3 / 4, borderRadius: radius.card },
-});

@@ -1,17 +1,16 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { REPORT_REASONS, type ReportReason } from '#core/moderation/reports.ts';
+import { QUOTED_MESSAGES, REPORT_REASONS, type ReportReason } from '#core/moderation/reports.ts';
 import { readKept, useDraft } from '@/data/kept';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { ChoiceField, TextField } from '@/ui/form';
 import { Sheet } from '@/ui/Sheet';
-import { Text } from '@/ui/Text';
 import { useSubmit } from '@/ui/use-submit';
-import { report, type Subject } from './subject';
+import { report, type Reportable } from './subject';
 
 interface Props {
-  subject: Subject;
+  subject: Reportable;
   onSent: () => void;
   onClose: () => void;
 }
@@ -23,6 +22,7 @@ interface Values {
 
 export function ReportSheet({ subject, onSent, onClose }: Props) {
   const { t } = useTranslation();
+  const about = subject.kind === 'message' || subject.kind === 'moment' ? subject.kind : 'person';
   const draftKey = `report:${subject.id}`;
   const form = useForm({ defaultValues: readKept<Values>(draftKey) ?? { reason: null, note: '' } });
   const { control } = form;
@@ -37,11 +37,13 @@ export function ReportSheet({ subject, onSent, onClose }: Props) {
 
   return (
     <Sheet
-      title={t(`moderation.report.title.${subject.kind}`)}
+      title={t(`moderation.report.title.${about}`, {
+        name: subject.name ?? t('moderation.thisMember'),
+      })}
+      message={t(`moderation.report.how.${about}`, { quoted: QUOTED_MESSAGES })}
       onClose={onClose}
       footer={<Button label={t('moderation.report.send')} onPress={submit} busy={busy} />}
     >
-      <Text color="muted">{t('moderation.report.how')}</Text>
       <ChoiceField
         control={control}
         name="reason"

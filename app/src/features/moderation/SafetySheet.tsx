@@ -50,18 +50,25 @@ function Steps({ subject, onClose, onBlocked, children }: Props) {
   }
   if (step === 'menu') {
     return (
-      <Sheet title={t(`moderation.menu.${subject.kind}`)} onClose={onClose}>
+      <Sheet
+        title={t(`moderation.menu.${subject.kind === 'message' ? 'message' : 'other'}`)}
+        onClose={onClose}
+      >
         <Card flush>
           {children}
           <Row
             icon={Flag}
             title={t('moderation.report.action')}
+            subtitle={t('moderation.report.hint')}
+            spokenLabel={t('moderation.report.action')}
             onPress={() => setStep('report')}
           />
           <Row
             icon={Ban}
             tone="danger"
             title={t('moderation.block.action')}
+            subtitle={t('moderation.block.hint', { name })}
+            spokenLabel={t('moderation.block.action')}
             onPress={() => setStep('block')}
           />
         </Card>
@@ -73,24 +80,32 @@ function Steps({ subject, onClose, onBlocked, children }: Props) {
     <Sheet
       key={step}
       title={reported ? t('moderation.report.sent') : t('moderation.block.title', { name })}
+      message={reported ? t('moderation.report.thanks') : t('moderation.block.what')}
       onClose={onClose}
+      footer={
+        <>
+          <Button kind="danger" label={t('moderation.block.action')} onPress={block} />
+          <Button
+            kind="quiet"
+            label={reported ? t('moderation.report.done') : t('common.cancel')}
+            onPress={onClose}
+          />
+        </>
+      }
     >
-      {reported && <Text>{t('moderation.report.thanks')}</Text>}
-
-      {reported && <Text variant="strong">{t('moderation.block.also', { name })}</Text>}
-      <Text color="muted">{t('moderation.block.what')}</Text>
-      <Button kind="danger" label={t('moderation.block.action')} onPress={block} />
-
-      <Button
-        kind="quiet"
-        label={reported ? t('moderation.report.done') : t('common.cancel')}
-        onPress={onClose}
-      />
+      {reported && (
+        <Card>
+          <Text variant="strong">{t('moderation.block.also', { name })}</Text>
+          <Text variant="small" color="muted">
+            {t('moderation.block.what')}
+          </Text>
+        </Card>
+      )}
     </Sheet>
   );
 }
 
-/** Block and report, the same from a profile, a message and a Moment. */
+/** Block and report, the same from a profile, a chat, a message and a Moment. */
 export function SafetySheet({ open = true, ...props }: Props & { open?: boolean }) {
   return open ? <Steps {...props} /> : null;
 }

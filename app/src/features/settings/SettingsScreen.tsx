@@ -2,6 +2,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Eye from 'lucide-react-native/icons/eye';
+import Flag from 'lucide-react-native/icons/flag';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Radar from 'lucide-react-native/icons/radar';
@@ -32,6 +33,7 @@ const GROUPS = [
       { title: 'account.privacy.title', icon: Eye, href: '/settings/privacy' },
       { title: 'presence.title', icon: MapPin, href: '/settings/location' },
       { title: 'moderation.blocked.title', icon: Ban, href: '/settings/blocked' },
+      { title: 'moderation.someone.title', icon: Flag, href: '/report' },
     ],
   },
   {

@@ -29,7 +29,7 @@ export const auth = {
     action: 'Sign out',
     question: 'Sign out?',
     consequence:
-      'This device stops recording crossings. Its drafts, unsent messages and private zones are erased.',
+      'This device stops recording crossings, and erases your drafts and unsent messages. Your private zones are locked until you sign in again.',
   },
   errors: {
     invalid_email: 'Enter an e-mail address, like you@example.org.',

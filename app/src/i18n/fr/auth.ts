@@ -34,7 +34,7 @@ export const auth: Translation<typeof english> = {
     action: 'Se déconnecter',
     question: 'Se déconnecter\u00a0?',
     consequence:
-      'Cet appareil cesse d’enregistrer vos croisements. Ses brouillons, messages non envoyés et zones privées sont effacés.',
+      'Cet appareil n’enregistrera plus de croisements et effacera vos brouillons et messages non envoyés. Vos zones privées resteront verrouillées jusqu’à votre prochaine connexion.',
   },
   errors: {
     invalid_email: 'Saisissez une adresse e-mail, comme vous@exemple.fr.',

@@ -3,32 +3,42 @@ import type { Translation } from '../translation';
 
 export const moderation: Translation<typeof english> = {
   thisMember: 'ce membre',
-  menu: { person: 'Bloquer ou signaler', message: 'Message', moment: 'Bloquer ou signaler' },
+  menu: { message: 'Message', other: 'Bloquer ou signaler' },
   reasons: {
     unsafe: 'Danger possible',
     harassment: 'Harcèlement',
     fake: 'Faux profil',
     other: 'Autre chose',
+    lookup: 'Ouvert par la modération',
   },
   report: {
     action: 'Signaler',
+    hint: 'Prévenez la modération, en toute discrétion.',
     title: {
-      person: 'Signaler ce profil',
+      person: 'Signaler {{name}}',
       message: 'Signaler ce message',
       moment: 'Signaler ce Moment',
     },
-    how: 'La modération reçoit une copie de ce que vous voyez. Le membre ne saura jamais qui l’a signalé.',
+    how: {
+      person:
+        'La modération reçoit ce que vous voyez de son profil et, s’il y en a un, son dernier message avec les {{quoted}}\u00a0précédents. Le membre ne saura pas qui l’a signalé.',
+      message:
+        'La modération reçoit ce message et les {{quoted}}\u00a0précédents, y compris les vôtres. Le membre ne saura pas qui l’a signalé.',
+      moment:
+        'La modération reçoit une copie de ce que vous voyez. La personne qui organise ne saura pas qui l’a signalée.',
+    },
     reason: 'Quel est le problème\u00a0?',
     note: 'Une précision\u00a0? (facultatif)',
     emergency: 'En cas de danger immédiat, appelez d’abord les secours.',
     send: 'Envoyer le signalement',
     sent: 'Signalement envoyé',
-    thanks: 'Merci. La modération va l’examiner.',
+    thanks: 'Merci. La modération va l’examiner et vous tiendra au courant.',
     done: 'Terminer',
   },
   block: {
     action: 'Bloquer',
     title: 'Bloquer {{name}}\u00a0?',
+    hint: 'Vous et {{name}} ne vous verrez plus.',
     also: 'Bloquer aussi {{name}}\u00a0?',
     what: 'Vous ne vous verrez plus nulle part. Tout contact ou toute discussion entre vous prendra fin, et chacun quittera les prochains Moments de l’autre. Cette personne n’en sera pas avertie.',
     done: 'Vous avez bloqué {{name}}',
@@ -37,10 +47,18 @@ export const moderation: Translation<typeof english> = {
       'Cette personne avait aussi rejoint «\u00a0{{title}}\u00a0». Vous ne vous voyez plus dans l’application, mais elle sera peut-être sur place.',
     seeMoment: 'Voir le Moment',
   },
+  someone: {
+    title: 'Signaler quelqu’un',
+    how: 'Vous pouvez signaler ou bloquer toute personne avec qui vous avez partagé une discussion ou un Moment, même si elle est partie. Celles que vous ne voyez plus apparaissent sous leur initiale.',
+    direct: 'Discussion privée',
+    none: 'Personne pour l’instant',
+    elsewhere: 'Pour toute autre personne, utilisez le drapeau sur son profil.',
+    write: 'Vous pouvez aussi écrire à {{contact}}.',
+  },
   blocked: {
     title: 'Personnes bloquées',
     none: 'Vous n’avez bloqué personne',
-    how: 'Vous pouvez bloquer quelqu’un depuis son profil, l’un de ses messages ou son Moment.',
+    how: 'Vous pouvez bloquer quelqu’un depuis son profil, une discussion ou son Moment.',
     since: 'Depuis le {{date}}',
     alsoAt: 'Avait aussi rejoint «\u00a0{{title}}\u00a0»',
     unblock: 'Débloquer',
@@ -64,23 +82,37 @@ export const moderation: Translation<typeof english> = {
       log: 'Aucune action pour l’instant',
     },
     mailed: 'Les nouveaux signalements vous parviennent par e-mail.',
-    about: { person: 'Profil', message: 'Message', moment: 'Moment' },
+    about: { person: 'Profil', message: 'Message', moment: 'Moment', lookup: 'Compte' },
     states: { dismissed: 'Classé', actioned: 'Mesure prise' },
     suspended: 'Compte suspendu',
-    unnamed: 'Sans nom',
+    unnamed: 'Compte supprimé',
     note: 'Note jointe au signalement',
-    evidence: 'Pièces',
-    evidenceHint: 'Telles qu’elles apparaissaient lors du signalement.',
+    conversation: 'Discussion',
+    conversationHint:
+      'Jusqu’au message en cause, et seulement ce que l’auteur du signalement pouvait lire.',
+    from: { reporter: 'Auteur du signalement', other: 'Quelqu’un d’autre' },
+    evidenceHint: 'Tel qu’il apparaissait lors du signalement.',
     photo: 'Photo signalée',
+    past: 'Ce que la modération a fait',
     earlier: 'Autres signalements sur ce membre',
-    noEarlier: 'C’est le seul.',
+    noEarlier: 'Il n’y en a aucun.',
     reason: 'Motif, que le membre lira',
+    reasonHint: 'N’y mettez rien qui désigne l’auteur du signalement.',
     logNote: 'Note pour le journal (facultatif)',
   },
+  lookUp: {
+    title: 'Retrouver un membre',
+    how: 'Pour une plainte ou un recours reçu hors de l’application. Vous verrez son initiale et ses signalements, et votre recherche figurera au journal.',
+    who: 'Adresse, numéro ou lien',
+    whoHint: 'Son identifiant complet, ou un lien vers son profil ou son Moment.',
+    why: 'Motif, pour le journal',
+    find: 'Rechercher',
+  },
   actions: {
+    look_up: { done: 'Recherche d’un membre' },
     dismiss: {
       label: 'Classer sans suite',
-      what: 'Le signalement est clos et personne n’en est averti.',
+      what: 'Le signalement est clos. Son auteur l’apprend, sans voir votre note. Le membre signalé n’en sait rien.',
       done: 'Signalement classé',
     },
     suspend: {
@@ -107,6 +139,8 @@ export const moderation: Translation<typeof english> = {
   errors: {
     choose_reason: 'Choisissez un motif.',
     offensive: 'Ce texte est visible par les autres. Merci de le reformuler.',
+    no_such_member:
+      'Aucun autre membre ne correspond. Vérifiez la saisie\u00a0; un numéro commence par\u00a0+.',
     already_handled: 'Ce n’est plus possible. Quelqu’un d’autre s’en est peut-être déjà occupé.',
   },
 };

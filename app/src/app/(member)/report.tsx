@@ -1,0 +1,3 @@
+import { later } from '@/navigation/later';
+
+export default later('ReportSomeoneScreen');
