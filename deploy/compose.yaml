@@ -38,11 +38,14 @@ services:
 
   caddy:
     image: caddy:2
-    command: caddy reverse-proxy --from ${PUBLIC_URL:?the address that members open} --to proximity:3000
+    environment:
+      PUBLIC_URL: ${PUBLIC_URL:?the address that members open}
+      UPSTREAM: proximity:3000
     ports:
       - 80:80
       - 443:443
     volumes:
+      - ./Caddyfile:/etc/caddy/Caddyfile:ro
       - certificates:/data
     restart: unless-stopped
 
