@@ -11,9 +11,12 @@ export const link = byRole('link');
 export const radio = byRole('radio');
 export const heading = byRole('heading');
 
-/** Text in sight. Screens that were left stay in the page, hidden. */
+/** Text in sight: not that of a screen that was left, nor the copy for screen readers. */
 export const shown = (scope: Scope, text: Name) =>
-  scope.getByText(text, { exact: true }).filter({ visible: true });
+  scope
+    .getByText(text, { exact: true })
+    .filter({ visible: true })
+    .locator('xpath=self::*[not(ancestor::*[@id="announcements"])]');
 
 export const sheet = (page: Page) => page.getByRole('dialog').last();
 
