@@ -1,6 +1,7 @@
 import type { AuthTables } from '#server/features/auth/tables.ts';
 import type { ChatTables } from '#server/features/chat/tables.ts';
 import type { CrossingsTables } from '#server/features/crossings/tables.ts';
+import type { FreeTables } from '#server/features/free/tables.ts';
 import type { ModerationTables } from '#server/features/moderation/tables.ts';
 import type { MomentsTables } from '#server/features/moments/tables.ts';
 import type { NotificationsTables } from '#server/features/notifications/tables.ts';
@@ -26,6 +27,7 @@ export type Tables = ServerTables &
   PresenceTables &
   CrossingsTables &
   MomentsTables &
+  FreeTables &
   ChatTables &
   PlacesTables &
   NotificationsTables &

@@ -2,11 +2,9 @@ import { FREE } from '#core/free/rules.ts';
 import { distance, type Point } from '#core/geo.ts';
 import { snap } from '#core/presence/grid.ts';
 import { PING_RULES } from '#core/presence/pings.ts';
-import { MINUTE } from '#core/time.ts';
-import { transact, type Change } from '#server/events/change.ts';
+import type { Change } from '#server/events/change.ts';
 import { notify } from '#server/features/notifications/notify.ts';
 import { pingsOf } from '#server/features/presence/tracks.ts';
-import type { Job } from '#server/jobs/job.ts';
 import { freeAround, ownFree } from './around.ts';
 
 async function listeningFriends({ sql, now }: Change, memberKey: number, dot: Point) {
@@ -46,27 +44,3 @@ export async function announceFree(change: Change, memberKey: number) {
   const around = await freeAround(sql, memberKey, own.dot, now);
   change.hint([memberKey, ...around.map(({ key }) => key)], 'free');
 }
-
-export const freeJob: Job = {
-  name: 'free',
-  everyMs: MINUTE,
-  async run(ctx) {
-    const now = ctx.clock.now();
-    const unannounced = await ctx.db.read
-      .selectFrom('freeMembers')
-      .innerJoin('dots', 'dots.memberKey', 'freeMembers.memberKey')
-      .select('dots.memberKey')
-      .where('until', '>', now)
-      .where('announced', '=', 0)
-      .execute();
-    for (const { memberKey } of unannounced) {
-      await transact(ctx, (change) => announceFree(change, memberKey));
-    }
-    await ctx.db.write((sql) =>
-      sql
-        .deleteFrom('freeMembers')
-        .where('until', '<=', now - FREE.friendsQuietMs)
-        .execute(),
-    );
-  },
-};

@@ -1,5 +1,5 @@
 import type { Feature } from '#server/feature.ts';
-import { freeJob } from './announce.ts';
+import { freeJob } from './job.ts';
 import { listFree } from './queries.ts';
 import { handlers } from './routes.ts';
 

@@ -32,6 +32,8 @@ test('History lists every kind by local day, across pages, and drops whoever is 
     ...byKey.map(({ id }) => `2027-03-01 crossing ${id}`),
   ];
   expect(await history()).toEqual(expected);
+  const { items } = await me.call('GET /history', { query: { kind: 'crossing' } });
+  expect(items[0].placeCategory).toBe('street');
 
   await others[0].call('PUT /people/:id/block', { params: { id: me.id } });
   expect(await history()).toEqual(expected.filter((line) => !line.includes(others[0].id)));

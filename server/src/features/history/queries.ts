@@ -2,13 +2,13 @@ import type { HistoryEntry } from '#core/history/contract.ts';
 import { DAY, toDay } from '#core/time.ts';
 import { loadPeople } from '#server/access/people.ts';
 import type { Context } from '#server/context.ts';
+import { LARGEST_INTEGER } from '#server/db/database.ts';
 import { loadMoments } from '#server/features/moments/load.ts';
 import { openCursor, toPage } from '#server/http/paging.ts';
 import { SOURCES, type Position } from './sources.ts';
 
 type Cursor = Position & { source: number };
 
-const LARGEST_INTEGER = 2 ** 31 - 1;
 const FIRST_PAGE: Cursor = { day: LARGEST_INTEGER, source: 0, otherKey: 0 };
 
 /** On the cursor's day, the sources before its own are done and those after it have not begun. */
@@ -38,9 +38,9 @@ export async function listHistory(
     person: await loadPeople(ctx, viewerKey, keysOf('person')),
     moment: await loadMoments(ctx, viewerKey, keysOf('moment')),
   };
-  const items = rows.flatMap(({ kind, about, day, otherKey }): HistoryEntry[] => {
+  const items = rows.flatMap(({ kind, about, day, otherKey, placeCategory }): HistoryEntry[] => {
     const subject = subjects[about].get(otherKey);
-    return subject ? [{ kind, day: toDay(day * DAY), [about]: subject }] : [];
+    return subject ? [{ kind, day: toDay(day * DAY), [about]: subject, placeCategory }] : [];
   });
   return { items, next };
 }

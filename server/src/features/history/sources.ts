@@ -15,8 +15,10 @@ export interface Position {
   otherKey: number;
 }
 
+type Found = Position & Pick<HistoryEntry, 'placeCategory'>;
+
 /** Reads the next `PAGE_ROWS` positions, both parts falling. */
-type Read = (ctx: Context, viewerKey: number, after: Position) => Promise<Position[]>;
+type Read = (ctx: Context, viewerKey: number, after: Position) => Promise<Found[]>;
 
 const attended = ({ db }: Context, viewerKey: number, after: Position) =>
   db.read

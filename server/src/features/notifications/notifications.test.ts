@@ -38,7 +38,7 @@ async function friends() {
   return { ada, bob, threadId };
 }
 
-test('a push names its sender only as far as the reader may see them', async () => {
+test('a notification names and shows its sender only as far as the reader may see them', async () => {
   const [ada, bob] = [await world.member({ firstName: 'Ada' }), await world.member()];
   await world.cross(ada, bob);
   await ada.call('POST /people/:id/unlock', { params: { id: bob.id } });
@@ -51,8 +51,14 @@ test('a push names its sender only as far as the reader may see them', async () 
       data: { kind: 'unlock_request', id: ada.id },
     },
   ]);
+  const photo = async () =>
+    (await bob.call('GET /people/:id', { params: { id: ada.id } })).photos[0];
+  expect(await photo()).toEqual({ url: (await inboxOf(bob)).items[0].photoUrl, blurred: true });
+
   await world.cross(ada, bob, 2);
-  expect((await inboxOf(bob)).items[0].body).toMatch(/^Ada crossed/);
+  const [{ body, photoUrl }] = (await inboxOf(bob)).items;
+  expect(body).toMatch(/^Ada crossed/);
+  expect(await photo()).toEqual({ url: photoUrl, blurred: false });
   expect(pushesTo(bob)).toHaveLength(1);
 });
 

@@ -2,7 +2,6 @@ import type { Activity } from '#core/moments/activities.ts';
 import { KINDS, type Kind } from '#core/notifications/kinds.ts';
 import { prepared, type Slots } from '#server/db/prepared.ts';
 import type { Change } from '#server/events/change.ts';
-import type { Mail } from '#server/ports/mail.ts';
 import type { Subject } from './tables.ts';
 
 export interface Detail {
@@ -52,13 +51,4 @@ export async function notify(change: Change, notice: Notice): Promise<void> {
     createdAt: change.now,
   });
   change.emit({ type: 'outbox' });
-}
-
-/** Sends a mail once the change commits. With `memberKey`, it is erased with that account. */
-export async function queueMail(change: Change, mail: Mail, memberKey?: number): Promise<void> {
-  await change.sql
-    .insertInto('mailQueue')
-    .values({ ...mail, memberKey: memberKey ?? null, createdAt: change.now, dueAt: change.now })
-    .execute();
-  change.emit({ type: 'mail' });
 }

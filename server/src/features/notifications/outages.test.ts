@@ -2,7 +2,8 @@ import { HOUR, MINUTE } from '#core/time.ts';
 import { say } from '#dev/testing/acts.ts';
 import { useWorld } from '#dev/testing/world.ts';
 import { transact } from '#server/events/change.ts';
-import { notify, queueMail } from './notify.ts';
+import { notify } from './notify.ts';
+import { queueMail } from './send-mail.ts';
 
 let tried, answer, mailed, mailIsDown, asked;
 beforeEach(() => {

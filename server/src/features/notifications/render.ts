@@ -1,5 +1,5 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
-import type { Language } from '#core/languages.ts';
+import { LOCALES, type Language } from '#core/languages.ts';
 import { ACTIVITY_NAMES } from '#core/moments/activities.ts';
 import { KINDS } from '#core/notifications/kinds.ts';
 import type { Person } from '#core/people/contract.ts';
@@ -47,7 +47,7 @@ function write(language: Language, facts: Facts, actor: Person | undefined) {
   const parts: Parts = {
     name: actor ? nameOf(actor) : wording.someone,
     moment: facts.title ?? undefined,
-    plan: facts.kind === 'message' ? '' : planOf(facts, wording.locale),
+    plan: facts.kind === 'message' ? '' : planOf(facts, LOCALES[language]),
     message: facts.preset ? wording.presets[facts.preset] : (facts.body ?? ''),
     activity: activity ? ACTIVITY_NAMES[language][activity] : '',
     action: action ? wording.actions[action] : '',
@@ -59,6 +59,7 @@ function write(language: Language, facts: Facts, actor: Person | undefined) {
     title,
     body: body.trimEnd(),
     data: { kind: facts.kind, id: ids[KINDS[facts.kind].about] ?? '' },
+    photoUrl: actor?.photos[0]?.url,
   };
 }
 
@@ -74,8 +75,8 @@ export async function writerFor(
     write(reader.language, facts, facts.actorKey ? people.get(facts.actorKey) : undefined);
 }
 
-export const fitForPush = (text: ReturnType<typeof write>) => ({
-  ...text,
-  title: shorten(text.title, LONGEST.title),
-  body: shorten(text.body, LONGEST.body),
+export const fitForPush = ({ title, body, data }: ReturnType<typeof write>) => ({
+  title: shorten(title, LONGEST.title),
+  body: shorten(body, LONGEST.body),
+  data,
 });

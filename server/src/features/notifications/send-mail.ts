@@ -1,9 +1,20 @@
 import { DAY } from '#core/time.ts';
 import type { Context } from '#server/context.ts';
 import { errorCode } from '#server/db/faults.ts';
+import type { Change } from '#server/events/change.ts';
+import type { Mail } from '#server/ports/mail.ts';
 import { nextTryAt } from './retry.ts';
 
 const GIVE_UP_MS = 5 * DAY;
+
+/** Sends a mail once the change commits. With `memberKey`, it is erased with that account. */
+export async function queueMail(change: Change, mail: Mail, memberKey?: number): Promise<void> {
+  await change.sql
+    .insertInto('mailQueue')
+    .values({ ...mail, memberKey: memberKey ?? null, createdAt: change.now, dueAt: change.now })
+    .execute();
+  change.emit({ type: 'mail' });
+}
 
 const nextMail = ({ db, clock }: Context) =>
   db.read

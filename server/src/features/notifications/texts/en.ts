@@ -1,7 +1,6 @@
 import { message, type Wording } from './wording.ts';
 
 export const en: Wording = {
-  locale: 'en-GB',
   someone: 'Someone',
   aMoment: 'A Moment',
   presets: { on_my_way: 'On my way', running_late: 'Running late' },

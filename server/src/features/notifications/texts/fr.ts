@@ -1,7 +1,6 @@
 import { message, type Wording } from './wording.ts';
 
 export const fr: Wording = {
-  locale: 'fr-FR',
   someone: 'Quelqu’un',
   aMoment: 'Un Moment',
   presets: { on_my_way: 'J’arrive', running_late: 'J’ai du retard' },

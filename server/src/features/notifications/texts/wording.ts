@@ -16,7 +16,6 @@ export interface Parts {
 }
 
 export interface Wording {
-  locale: string;
   someone: string;
   aMoment: string;
   presets: Record<Preset, string>;
