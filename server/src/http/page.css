@@ -18,11 +18,11 @@
 @media (prefers-color-scheme: dark) {
   :root {
     --paper: #14171e;
-    --card: #1f2430;
-    --ink: #f3efe8;
-    --soft: #aeb3bf;
+    --card: #1e222c;
+    --ink: #f4efe6;
+    --soft: #a9aebb;
     --line: #343b4a;
-    --teal: #5cc9bb;
+    --teal: #5ccfc0;
     --on-teal: #0c1f1d;
     --danger: #ff9c94;
   }
@@ -60,14 +60,14 @@ header a::before {
 }
 main {
   margin: 20px 0;
-  padding: 24px;
+  padding: clamp(16px, 5vw, 24px);
   background: var(--card);
   border: 1px solid var(--line);
   border-radius: 16px;
 }
 h1 {
   margin: 0 0 12px;
-  font-size: 1.75rem;
+  font-size: clamp(1.5rem, 7vw, 1.75rem);
   line-height: 1.2;
 }
 h2 {
@@ -79,6 +79,10 @@ p {
 }
 a {
   color: var(--teal);
+}
+:focus-visible {
+  outline: 2px solid var(--teal);
+  outline-offset: 2px;
 }
 footer {
   display: flex;
@@ -105,6 +109,9 @@ input {
   color: inherit;
   font: inherit;
 }
+input[aria-invalid='true'] {
+  border-color: var(--danger);
+}
 .button {
   display: block;
   width: 100%;
@@ -119,6 +126,11 @@ input {
   text-align: center;
   text-decoration: none;
   cursor: pointer;
+}
+.button.quiet {
+  margin-top: 4px;
+  background: none;
+  color: var(--teal);
 }
 .button.danger {
   background: var(--danger);

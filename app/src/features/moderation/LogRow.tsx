@@ -16,7 +16,7 @@ export function LogRow({ entry, linked = true }: { entry: LogEntry; linked?: boo
       href={linked ? `/moderation/${reportId}` : undefined}
       icon={action === 'look_up' ? UserSearch : Gavel}
       title={t(`moderation.actions.${action}.done`)}
-      subtitle={`${moderator ?? t('moderation.console.unnamed')} · ${dayAndTime(at, now)}`}
+      subtitle={`${moderator ?? t('chat.names.deleted')} · ${dayAndTime(at, now)}`}
     >
       {!!reason && <Text variant="small">{reason}</Text>}
     </Row>

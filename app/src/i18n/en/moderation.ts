@@ -82,7 +82,7 @@ export const moderation = {
     about: { person: 'Profile', message: 'Message', moment: 'Moment', lookup: 'Account' },
     states: { dismissed: 'Dismissed', actioned: 'Action taken' },
     suspended: 'Suspended',
-    unnamed: 'Deleted user',
+    unnamed: 'No name',
     note: 'The reporter’s note',
     conversation: 'Conversation',
     conversationHint: 'Up to the message in question, and only what the reporter could read.',

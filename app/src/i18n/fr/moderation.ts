@@ -85,7 +85,7 @@ export const moderation: Translation<typeof english> = {
     about: { person: 'Profil', message: 'Message', moment: 'Moment', lookup: 'Compte' },
     states: { dismissed: 'Classé', actioned: 'Mesure prise' },
     suspended: 'Compte suspendu',
-    unnamed: 'Compte supprimé',
+    unnamed: 'Sans nom',
     note: 'Note jointe au signalement',
     conversation: 'Discussion',
     conversationHint:

@@ -59,6 +59,7 @@ function render({ address = '', challenge, failure, done }: Step, language: Lang
           autocomplete="one-time-code"
           maxlength="40"
           aria-describedby="error"
+          aria-invalid="${String(!!failure)}"
           required
         />
         ${error}
@@ -72,12 +73,14 @@ function render({ address = '', challenge, failure, done }: Step, language: Lang
           autocomplete="email"
           maxlength="254"
           aria-describedby="error"
+          aria-invalid="${String(!!failure)}"
           required
         />
         ${error}
         <button class="button">${t.send}</button>`;
   return html`<p>${t.what}</p>
-    <form method="post">${fields}</form>`;
+    <form method="post">${fields}</form>
+    ${challenge && html`<a class="button quiet" href="?lang=${language}">${t.restart}</a>`}`;
 }
 
 export async function mountDeletePage(app: FastifyInstance, ctx: Context) {

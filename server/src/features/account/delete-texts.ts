@@ -2,7 +2,7 @@ import type { FailureCode } from '#core/api-error.ts';
 import type { Language } from '#core/languages.ts';
 
 type Texts = Record<
-  'title' | 'what' | 'address' | 'send' | 'confirm' | 'done' | 'failed',
+  'title' | 'what' | 'address' | 'send' | 'confirm' | 'restart' | 'done' | 'failed',
   string
 > & {
   code(address: string): string;
@@ -12,11 +12,12 @@ type Texts = Record<
 export const deleteTexts: Record<Language, Texts> = {
   en: {
     title: 'Delete your account',
-    what: 'This erases your profile, photos, positions, crossings and Connections at once, and cannot be undone. Messages you sent stay with their readers, under “Deleted user”.',
+    what: 'This erases your profile, photos, positions, crossings and Connections at once, cancels your coming Moments, and cannot be undone. Messages you sent stay with their readers, under “Deleted user”.',
     address: 'The e-mail address or phone number you sign in with',
     send: 'Send me a code',
     code: (address) => `The code we sent to ${address}`,
     confirm: 'Delete my account for good',
+    restart: 'Start again',
     done: 'Done. No account remains for this address.',
     failed: 'That did not work, and nothing was deleted. Try again shortly.',
     errors: {
@@ -31,11 +32,12 @@ export const deleteTexts: Record<Language, Texts> = {
   },
   fr: {
     title: 'Supprimer votre compte',
-    what: 'Votre profil, vos photos, vos positions, vos croisements et vos contacts seront effacés aussitôt, sans retour possible. Les messages que vous avez envoyés restent chez leurs destinataires, sous le nom « Compte supprimé ».',
+    what: 'Votre profil, vos photos, vos positions, vos croisements et vos contacts seront effacés aussitôt, et vos prochains Moments annulés. C’est définitif. Les messages que vous avez envoyés restent chez leurs destinataires, sous le nom «\u00a0Compte supprimé\u00a0».',
     address: 'L’adresse e-mail ou le numéro qui vous sert à vous connecter',
     send: 'Recevoir un code',
     code: (address) => `Le code envoyé à ${address}`,
     confirm: 'Supprimer définitivement mon compte',
+    restart: 'Recommencer',
     done: 'C’est fait. Il ne reste aucun compte à cette adresse.',
     failed: 'Cela n’a pas fonctionné et rien n’a été supprimé. Réessayez dans un instant.',
     errors: {

@@ -23,7 +23,7 @@ export function mountLegalPages(app: FastifyInstance, ctx: Context) {
         ${Object.entries(sections).map(
           ([heading, text]) =>
             html`<h2>${heading}</h2>
-              <p>${text}</p>`,
+              ${[text].flat().map((paragraph) => html`<p>${paragraph}</p>`)}`,
         )}
         <h2>${TEXTS[language].contact}</h2>
         ${contact}`;

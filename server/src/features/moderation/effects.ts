@@ -4,7 +4,8 @@ import type { Context } from '#server/context.ts';
 import type { Change } from '#server/events/change.ts';
 import { hashMailbox, isEmail } from '#server/features/auth/address.ts';
 import { removeMoment, withdrawFromMoments } from '#server/features/moments/safety.ts';
-import { notify, queueMail, type Detail } from '#server/features/notifications/notify.ts';
+import { notify, type Detail } from '#server/features/notifications/notify.ts';
+import { queueMail } from '#server/features/notifications/send-mail.ts';
 import { deletePhotos } from '#server/features/profile/photos.ts';
 import type { Body } from '#server/http/handler.ts';
 import type { Mail } from '#server/ports/mail.ts';
@@ -71,7 +72,8 @@ export const effects: Record<
     await change.sql.deleteFrom('pushTokens').where('memberKey', '=', member.key).execute();
     change.emit({ type: 'access', members: [member.key] });
     await withdrawFromMoments(change, member.key);
-    const letter = texts[member.language].suspended(reason, contactOf(ctx.settings));
+    const deleteLink = `${ctx.settings.PUBLIC_URL ?? ''}/delete-account`;
+    const letter = texts[member.language].suspended(reason, contactOf(ctx.settings), deleteLink);
     await writeTo(change, ctx, { to: member.address, ...letter }, member.key);
   },
 

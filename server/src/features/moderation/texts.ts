@@ -6,7 +6,7 @@ type Letter = Record<'subject' | 'text', string>;
 interface Texts {
   /** Holds nothing of the report but its reason: mail is read on lock screens and kept for ever. */
   newReport(reason: ReportReason, link: string): Letter;
-  suspended(reason: string, contact: string | undefined): Letter;
+  suspended(reason: string, contact: string | undefined, deleteLink: string): Letter;
   reinstated(reason: string): Letter;
 }
 
@@ -17,15 +17,22 @@ const REASONS: Record<ReportReason, Record<Language, string>> = {
   other: { en: 'other reason', fr: 'autre motif' },
 };
 
+const paragraphs = (...all: (string | undefined)[]) => all.filter(Boolean).join('\n\n');
+
 export const texts: Record<Language, Texts> = {
   en: {
     newReport: (reason, link) => ({
       subject: `New report: ${REASONS[reason].en}`,
       text: `A report is waiting in the moderation console.\n\n${link}`,
     }),
-    suspended: (reason, contact) => ({
+    suspended: (reason, contact, deleteLink) => ({
       subject: 'Your Proximity account is suspended',
-      text: `A moderator has suspended your Proximity account. The reason: ${reason}${contact ? `\n\nTo appeal, write to ${contact}.` : ''}`,
+      text: paragraphs(
+        `A moderator has suspended your Proximity account. The reason: ${reason}`,
+        contact &&
+          `To appeal, write to ${contact}, and say which address or number you sign in with.`,
+        `You can still delete your account: ${deleteLink}`,
+      ),
     }),
     reinstated: (reason) => ({
       subject: 'Your Proximity account is open again',
@@ -34,16 +41,21 @@ export const texts: Record<Language, Texts> = {
   },
   fr: {
     newReport: (reason, link) => ({
-      subject: `Nouveau signalement : ${REASONS[reason].fr}`,
+      subject: `Nouveau signalement\u00a0: ${REASONS[reason].fr}`,
       text: `Un signalement vous attend dans la console de modération.\n\n${link}`,
     }),
-    suspended: (reason, contact) => ({
+    suspended: (reason, contact, deleteLink) => ({
       subject: 'Votre compte Proximity est suspendu',
-      text: `La modération a suspendu votre compte Proximity. Motif : ${reason}${contact ? `\n\nPour contester, écrivez à ${contact}.` : ''}`,
+      text: paragraphs(
+        `La modération a suspendu votre compte Proximity. Motif\u00a0: ${reason}`,
+        contact &&
+          `Pour contester, écrivez à ${contact} en indiquant l’adresse ou le numéro de votre compte.`,
+        `Vous pouvez toujours supprimer votre compte\u00a0: ${deleteLink}`,
+      ),
     }),
     reinstated: (reason) => ({
       subject: 'Votre compte Proximity est rétabli',
-      text: `La modération a levé votre suspension : vous pouvez vous reconnecter. Motif : ${reason}`,
+      text: `La modération a levé votre suspension\u00a0: vous pouvez vous reconnecter. Motif\u00a0: ${reason}`,
     }),
   },
 };
