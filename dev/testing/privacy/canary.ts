@@ -34,14 +34,17 @@ export async function hatchCanary(world: World, area: Point) {
   const centre = snap(area);
   const [position, pin] = [offset(centre, 47.3, 21.9), offset(centre, -61.7, -33.1)];
   const words = {
-    ...{
-      firstName: word(),
-      bio: word(),
-      address: word().toLowerCase(),
-      city: word(),
-      exif: word(),
-    },
-    ...{ publicTitle: word(), privateTitle: word(), directMessage: word(), groupMessage: word() },
+    firstName: word(),
+    bio: word(),
+    address: word().toLowerCase(),
+    city: word(),
+    exif: word(),
+    publicTitle: word(),
+    privateTitle: word(),
+    /** Of the public Moment, which is at a dropped pin. */
+    description: word(),
+    directMessage: word(),
+    groupMessage: word(),
   };
   const member = await world.member({
     email: `${words.address}@example.org`,
@@ -68,11 +71,11 @@ export async function hatchCanary(world: World, area: Point) {
   const confidant = await world.member();
   const { threadId } = await world.connect(member, confidant);
   const startsAt = toInstant(world.clock.now() + 3 * DAY);
-  const host = (title: string, audience: 'public' | 'invite') =>
+  const host = (title: string, audience: 'public' | 'invite', description?: string) =>
     member.call('POST /moments', {
-      body: momentDraft(world, { ...pin, title, audience, startsAt }),
+      body: momentDraft(world, { ...pin, title, description, audience, startsAt }),
     });
-  const publicMoment = await host(words.publicTitle, 'public');
+  const publicMoment = await host(words.publicTitle, 'public', words.description);
   const privateMoment = await host(words.privateTitle, 'invite');
   const groupThread = publicMoment.threadId ?? '';
 
@@ -141,6 +144,6 @@ export const EARNED = {
   tier3: TIER_3,
   tier5: TIER_5,
   fellowGuest: NAMED,
-  guest: [...NAMED, 'pin', 'groupMessage'],
+  guest: [...NAMED, 'pin', 'description', 'groupMessage'],
   connected: [...TIER_5, 'age', 'secondPhoto', 'directMessage', 'privateTitle'],
 };

@@ -60,7 +60,7 @@ const [anyone, signedIn, members] = [{ own: ANYONE }, { own: SIGNED_IN }, { own:
 const EVIDENCE = ['firstName', 'bio'];
 const joining: Expectation = {
   ...REACH_HOST,
-  reveals: ['id', 'firstName', 'firstPhoto', 'pin'],
+  reveals: ['id', 'firstName', 'firstPhoto', 'pin', 'description'],
   undo: true,
 };
 

@@ -78,10 +78,7 @@ test('evidence outlives a deletion only until its report is decided', async () =
   const { moderator, id } = await report(world, canary);
   await canary.call('DELETE /me');
   expect(await anywhere()).toContain('bio');
-  await moderator.call('POST /moderation/reports/:id/actions', {
-    params: { id },
-    body: { action: 'dismiss' },
-  });
+  await moderator.decide({ id }, 'dismiss');
   expect(await anywhere()).toEqual(MESSAGES);
 });
 

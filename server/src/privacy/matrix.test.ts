@@ -18,7 +18,7 @@ const MAY_SEE = {
   moderator: EARNED.stranger,
   blocked: OLD_CHAT,
   blocking: [...OLD_CHAT, 'firstName'],
-  suspended: [...OLD_CHAT, 'publicTitle', 'privateTitle', 'pin'],
+  suspended: [...OLD_CHAT, 'publicTitle', 'privateTitle', 'pin', 'description'],
   deleted: ['directMessage', 'groupMessage'],
 };
 

@@ -19,7 +19,8 @@ test.each(AWKWARD_TEXTS)(
       homeCity: { name: text, ...PARIS },
     });
     const reader = await world.member({ moderator: true });
-    const moment = await hostMoment(world, author, { title: text, placeName: text });
+    const written = { title: text, placeName: text, description: text };
+    const moment = await hostMoment(world, author, written);
     const { threadId } = await world.connect(author, reader);
     const socket = await openSocket(world.url, reader);
     await socket.subscribe(`thread:${threadId}`);
@@ -30,7 +31,6 @@ test.each(AWKWARD_TEXTS)(
     });
     await world.advance();
 
-    const written = { title: text, placeName: text };
     expect(await reader.call('GET /moments/:id', moment)).toMatchObject({
       ...written,
       host: { firstName: text, bio: text },

@@ -134,6 +134,27 @@ const SECRETS = {
     }
   },
 
+  async 'whether a fellow guest who left has blocked them too'({
+    world,
+    watcher,
+    other,
+    secret,
+    ask,
+  }) {
+    const moment = await hostMoment(world, await world.member({ firstName: 'Hana' }), {}, [
+      watcher,
+      other,
+    ]);
+    await other.call('POST /moments/:id/leave', moment);
+    await world.advance(MINUTE);
+    const known = (await other.call('GET /acquaintances')).items.at(-1);
+    if (secret) await other.call('PUT /acquaintances/:id/block', { params: { id: known.id } });
+    const { id } = (await ask('GET /acquaintances', {})).items.find(({ name }) => name === 'O.');
+    for (const route of ['POST /acquaintances/:id/report', 'PUT /acquaintances/:id/block']) {
+      await ask(route, { params: { id }, body: { reason: 'fake' } });
+    }
+  },
+
   async 'whether an address is registered'({ world, other, secret, ask }) {
     await world.advance(HOUR);
     const body = { email: secret ? other.email : 'nobody@example.org' };
