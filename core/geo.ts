@@ -23,3 +23,20 @@ export const offset = (from: Point, northM: number, eastM: number): Point => ({
   lat: Math.max(-90, Math.min(90, from.lat + northM / METRES_PER_DEGREE)),
   lng: wrapLongitude(from.lng + eastM / (METRES_PER_DEGREE * Math.cos(from.lat * RADIANS))),
 });
+
+/** In degrees. `west` is greater than `east` when the box lies across the date line. */
+export interface Box {
+  south: number;
+  north: number;
+  west: number;
+  east: number;
+}
+
+/** The smallest box that holds a circle. Round a pole, it spans every longitude. */
+export function boxAround({ lat, lng }: Point, radiusM: number): Box {
+  const radius = radiusM / METRES_PER_DEGREE;
+  const [south, north] = [lat - radius, lat + radius];
+  if (south <= -90 || north >= 90) return { south, north, west: -180, east: 180 };
+  const reach = Math.asin(Math.sin(radius * RADIANS) / Math.cos(lat * RADIANS)) / RADIANS;
+  return { south, north, west: wrapLongitude(lng - reach), east: wrapLongitude(lng + reach) };
+}

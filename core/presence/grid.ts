@@ -1,4 +1,12 @@
-import { distance, METRES_PER_DEGREE, RADIANS, wrapLongitude, type Point } from '../geo.ts';
+import {
+  boxAround,
+  distance,
+  METRES_PER_DEGREE,
+  RADIANS,
+  wrapLongitude,
+  type Box,
+  type Point,
+} from '../geo.ts';
 import { upTo } from '../up-to.ts';
 
 /**
@@ -43,14 +51,6 @@ export function squareOf({ lat, lng }: Point): number {
   return squareAt(band, columnOf(lng, band * SQUARE_CELLS));
 }
 
-/** In degrees. `west` is greater than `east` when the box lies across the date line. */
-export interface Box {
-  south: number;
-  north: number;
-  west: number;
-  east: number;
-}
-
 export function cellBox(cell: number): Box {
   const row = Math.floor(cell / ROW_STRIDE);
   const width = 360 / columnsIn(row);
@@ -65,15 +65,6 @@ const middle = (from: number, to: number) => Math.round(((from + to) / 2) * 1e6)
 export function snap(point: Point): Point {
   const { south, north, west, east } = cellBox(cellOf(point));
   return { lat: middle(south, north), lng: middle(west, east) };
-}
-
-/** The smallest box that holds a circle. Round a pole, it spans every longitude. */
-export function boxAround({ lat, lng }: Point, radiusM: number): Box {
-  const radius = radiusM / METRES_PER_DEGREE;
-  const [south, north] = [lat - radius, lat + radius];
-  if (south <= -90 || north >= 90) return { south, north, west: -180, east: 180 };
-  const reach = Math.asin(Math.sin(radius * RADIANS) / Math.cos(lat * RADIANS)) / RADIANS;
-  return { south, north, west: wrapLongitude(lng - reach), east: wrapLongitude(lng + reach) };
 }
 
 export const rowsOf = ({ south, north }: Box) => upTo(rowOf(south), rowOf(north));

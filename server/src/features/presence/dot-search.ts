@@ -1,7 +1,14 @@
 import { sql as raw, type SqlBool } from 'kysely';
-import { distance, METRES_PER_DEGREE, RADIANS, type Point } from '#core/geo.ts';
+import {
+  boxAround,
+  distance,
+  METRES_PER_DEGREE,
+  RADIANS,
+  type Box,
+  type Point,
+} from '#core/geo.ts';
 import { DOT_LIFE_MS } from '#core/presence/dots.ts';
-import { boxAround, rowsOf, type Box } from '#core/presence/grid.ts';
+import { rowsOf } from '#core/presence/grid.ts';
 import type { Slots } from '#server/db/prepared.ts';
 
 /** Other members' nearest dots, up to so many and so far from a point. */

@@ -5,8 +5,7 @@ import { existsSync } from 'node:fs';
 import { glob, mkdtempDisposable, readFile, rename, rm } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
-import type { Point } from '#core/geo.ts';
-import type { Box } from '#core/presence/grid.ts';
+import type { Box, Point } from '#core/geo.ts';
 
 export interface ListedCity extends Point {
   name: string;

@@ -1,7 +1,6 @@
-import { distance, type Point } from '#core/geo.ts';
+import { boxAround, distance, type Point } from '#core/geo.ts';
 import { LANGUAGES, type Language } from '#core/languages.ts';
 import { foldWords, matchesWords } from '#core/places/words.ts';
-import { boxAround } from '#core/presence/grid.ts';
 import type { CityIndex, ListedCity } from './city-index.ts';
 
 const RESULTS = 10;

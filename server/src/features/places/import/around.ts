@@ -1,8 +1,7 @@
 import { mkdtempDisposable } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { Point } from '#core/geo.ts';
-import { boxAround, type Box } from '#core/presence/grid.ts';
+import { boxAround, type Box, type Point } from '#core/geo.ts';
 import { OperatorError } from '#server/operator-error.ts';
 import { openCityIndex } from '../cities/city-index.ts';
 import { searchCities } from '../cities/search.ts';

@@ -1,5 +1,4 @@
-import type { Point } from '#core/geo.ts';
-import type { Box } from '#core/presence/grid.ts';
+import type { Box, Point } from '#core/geo.ts';
 
 export type Position = [lng: number, lat: number];
 export type Line = Position[];

@@ -1,8 +1,7 @@
 import { gzipSync } from 'node:zlib';
 import { geoJSONToTile } from '@maplibre/geojson-vt';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
-import { RADIANS } from '#core/geo.ts';
-import type { Box } from '#core/presence/grid.ts';
+import { RADIANS, type Box } from '#core/geo.ts';
 import { OperatorError } from '#server/operator-error.ts';
 import { TILE_ZOOMS } from '../../tiles.ts';
 import { boundsOf, overlap, type Position } from '../shapes.ts';

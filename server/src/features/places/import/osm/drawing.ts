@@ -1,5 +1,5 @@
 import type { Feature, MultiLineString, MultiPolygon, Point } from 'geojson';
-import type { Box } from '#core/presence/grid.ts';
+import type { Box } from '#core/geo.ts';
 import type { KnownPlace } from '../../known-places.ts';
 import { TILE_ZOOMS } from '../../tiles.ts';
 import {

@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { finished } from 'node:stream/promises';
 import { OSMTransform } from 'osm-pbf-parser-node';
-import type { Box } from '#core/presence/grid.ts';
+import type { Box } from '#core/geo.ts';
 import { OperatorError } from '#server/operator-error.ts';
 
 // prettier-ignore

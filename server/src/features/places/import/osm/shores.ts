@@ -1,4 +1,4 @@
-import type { Box } from '#core/presence/grid.ts';
+import type { Box } from '#core/geo.ts';
 import { encloses, inBox, isRing, joinLines, type Line, type Position } from '../shapes.ts';
 
 const clamp = (value: number, low: number, high: number) => Math.max(low, Math.min(high, value));
