@@ -1,5 +1,5 @@
 import { distance } from '../geo.ts';
-import { PING_RULES, type Ping } from '../presence/pings.ts';
+import { apartMs, byTime, PING_RULES, type Ping } from '../presence/pings.ts';
 import { MINUTE } from '../time.ts';
 import { MATCH } from './rules.ts';
 
@@ -17,18 +17,17 @@ export const MEETUP_MARGIN_MS = MEETUP_MS + LONGEST_GAP_MS;
 /** How far a member was from the other at each of their pings, where the other's is known. */
 function sightings(side: 0 | 1, own: Ping[], others: Ping[]) {
   return own.flatMap((ping) => {
-    const apartMs = (other: Ping) => Math.abs(other.recordedAt - ping.recordedAt);
     const [nearest] = others
-      .filter((other) => apartMs(other) <= MATCH.ms)
-      .sort((one, other) => apartMs(one) - apartMs(other));
+      .filter((other) => apartMs(ping, other) <= MATCH.ms)
+      .sort((one, other) => apartMs(ping, one) - apartMs(ping, other));
     return nearest ? { side, ping, metres: distance(ping, nearest) } : [];
   });
 }
 
 /** The first ping at which two members had both stayed within 50 m of each other for 20 minutes. */
 export function findMeetup(a: Ping[], b: Ping[]): Ping | undefined {
-  const inOrder = [...sightings(0, a, b), ...sightings(1, b, a)].sort(
-    (one, other) => one.ping.recordedAt - other.ping.recordedAt,
+  const inOrder = [...sightings(0, a, b), ...sightings(1, b, a)].sort((one, other) =>
+    byTime(one.ping, other.ping),
   );
   let together: [number[], number[]] = [[], []];
   let lastTogetherAt = -Infinity;

@@ -35,7 +35,9 @@ export interface OfferedPing extends Ping {
   simulated?: boolean;
 }
 
-const apartMs = (a: Ping, b: Ping) => Math.abs(a.recordedAt - b.recordedAt);
+export const byTime = (a: Ping, b: Ping) => a.recordedAt - b.recordedAt;
+
+export const apartMs = (a: Ping, b: Ping) => Math.abs(a.recordedAt - b.recordedAt);
 
 const isTooFast = (a: Ping, b: Ping) =>
   apartMs(a, b) <= PING_RULES.speedWindowMs &&

@@ -2,7 +2,7 @@ import { sql as raw } from 'kysely';
 import { refusal } from '#core/contract/errors.ts';
 import { RATES, type Rate, type RateName } from '#core/limits.ts';
 import { SECOND } from '#core/time.ts';
-import type { Sql } from './database.ts';
+import { LARGEST_INTEGER, type Sql } from './database.ts';
 import { prepared, type Slots } from './prepared.ts';
 
 /**
@@ -28,8 +28,6 @@ interface Use {
   latest: number;
   most: number;
 }
-
-const NO_MOST = 2 ** 31 - 1;
 
 const use = prepared((sql, $: Slots<Use>) => {
   const used = raw.ref('rateLimits.used');
@@ -59,7 +57,7 @@ export async function spendAt({ sql, now }: At, name: string, who: Subject, rate
           periodMs: rate.refillMs,
           pushMs: rate.refillMs,
           aheadMs: (rate.burst - 1) * rate.refillMs,
-          most: NO_MOST,
+          most: LARGEST_INTEGER,
         }
       : { periodMs: rate.perMs, pushMs: 0, aheadMs: null, most: rate.most };
   const latest = aheadMs === null ? Number.MAX_SAFE_INTEGER : now + aheadMs;

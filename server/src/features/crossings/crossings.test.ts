@@ -152,7 +152,7 @@ test('Connections who stay together for 20 minutes have one meetup that day, and
   const stranger = await world.member();
   await world.connect(ana, ben);
   const meetups = async ({ key }) =>
-    (await meetupsOf(world.ctx, key)).map(({ otherKey }) => otherKey);
+    (await meetupsOf(world.ctx, key, { day: 1e6, otherKey: 0 })).map(({ otherKey }) => otherKey);
   for (let minutes = 0; minutes <= 40; minutes += 5) {
     await stranger.ping(spot);
     await met();

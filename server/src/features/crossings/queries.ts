@@ -4,18 +4,18 @@ import { DAY, toDay } from '#core/time.ts';
 import { loadPeople } from '#server/access/people.ts';
 import { reachable } from '#server/access/reachable.ts';
 import type { Context } from '#server/context.ts';
+import { LARGEST_INTEGER } from '#server/db/database.ts';
 import { prepared, type Slots } from '#server/db/prepared.ts';
 import { openCursor, PAGE_ROWS, toPage } from '#server/http/paging.ts';
 import { isPair } from './count.ts';
 
 /** Lists run by day, counted from 1970, and then by key, both falling. */
-interface Position {
+export interface Position {
   day: number;
   otherKey: number;
 }
 
-const LAST = 2 ** 31 - 1;
-const START: Position = { day: LAST, otherKey: 0 };
+const FIRST_PAGE = { day: LARGEST_INTEGER, run: 0, otherKey: 0 };
 
 interface Listing extends Position {
   viewerKey: number;
@@ -42,7 +42,7 @@ const selectCrossings = prepared((sql, $: Slots<Listing>) => {
     const settled = {
       run: raw`0`,
       isListed: raw`
-        ("lastDay", ${other}) < (${$('day')}, case when ${$('run')} > 0 then ${raw.lit(LAST)} else ${$('otherKey')} end)
+        ("lastDay", ${other}) < (${$('day')}, case when ${$('run')} > 0 then ${raw.lit(LARGEST_INTEGER)} else ${$('otherKey')} end)
         and not exists (select 1 from "recentCrossings" since where ${isPair('since', viewer, other)})`,
       order: raw`day desc, "otherKey" desc`,
     };
@@ -75,7 +75,7 @@ async function loadCrossings(ctx: Context, listing: Omit<Listing, 'now'>) {
 }
 
 /** The next `PAGE_ROWS` members whom the viewer crossed and may see, each on the day they last did. */
-export const crossingsOf = (ctx: Context, viewerKey: number, after = START) =>
+export const crossingsOf = (ctx: Context, viewerKey: number, after: Position) =>
   loadCrossings(ctx, { ...after, viewerKey, byRun: 0, run: 0 });
 
 const selectMeetups = prepared((sql, $: Slots<Position & { viewerKey: number }>) =>
@@ -91,11 +91,11 @@ const selectMeetups = prepared((sql, $: Slots<Position & { viewerKey: number }>)
 );
 
 /** The viewer's next `PAGE_ROWS` meetups with a Connection. */
-export const meetupsOf = (ctx: Context, viewerKey: number, after = START) =>
+export const meetupsOf = (ctx: Context, viewerKey: number, after: Position) =>
   selectMeetups(ctx.db.read, { ...after, viewerKey });
 
 export async function listCrossings(ctx: Context, viewerKey: number, cursor?: string) {
-  const after = openCursor(ctx, cursor, 'day', 'run', 'otherKey') ?? { ...START, run: 0 };
+  const after = openCursor(ctx, cursor, 'day', 'run', 'otherKey') ?? FIRST_PAGE;
   const found = await loadCrossings(ctx, { ...after, viewerKey, byRun: 1 });
   const { rows, next } = toPage(ctx, found, ({ day, run, otherKey }) => [day, run, otherKey]);
   const people = await loadPeople(

@@ -1,5 +1,6 @@
 import { sql as raw } from 'kysely';
 import type { Database, Sql } from '#server/db/database.ts';
+import { prepared, type Slots } from '#server/db/prepared.ts';
 
 /**
  * PostgreSQL commits in any order, so an upload could still join a round that the job has read.
@@ -8,7 +9,17 @@ import type { Database, Sql } from '#server/db/database.ts';
 const ROUND_LOCK = raw.lit(7_769_002);
 export const holdRoundOpen = raw`pg_advisory_xact_lock_shared(${ROUND_LOCK})`;
 
-export const FIRST_ROUND = 1;
+const FIRST_ROUND = 1;
+
+const selectRound = prepared((sql, _: Slots<null>) =>
+  sql.selectFrom('pingRounds').select('current'),
+);
+
+/** The round that a ping joins if it arrives now. */
+export async function currentRound(sql: Sql) {
+  const [rounds] = await selectRound(sql, null);
+  return rounds?.current ?? FIRST_ROUND;
+}
 
 /** One run of the crossing job. */
 export interface Run {
