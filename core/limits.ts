@@ -11,8 +11,6 @@ export const LIMITS = {
   pageSize: 30,
   photo: { bytes: 25 * MIB, pixels: 70_000_000, perMember: 6 },
   age: { min: 18, max: 120 },
-  interests: 8,
-  spokenLanguages: 6,
   /** In characters as people count them. */
   text: {
     firstName: 40,

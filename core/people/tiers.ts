@@ -1,4 +1,4 @@
-import type { About } from '../profile/contract.ts';
+import { ABOUT, FIELD_NAMES, type About } from '../profile/about.ts';
 
 const TIERS = [0, 1, 3, 5] as const;
 type Tier = (typeof TIERS)[number];
@@ -24,15 +24,6 @@ export interface VisibleFields {
   exactAge: boolean;
 }
 
-const REVEALED_AT: Record<keyof About, Tier> = {
-  firstName: 3,
-  interests: 3,
-  languages: 3,
-  newInTown: 3,
-  bio: 5,
-};
-const FIELDS = Object.keys(REVEALED_AT) as (keyof About)[];
-
 const tierFor = (crossings: number): Tier => TIERS.findLast((at) => crossings >= at) ?? 0;
 
 /** The next tier that crossings alone can earn. */
@@ -40,13 +31,15 @@ export const nextTier = (crossings: number) => TIERS.find((at) => at > crossings
 
 /** The one rule for what a viewer sees of another member. `null`: not even that they exist. */
 export function visibleFields(tie: Relationship): VisibleFields | null {
-  if (tie.connected) return { tier: 5, about: FIELDS, photos: 'all', exactAge: true };
+  if (tie.connected) return { tier: 5, about: FIELD_NAMES, photos: 'all', exactAge: true };
   const tier = tierFor(tie.approached ? Math.max(tie.crossings, 3) : tie.crossings);
   if (tier === 0 && !tie.onMap && !tie.sameMoment) return null;
-  const named = tie.sameMoment || tier >= REVEALED_AT.firstName;
+  const named = tie.sameMoment || tier >= ABOUT.firstName.tier;
   return {
     tier,
-    about: FIELDS.filter((field) => (field === 'firstName' ? named : tier >= REVEALED_AT[field])),
+    about: FIELD_NAMES.filter((field) =>
+      field === 'firstName' ? named : tier >= ABOUT[field].tier,
+    ),
     photos: named ? 'first' : 'blurred',
     exactAge: false,
   };

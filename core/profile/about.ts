@@ -59,5 +59,3 @@ export const freeTexts = <Fields extends Partial<Record<TextName, unknown>>>(fie
       fields[name],
     ]),
   ) as Pick<Fields, TextName>;
-
-export const photoUrl = (id: string) => `/api/photos/${id}`;

@@ -6,8 +6,6 @@ import { LIMITS } from '../limits.ts';
 import { VISIBILITY_MODES } from '../presence/visibility.ts';
 import { byField, type About, type Field } from './about.ts';
 
-export type { About };
-
 function schemaOf(field: Field): z.ZodType {
   switch (field.kind) {
     case 'name':
@@ -46,6 +44,8 @@ export const me = about.extend({
   /** When a timed Open ends, and the mode it then returns to. */
   openUntil: instant.nullable(),
   lastingVisibility: z.enum(VISIBILITY_MODES),
+  /** 32 bytes in hex. With it a device locks the private zones that it keeps after sign-out. */
+  zoneKey: z.string(),
   language: z.enum(LANGUAGES),
   onboarded: z.boolean(),
   moderator: z.boolean(),
@@ -75,8 +75,10 @@ export const profileRoutes = {
     response: me,
   },
   'POST /me/photos': {
-    summary: 'Add a photo: JPEG, PNG, WebP, AVIF or GIF',
+    summary:
+      'Add a photo: JPEG, PNG, WebP, AVIF or GIF. It takes the place of the one it `replaces`',
     access: 'signedIn',
+    query: z.object({ replaces: id.optional() }),
     upload: true,
     response: ownPhoto,
   },

@@ -24,10 +24,11 @@ export const account = {
   },
   'POST /pings': (_, { body }) => ({ accepted: body.pings.length, refused: 0, refusals: [] }),
 
-  'POST /me/photos': ({ me, pictures }, { file }) => {
+  'POST /me/photos': ({ me, pictures }, { file, query }) => {
     const id = `photo-${Object.keys(pictures).length}`;
     pictures[id] = toUri(file);
-    me.photos.push({ id, url: id });
+    if (query?.replaces) Object.assign(find(me.photos, query.replaces), { id, url: id });
+    else me.photos.push({ id, url: id });
     me.onboarded = true;
     return { id, url: id };
   },

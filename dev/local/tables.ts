@@ -83,6 +83,7 @@ const account = (address: string): Me => ({
   visibility: 'discreet',
   lastingVisibility: 'discreet',
   openUntil: null,
+  zoneKey: '0'.repeat(64),
   language: 'en',
   onboarded: false,
   moderator: true,

@@ -1,8 +1,9 @@
 import { refusal } from '#core/contract/errors.ts';
 import type { Person } from '#core/people/contract.ts';
 import { visibleFields, type Relationship } from '#core/people/tiers.ts';
-import { photoUrl, readAbout } from '#core/profile/about.ts';
+import { readAbout } from '#core/profile/about.ts';
 import { ageAt, ageBand } from '#core/profile/age.ts';
+import { photoUrl } from '#core/profile/photo-url.ts';
 import { initialOf } from '#core/text.ts';
 import type { Context } from '#server/context.ts';
 import type { Sql } from '#server/db/database.ts';

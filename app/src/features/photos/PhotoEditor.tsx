@@ -2,12 +2,12 @@ import Camera from 'lucide-react-native/icons/camera';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { LIMITS } from '#core/limits.ts';
-import { act } from '@/data/act';
 import type { DemoTab } from '@/data/demo-tab';
 import { useMe } from '@/data/me';
 import { services } from '@/data/services';
+import { openSettingsAction } from '@/features/settings/open-settings';
 import { errorText } from '@/i18n/errors';
 import { pickPhotos, type PhotoRequest } from '@/platform/photos';
 import { Button } from '@/ui/Button';
@@ -15,7 +15,7 @@ import { Field } from '@/ui/fields/Field';
 import { Stack } from '@/ui/Stack';
 import { toast } from '@/ui/toast';
 import { PhotoSheet } from './PhotoSheet';
-import { AddTile, FreeTile, Grid, PhotoTile, ProgressTile } from './tiles';
+import { AddTile, Grid, PhotoTile, ProgressTile } from './tiles';
 import { useUploads } from './use-uploads';
 
 const REDUCED = { longestSide: 1600, quality: 0.85 };
@@ -30,54 +30,55 @@ export function PhotoEditor({ error }: { error?: string }) {
   const { t } = useTranslation();
   const { demo } = services;
   const { photos } = useMe();
-  const { upload, progress, failure } = useUploads();
+  const { upload, sending, failure } = useUploads();
   const [editing, setEditing] = useState<string>();
-  const ids = photos.map(({ id }) => id);
+  const edited = photos.find(({ id }) => id === editing);
   const room = LIMITS.photo.perMember - photos.length;
-  const canAdd = room > 0 && progress === undefined;
+  const canAdd = room > 0 && !sending;
 
-  async function add(source: PhotoRequest['source'], most = room) {
+  async function add(source: PhotoRequest['source'], replaces?: string) {
+    const most = replaces ? 1 : room;
     const picked = await pickPhotos({ ...REDUCED, source, most });
     if (picked === 'denied') {
-      const action = { label: t('presence.openSettings'), onPress: () => Linking.openSettings() };
-      toast(t('photos.cameraDenied'), { failure: true, action });
-      return [];
+      return toast(t('photos.cameraDenied'), { failure: true, action: openSettingsAction() });
     }
     if (picked.length > most) toast(errorText('too_many_photos'), { failure: true });
-    return upload(picked.slice(0, most));
-  }
-
-  /** The old photo goes last, so that a failure on the way loses nothing. */
-  async function replace(old: string) {
-    const [added] = await add('library', 1);
-    if (!added) return;
-    const order = [...ids.map((id) => (id === old ? added : id)), old];
-    await services.data.call('PUT /me/photos/order', { body: { ids: order } });
-    await act('DELETE /me/photos/:id', { params: { id: old } });
+    await upload(picked.slice(0, most), replaces);
   }
 
   return (
     <Stack>
-      <Field label={t('photos.label')} hint={t('photos.hint')} error={failure?.text ?? error}>
-        <Grid>
-          {photos.map(({ id, url }, index) => (
-            <PhotoTile
-              key={id}
-              url={url}
-              number={index + 1}
-              total={photos.length}
-              onPress={() => setEditing(id)}
-            />
-          ))}
-          {canAdd && <AddTile onPress={() => add('library')} />}
-          {room > 0 && progress !== undefined && <ProgressTile share={progress} />}
-          {Array.from({ length: room - 1 }, (_, index) => (
-            <FreeTile key={index} />
-          ))}
-        </Grid>
+      <Field
+        label={t('photos.label')}
+        hideLabel={photos.length === 0}
+        tally={`${photos.length}/${LIMITS.photo.perMember}`}
+        hint={t('photos.hint')}
+        error={failure?.text ?? error}
+      >
+        {(described) => (
+          <Grid>
+            {photos.map(({ id, url }, index) =>
+              sending?.replaces === id ? (
+                <ProgressTile key={id} share={sending.share} />
+              ) : (
+                <PhotoTile
+                  key={id}
+                  url={url}
+                  number={index + 1}
+                  total={photos.length}
+                  onPress={() => setEditing(id)}
+                />
+              ),
+            )}
+            {canAdd && (
+              <AddTile {...described} alone={photos.length === 0} onPress={() => add('library')} />
+            )}
+            {room > 0 && sending && !sending.replaces && <ProgressTile share={sending.share} />}
+          </Grid>
+        )}
       </Field>
-      {canAdd && !!failure?.unsent.length && (
-        <Button kind="secondary" label={t('common.retry')} onPress={() => upload(failure.unsent)} />
+      {failure?.retry && (
+        <Button kind="secondary" label={t('common.retry')} onPress={failure.retry} />
       )}
       {canAdd && Platform.OS !== 'web' && (
         <Button
@@ -95,11 +96,11 @@ export function PhotoEditor({ error }: { error?: string }) {
           onPress={() => upload([sampleFrom(demo)])}
         />
       )}
-      {editing !== undefined && ids.includes(editing) && (
+      {edited && (
         <PhotoSheet
-          id={editing}
-          ids={ids}
-          onReplace={canAdd ? () => replace(editing) : undefined}
+          {...edited}
+          ids={photos.map(({ id }) => id)}
+          onReplace={sending ? undefined : () => add('library', edited.id)}
           onClose={() => setEditing(undefined)}
         />
       )}

@@ -4,22 +4,26 @@ import ImageUp from 'lucide-react-native/icons/image-up';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { act } from '@/data/act';
 import { Card } from '@/ui/Card';
 import { confirm } from '@/ui/confirm';
+import { Photo } from '@/ui/Photo';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
+import { radius } from '@/ui/tokens';
 
 interface Props {
   id: string;
+  url: string;
   /** Of all the member's photos, in order. */
   ids: string[];
-  /** Left out while there is no room for the new photo beside the old. */
+  /** Left out while another photo is being sent. */
   onReplace?: () => Promise<void>;
   onClose: () => void;
 }
 
-export function PhotoSheet({ id, ids, onReplace, onClose }: Props) {
+export function PhotoSheet({ id, url, ids, onReplace, onClose }: Props) {
   const { t } = useTranslation();
   const index = ids.indexOf(id);
 
@@ -46,6 +50,7 @@ export function PhotoSheet({ id, ids, onReplace, onClose }: Props) {
 
   return (
     <Sheet title={t('photos.numbered', { number: index + 1, total: ids.length })} onClose={onClose}>
+      <Photo url={url} label="" style={styles.photo} />
       <Card flush>
         {index > 0 && <Row icon={Star} title={t('photos.makeMain')} onPress={() => moveTo(0)} />}
         {index > 1 && (
@@ -62,3 +67,7 @@ export function PhotoSheet({ id, ids, onReplace, onClose }: Props) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  photo: { alignSelf: 'center', width: 144, height: 144, borderRadius: radius.card },
+});

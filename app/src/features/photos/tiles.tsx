@@ -9,7 +9,7 @@ import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
-import { Touch } from '@/ui/Touch';
+import { Touch, type Press } from '@/ui/Touch';
 
 export const Grid = ({ children }: { children: ReactNode }) => (
   <View style={useStyles().grid}>{children}</View>
@@ -44,17 +44,22 @@ export function PhotoTile({ url, number, total, onPress }: PhotoTileProps) {
   );
 }
 
-export function AddTile({ onPress }: { onPress: () => unknown }) {
+export function AddTile({ alone, ...press }: Press & { alone: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, alone && styles.wholeRow]}>
       <Touch
+        {...press}
         aria-label={t('photos.add')}
-        onPress={onPress}
-        style={[styles.tile, styles.well, styles.add]}
+        style={[styles.tile, styles.well, styles.add, alone && styles.landscape]}
       >
-        <Icon icon={ImagePlus} color="teal" size={32} />
+        <Icon icon={ImagePlus} color="teal" size={alone ? 48 : 32} />
+        {alone && (
+          <Text variant="strong" color="teal" center>
+            {t('photos.add')}
+          </Text>
+        )}
       </Touch>
     </View>
   );
@@ -84,18 +89,11 @@ export function ProgressTile({ share }: { share: number }) {
   );
 }
 
-export function FreeTile() {
-  const styles = useStyles();
-  return (
-    <View style={styles.cell}>
-      <View style={styles.tile} />
-    </View>
-  );
-}
-
 const useStyles = makeStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
   cell: { width: '33.33%', padding: space.xs },
+  wholeRow: { width: '100%' },
+  landscape: { aspectRatio: 3 / 2 },
   tile: { aspectRatio: 1, borderRadius: radius.card, backgroundColor: colors.sunken },
   photo: { flex: 1, borderRadius: radius.card },
   pencil: {

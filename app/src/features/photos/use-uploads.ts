@@ -1,43 +1,47 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ApiError } from '#core/api-error.ts';
+import { ApiError, isWorthRetrying } from '#core/api-error.ts';
 import { act } from '@/data/act';
 import { failureText } from '@/i18n/errors';
 import type { PickedPhoto } from '@/platform/photos';
 
-interface Failure {
-  text: string;
-  /** The photos that another try may get through. */
-  unsent: PickedPhoto[];
+interface Sending {
+  /** From 0 to 1. */
+  share: number;
+  replaces: string | undefined;
 }
 
-const mayPass = (error: unknown) =>
-  error instanceof ApiError && (error.status === 0 || error.status >= 500);
+interface Failure {
+  text: string;
+  /** Sends what is left, if another try may get it through. */
+  retry?: () => Promise<void>;
+}
 
-/** Sends photos one after another. `progress` is that of the one under way, from 0 to 1. */
+/** Sends photos one after another, or one in the place of the photo that it `replaces`. */
 export function useUploads() {
   const { t } = useTranslation();
-  const [progress, setProgress] = useState<number>();
+  const [sending, setSending] = useState<Sending>();
   const [failure, setFailure] = useState<Failure>();
 
-  /** Gives the ids of those that arrived. */
-  async function upload(photos: PickedPhoto[]) {
-    const added: string[] = [];
+  async function upload(photos: PickedPhoto[], replaces?: string) {
+    const onProgress = (share: number) => setSending({ share, replaces });
     setFailure(undefined);
     for (const [index, prepare] of photos.entries()) {
-      setProgress(0);
+      onProgress(0);
       try {
-        const file = { ...(await prepare()), onProgress: setProgress };
-        added.push((await act('POST /me/photos', { file })).id);
+        const file = { ...(await prepare()), onProgress };
+        await act('POST /me/photos', { file, query: { replaces } });
       } catch (error) {
         const text = error instanceof ApiError ? failureText(error) : t('photos.unreadable');
-        setFailure({ text, unsent: mayPass(error) ? photos.slice(index) : [] });
-        if (mayPass(error)) break;
+        const retry = isWorthRetrying(error)
+          ? () => upload(photos.slice(index), replaces)
+          : undefined;
+        setFailure({ text, retry });
+        if (retry) break;
       }
     }
-    setProgress(undefined);
-    return added;
+    setSending(undefined);
   }
 
-  return { upload, progress, failure };
+  return { upload, sending, failure };
 }

@@ -9,7 +9,7 @@ export const profile: Feature = {
   handlers,
   jobs: [sweepStrayFiles],
   async exportData(ctx, viewer) {
-    const { photos, ...me } = await loadMe(ctx, viewer);
+    const { photos, zoneKey: _, ...me } = await loadMe(ctx, viewer);
     const files: Record<string, unknown> = { 'profile.json': me };
     for (const [index, { id }] of photos.entries()) {
       files[`photos/${index + 1}.jpg`] = (await readPhoto(ctx, id)).content;

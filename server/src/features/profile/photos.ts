@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { fieldRefusal, refusal } from '#core/contract/errors.ts';
 import { LIMITS } from '#core/limits.ts';
-import { photoUrl } from '#core/profile/about.ts';
+import { photoUrl } from '#core/profile/photo-url.ts';
 import type { Viewer } from '#server/access/viewer.ts';
 import type { Context } from '#server/context.ts';
 import { spend } from '#server/db/rate-limits.ts';
@@ -17,16 +17,29 @@ async function lockPhotos(change: Change, memberKey: number) {
   return { member, photos: await photosOf(change.sql, memberKey) };
 }
 
-async function nextPosition(change: Change, memberKey: number) {
+function requirePhoto<Photo extends { id: string }>(photos: Photo[], id: string) {
+  const found = photos.find((photo) => photo.id === id);
+  if (!found) throw refusal('not_found');
+  return found;
+}
+
+/** A new photo goes last, unless it replaces one. */
+async function positionFor(change: Change, memberKey: number, replaces: string | undefined) {
   const { photos } = await lockPhotos(change, memberKey);
+  if (replaces) return requirePhoto(photos, replaces).position;
   if (photos.length >= LIMITS.photo.perMember) throw refusal('too_many_photos');
   return (photos.at(-1)?.position ?? -1) + 1;
 }
 
-export async function addPhoto(ctx: Context, { key: memberKey }: Viewer, upload: Buffer) {
+export async function addPhoto(
+  ctx: Context,
+  { key: memberKey }: Viewer,
+  upload: Buffer,
+  replaces?: string,
+) {
   // Limits come before the costly decoding.
   await transact(ctx, async (change) => {
-    await nextPosition(change, memberKey);
+    await positionFor(change, memberKey, replaces);
     await spend(change, 'photos', memberKey);
   });
   const { large, small, blurred } = await renderPhoto(upload);
@@ -34,7 +47,8 @@ export async function addPhoto(ctx: Context, { key: memberKey }: Viewer, upload:
   const names = filesOfPhoto(photo);
   const files = { [names.large]: large, [names.small]: small, [names.blurred]: blurred };
   await storeFiles(ctx, files, async (change) => {
-    const position = await nextPosition(change, memberKey);
+    const position = await positionFor(change, memberKey, replaces);
+    if (replaces) await deletePhotos(change, ctx, { memberKey, id: replaces });
     await change.sql
       .insertInto('photos')
       .values({ ...photo, memberKey, position })
@@ -79,7 +93,7 @@ export async function deletePhotos(
 export const removeOwnPhoto = (ctx: Context, viewer: Viewer, id: string) =>
   transact(ctx, async (change) => {
     const { member, photos } = await lockPhotos(change, viewer.key);
-    if (!photos.some((photo) => photo.id === id)) throw refusal('not_found');
+    requirePhoto(photos, id);
     if (member.onboardedAt !== null && photos.length === 1) throw refusal('last_photo');
     await deletePhotos(change, ctx, { memberKey: viewer.key, id });
   });

@@ -11,8 +11,9 @@ const world = useWorld();
 
 const save = (member, body) =>
   member.call('PUT /me/profile', { body: { firstName: 'Ada', ...body } });
-const upload = async (member, bytes) =>
+const upload = async (member, bytes, query) =>
   member.call('POST /me/photos', {
+    query,
     file: { bytes: bytes ?? (await plainPhoto()), type: 'image/jpeg' },
   });
 const storedFiles = async () =>
@@ -79,7 +80,12 @@ test('a profile holds one to six photos, even when they are sent at once, and le
     Array(3).fill('too_many_photos'),
   );
 
-  const ids = (await ada.call('GET /me')).photos.map(({ id }) => id).reverse();
+  const photoIds = async () => (await ada.call('GET /me')).photos.map(({ id }) => id);
+  const full = await photoIds();
+  const swapped = await upload(ada, undefined, { replaces: full[2] });
+  expect(await photoIds()).toEqual(full.with(2, swapped.id));
+
+  const ids = (await photoIds()).reverse();
   const { photos } = await ada.call('PUT /me/photos/order', { body: { ids } });
   expect(photos.map(({ id }) => id)).toEqual(ids);
   for (const params of photos.slice(1)) await ada.call('DELETE /me/photos/:id', { params });
@@ -87,6 +93,15 @@ test('a profile holds one to six photos, even when they are sent at once, and le
     code: 'last_photo',
   });
   expect(await storedFiles()).toHaveLength(before);
+});
+
+test('a photo is replaced only by its owner, and only by a picture', async () => {
+  const [ada, bob] = [await world.member(), await world.member()];
+  const { photos } = await ada.call('GET /me');
+  const query = { replaces: photos[0].id };
+  await expect(upload(bob, undefined, query)).rejects.toMatchObject({ code: 'not_found' });
+  await expect(upload(ada, Buffer.from('text'), query)).rejects.toMatchObject({ status: 415 });
+  expect(await ada.call('GET /me')).toMatchObject({ photos });
 });
 
 test('what is not a whole picture of a sane size is refused with its reason', async () => {

@@ -1,7 +1,9 @@
+import { createHmac } from 'node:crypto';
 import { refusal } from '#core/contract/errors.ts';
 import { currentVisibility, isOpenForNow } from '#core/presence/visibility.ts';
-import { photoUrl, readAbout } from '#core/profile/about.ts';
+import { readAbout } from '#core/profile/about.ts';
 import type { HomeCity, Me } from '#core/profile/contract.ts';
+import { photoUrl } from '#core/profile/photo-url.ts';
 import { toInstant } from '#core/time.ts';
 import { loadPeople } from '#server/access/people.ts';
 import type { Viewer } from '#server/access/viewer.ts';
@@ -19,7 +21,11 @@ export const photosOf = (sql: Sql, memberKey: number) =>
     .orderBy('position')
     .execute();
 
-export async function loadMe({ db, clock }: Context, viewer: Viewer): Promise<Me> {
+/** From the one key that outlives a change of secret. No address holds a space, so none gives it. */
+const zoneKeyOf = (keys: Context['keys'], memberId: string) =>
+  createHmac('sha256', keys.addresses).update(`zones ${memberId}`).digest('hex');
+
+export async function loadMe({ db, clock, keys }: Context, viewer: Viewer): Promise<Me> {
   const [member, photos] = await Promise.all([
     db.read.selectFrom('members').selectAll().where('key', '=', viewer.key).executeTakeFirst(),
     photosOf(db.read, viewer.key),
@@ -36,6 +42,7 @@ export async function loadMe({ db, clock }: Context, viewer: Viewer): Promise<Me
     visibility: currentVisibility(member, now),
     openUntil: isOpenForNow(member, now) ? instantOrNull(member.openUntil) : null,
     lastingVisibility: member.visibility,
+    zoneKey: zoneKeyOf(keys, member.id),
     language: member.language,
     onboarded: member.onboardedAt !== null,
     moderator: viewer.moderator,

@@ -17,7 +17,7 @@ export const handlers: Handlers<typeof profileRoutes> = {
     return loadMe(ctx, viewer);
   },
 
-  'POST /me/photos': (ctx, { viewer, body }) => addPhoto(ctx, viewer, body),
+  'POST /me/photos': (ctx, { viewer, body, query }) => addPhoto(ctx, viewer, body, query.replaces),
 
   async 'PUT /me/photos/order'(ctx, { viewer, body }) {
     await orderPhotos(ctx, viewer, body.ids);
