@@ -1,41 +1,37 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { InferType } from 'yup';
-import { LIMITS } from '#core/limits.ts';
 import { act } from '@/data/act';
-import { readKept, useDraft } from '@/data/kept';
 import { useMe } from '@/data/me';
 import { LegalLinks } from '@/features/settings/LegalLinks';
 import { Button } from '@/ui/Button';
-import { DateTimeField, SwitchField, TextField } from '@/ui/form';
+import { DateTimeField, SwitchField } from '@/ui/form';
 import { Intro } from '@/ui/Intro';
 import { Stack } from '@/ui/Stack';
+import { useDraftForm } from '@/ui/use-draft-form';
 import { useSubmit } from '@/ui/use-submit';
+import { FirstNameField } from './FirstNameField';
 import { FixedBirthDate } from './FixedBirthDate';
 import { identitySchema } from './profile-form';
 import { StepScreen } from './StepScreen';
 
 type Identity = InferType<typeof identitySchema>;
 
-const DRAFT = 'identity-draft';
-
 export function NameStep({ onDone }: { onDone: () => void }) {
   const { t } = useTranslation();
   const me = useMe();
-  const form = useForm<Identity>({
+  const { form, discard } = useDraftForm<Identity>('identity-draft', {
     resolver: yupResolver(identitySchema),
-    defaultValues: readKept<Identity>(DRAFT) ?? {
+    defaultValues: {
       firstName: me.firstName,
       birthDate: me.birthDate ?? '',
       acceptTerms: me.termsAcceptedAt !== null,
     },
   });
   const { control } = form;
-  const draft = useDraft(DRAFT, form);
   const { submit, busy } = useSubmit(form, async (identity) => {
     await act('PUT /me/profile', { body: { ...identity, acceptTerms: true } });
-    draft.discard();
+    discard();
     onDone();
   });
 
@@ -45,14 +41,7 @@ export function NameStep({ onDone }: { onDone: () => void }) {
       footer={<Button label={t('common.continue')} busy={busy} onPress={submit} />}
     >
       <Intro title={t('profile.onboarding.name.title')} text={t('profile.onboarding.name.text')} />
-      <TextField
-        control={control}
-        name="firstName"
-        label={t('profile.fields.firstName')}
-        limit={LIMITS.text.firstName}
-        autoComplete="given-name"
-        autoCapitalize="words"
-      />
+      <FirstNameField control={control} />
       {me.onboarded ? (
         <FixedBirthDate />
       ) : (

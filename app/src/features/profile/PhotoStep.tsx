@@ -4,6 +4,7 @@ import { useMe } from '@/data/me';
 import { PhotoEditor } from '@/features/photos/PhotoEditor';
 import { Button } from '@/ui/Button';
 import { Intro } from '@/ui/Intro';
+import { RevealPreview } from './RevealPreview';
 import { StepScreen } from './StepScreen';
 
 export function PhotoStep({ onDone }: { onDone: () => void }) {
@@ -18,6 +19,7 @@ export function PhotoStep({ onDone }: { onDone: () => void }) {
         text={t('profile.onboarding.photo.text')}
       />
       <PhotoEditor error={tried && !hasPhoto ? t('profile.onboarding.photo.missing') : undefined} />
+      {hasPhoto && <RevealPreview />}
     </StepScreen>
   );
 }

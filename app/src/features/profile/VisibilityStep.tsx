@@ -1,11 +1,8 @@
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import Footprints from 'lucide-react-native/icons/footprints';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { VISIBILITY_MODES } from '#core/presence/visibility.ts';
 import { useMe } from '@/data/me';
-import { chooseVisibility } from '@/features/presence/choose-visibility';
+import { chooseVisibility, VISIBILITY_ICONS } from '@/features/presence/choose-visibility';
 import { Button } from '@/ui/Button';
 import { Tick } from '@/ui/fields/Switch';
 import { IconTile } from '@/ui/Icon';
@@ -16,8 +13,6 @@ import { makeStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 import { Touch } from '@/ui/Touch';
 import { StepScreen } from './StepScreen';
-
-const ICONS = { invisible: EyeOff, discreet: Footprints, open: Eye };
 
 export function VisibilityStep({ onDone }: { onDone: () => void }) {
   const { t } = useTranslation();
@@ -46,7 +41,7 @@ export function VisibilityStep({ onDone }: { onDone: () => void }) {
             onPress={() => setChosen(mode)}
             style={[styles.option, mode === chosen && styles.chosen]}
           >
-            <IconTile icon={ICONS[mode]} tone={mode === chosen ? 'teal' : 'neutral'} />
+            <IconTile icon={VISIBILITY_ICONS[mode]} tone={mode === chosen ? 'teal' : 'neutral'} />
             <Stack grow gap="none">
               <Text variant="strong">{t(`presence.modes.${mode}`)}</Text>
               <Text variant="small" color="muted">

@@ -1,9 +1,7 @@
-import { array, boolean, mixed, object, string } from 'yup';
-import { SPOKEN_LANGUAGES } from '#core/languages.ts';
-import { LIMITS } from '#core/limits.ts';
+import { array, boolean, mixed, object, string, type Schema } from 'yup';
+import { byField, EMPTY_ABOUT, type About, type Field } from '#core/profile/about.ts';
 import { birthDateProblem } from '#core/profile/age.ts';
-import type { About, HomeCity, Me } from '#core/profile/contract.ts';
-import { INTERESTS } from '#core/profile/interests.ts';
+import type { HomeCity, Me } from '#core/profile/contract.ts';
 import { fitsLength, showsSomething } from '#core/text.ts';
 import { services } from '@/data/services';
 
@@ -13,14 +11,24 @@ const text = (most: number) =>
     .defined()
     .test('length', 'too_long', (value) => fitsLength(value, most));
 
-const choices = <Name extends string>(names: readonly Name[], most: number) =>
-  array(string().oneOf(names).defined()).max(most, 'too_many').defined();
+function ruleOf(field: Field): Schema {
+  switch (field.kind) {
+    case 'name':
+      return text(field.most).test('shown', 'required', showsSomething);
+    case 'text':
+      return text(field.most);
+    case 'flag':
+      return boolean().defined();
+    case 'choices':
+      return array(string().oneOf(field.of).defined()).max(field.most, 'too_many').defined();
+  }
+}
 
-const firstName = text(LIMITS.text.firstName).test('shown', 'required', showsSomething);
+const rules = byField(ruleOf) as { [Name in keyof About]: Schema<About[Name]> };
 
 /** What a newcomer must give before anything else. */
 export const identitySchema = object({
-  firstName,
+  firstName: rules.firstName,
   birthDate: string()
     .required('required')
     .test('age', (value, { createError }) => {
@@ -32,16 +40,10 @@ export const identitySchema = object({
     .test('accepted', 'terms_not_accepted', (accepted) => accepted),
 });
 
-export const profileSchema = object({
-  firstName,
-  bio: text(LIMITS.text.bio),
-  interests: choices(INTERESTS, LIMITS.interests),
-  languages: choices(SPOKEN_LANGUAGES, LIMITS.spokenLanguages),
-  newInTown: boolean().defined(),
-  homeCity: mixed<HomeCity>().nullable().defined(),
-});
+export const profileSchema = object({ ...rules, homeCity: mixed<HomeCity>().nullable().defined() });
 
 export type ProfileValues = About & Pick<Me, 'homeCity'>;
 
+/** An account from an earlier release, stored or served, may lack a field. */
 export const profileValues = (me: Me): ProfileValues =>
-  profileSchema.cast(me, { stripUnknown: true });
+  profileSchema.cast({ ...EMPTY_ABOUT, ...me }, { stripUnknown: true });

@@ -14,6 +14,7 @@ export const profile = {
     bioHint: 'People see it once you’ve crossed five times.',
     languages: 'Languages you speak',
     homeCity: 'Home city',
+    homeCityHint: 'Nobody sees it. The map opens there when it can’t locate you.',
     newInTown: 'I’m new in town',
     newInTownHint: 'Shown with your interests, so locals can say hello.',
   },
@@ -26,6 +27,7 @@ export const profile = {
     photo: {
       title: 'Put a face to it',
       text: 'One photo is enough. You can add more later.',
+      preview: 'How others will see you',
       missing: 'Add one photo to continue.',
     },
     about: {

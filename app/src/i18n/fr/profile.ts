@@ -17,6 +17,7 @@ export const profile: Translation<typeof english> = {
     bioHint: 'Elle apparaît à partir de cinq croisements.',
     languages: 'Langues parlées',
     homeCity: 'Votre ville',
+    homeCityHint: 'Personne ne la voit. La carte s’y ouvre à défaut de votre position.',
     newInTown: 'Je viens d’arriver en ville',
     newInTownHint: 'Affiché avec vos centres d’intérêt, pour qu’on vous souhaite la bienvenue.',
   },
@@ -27,8 +28,9 @@ export const profile: Translation<typeof english> = {
       text: 'Avant trois croisements, on ne voit que votre initiale et votre tranche d’âge.',
     },
     photo: {
-      title: 'Ajoutez une photo de vous',
+      title: 'Un visage sur votre prénom',
       text: 'Une photo suffit. Vous pourrez en ajouter plus tard.',
+      preview: 'Comment on vous verra',
       missing: 'Ajoutez une photo pour continuer.',
     },
     about: {
@@ -37,7 +39,7 @@ export const profile: Translation<typeof english> = {
     },
     visibility: {
       title: 'Qui peut vous voir\u00a0?',
-      text: 'Vous pourrez changer à tout moment, en haut de la carte.',
+      text: 'Vous pourrez changer de mode à tout moment, en haut de la carte.',
       finish: 'Ouvrir la carte',
     },
   },
@@ -101,14 +103,14 @@ export const profile: Translation<typeof english> = {
     vi: 'Vietnamien',
   },
   errors: {
-    underage: 'Il faut avoir au moins 18 ans pour utiliser Proximity.',
+    underage: 'Il faut avoir au moins 18\u00a0ans pour utiliser Proximity.',
     implausible_birth_date: 'Vérifiez l’année de cette date de naissance.',
     birth_date_fixed: 'La date de naissance ne peut pas être modifiée.',
     terms_not_accepted: 'Acceptez les conditions pour continuer.',
-    too_many_photos: 'Un profil contient au plus 6 photos.',
+    too_many_photos: 'Un profil contient au plus 6\u00a0photos.',
     last_photo: 'Il faut au moins une photo. Ajoutez-en une autre avant de retirer celle-ci.',
     photo_heic: 'Cette photo est au format HEIC. Enregistrez-la en JPEG et réessayez.',
     photo_unreadable: 'Ce fichier n’est pas une image JPEG, PNG, WebP, AVIF ou GIF complète.',
-    photo_too_many_pixels: 'Cette photo dépasse 70 mégapixels. Choisissez-en une plus petite.',
+    photo_too_many_pixels: 'Cette photo dépasse 70\u00a0mégapixels. Choisissez-en une plus petite.',
   },
 };
