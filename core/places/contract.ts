@@ -29,12 +29,22 @@ const city = z.object({
   lng,
 });
 
+const opening = z.object({
+  /** The middle of the server's town, if it knows one. No member's position has a part in it. */
+  town: z.object({ lat, lng }).optional(),
+});
+
 const basemap = z.discriminatedUnion('kind', [
   /** Imported streets. `tiles` is a path on this server, with `{z}/{x}/{y}` in it. */
-  z.object({ kind: z.literal('own'), tiles: z.string(), minZoom: z.number(), maxZoom: z.number() }),
+  opening.extend({
+    kind: z.literal('own'),
+    tiles: z.string(),
+    minZoom: z.number(),
+    maxZoom: z.number(),
+  }),
   /** The address of another server's TileJSON. */
-  z.object({ kind: z.literal('hosted'), url: z.string() }),
-  z.object({ kind: z.literal('none') }),
+  opening.extend({ kind: z.literal('hosted'), url: z.string() }),
+  opening.extend({ kind: z.literal('none') }),
 ]);
 export type Basemap = z.infer<typeof basemap>;
 
@@ -60,7 +70,7 @@ export const placesRoutes = {
     response: z.object({ timeZone: z.string() }),
   },
   'GET /basemap': {
-    summary: "Where the web map's streets come from",
+    summary: "Where the web map's streets come from, and the middle of the town",
     access: 'signedIn',
     response: basemap,
   },

@@ -17,7 +17,7 @@ const open = () =>
     dataDir: world.ctx.settings.DATA_DIR,
     now: world.clock.now,
     codeSentTo: world.outbox.codeSentTo,
-    addPlaces: (places) => addPlaces(world.ctx.db, places),
+    addPlaces: (places) => addPlaces(world.ctx.db, places, 'simulation'),
     onError: (error) => faults.push(error),
   });
 

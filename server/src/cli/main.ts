@@ -1,9 +1,8 @@
 import { Command, InvalidArgumentError } from 'commander';
-import { OperatorError } from '#server/operator-error.ts';
 import manifest from '../../../package.json' with { type: 'json' };
-import { explain } from './explain.ts';
+import { explainAndExit } from './explain.ts';
 
-const EXIT = { failed: 1, usage: 2 };
+const WRONG_USAGE = 2;
 
 function kilometres(value: string) {
   if (!(Number(value) > 0)) throw new InvalidArgumentError('Give kilometres, such as 12 or 7.5.');
@@ -23,7 +22,7 @@ const program = new Command('proximity')
   .description(manifest.description)
   .version(manifest.version)
   .showHelpAfterError('Add --help to see how it is used.')
-  .exitOverride(({ exitCode }) => process.exit(exitCode && EXIT.usage))
+  .exitOverride(({ exitCode }) => process.exit(exitCode && WRONG_USAGE))
   .addHelpText(
     'after',
     '\nSettings come from the environment or from .env in this folder.' +
@@ -62,9 +61,9 @@ program
   .description('run the server for real members')
   .action(lazily(() => import('./serve.ts'), 'serve'));
 
-program
-  .command('places')
-  .description("manage the town's places and streets")
+const gazetteer = () => import('./places.ts');
+const places = program.command('places').description("manage the town's places and streets");
+places
   .command('import')
   .description('load an OpenStreetMap extract, or a list of places')
   .argument('<file>', '.osm.pbf, .csv, .json or .geojson')
@@ -74,7 +73,22 @@ program
     const { radius, around } = command.opts<{ radius?: number; around?: string }>();
     if (radius && !around) command.error('error: --radius needs --around');
   })
-  .action(lazily(() => import('./places.ts'), 'importFile'));
+  .action(lazily(gazetteer, 'importFile'));
+places
+  .command('list')
+  .description('show the imports, or the places of a name with their ids')
+  .argument('[name...]', 'words of the name')
+  .action(lazily(gazetteer, 'list'));
+places
+  .command('remove')
+  .description('remove a place, or all that an import brought')
+  .argument('<id>', 'as "places list" shows it')
+  .action(lazily(gazetteer, 'remove'));
+places
+  .command('restore')
+  .description('bring a removed place back')
+  .argument('<id>', 'as "places list" shows it')
+  .action(lazily(gazetteer, 'restore'));
 
 const moderators = () => import('./moderators.ts');
 const moderator = program.command('moderator').description('choose who reviews reports');
@@ -113,9 +127,4 @@ program
   )
   .action(lazily(() => import('./rekey.ts'), 'rekey'));
 
-try {
-  await program.parseAsync();
-} catch (error) {
-  console.error(error instanceof OperatorError ? error.message : (explain(error) ?? error));
-  process.exit(EXIT.failed);
-}
+await program.parseAsync().catch(explainAndExit);

@@ -1,4 +1,5 @@
 import { importPlaces } from '#server/features/places/import/index.ts';
+import { listPlaces, removePlaces, restorePlaces } from '#server/features/places/removal.ts';
 import type { Settings } from '#server/settings.ts';
 import { withDatabase } from './database.ts';
 import { loadTownSettings } from './env-file.ts';
@@ -19,3 +20,31 @@ export async function importInto(settings: Settings, file: string, { around, rad
 }
 
 export const importFile = (file: string, clip: Clip) => importInto(loadTownSettings(), file, clip);
+
+const named = (places: { name: string }[]) =>
+  places.length === 1 ? places[0]!.name : `${places.length} places`;
+
+export async function list(words: string[]) {
+  const name = words.join(' ');
+  const places = await withDatabase(loadTownSettings(), (db) => listPlaces(db, name));
+  if (places.length === 0) console.error(`No place is called "${name}".`);
+  else if (name) {
+    for (const { ref, name, category, address, lat, lng, source, removed } of places) {
+      const facts = [category, address, `${lat},${lng}`, `from ${source}`].filter(Boolean);
+      console.log(`${ref}  ${name}${removed ? ' (removed)' : ''}\n  ${facts.join(', ')}`);
+    }
+  } else {
+    for (const [source, brought] of Map.groupBy(places, ({ source }) => source))
+      console.log(`${source}  ${named(brought.filter(({ removed }) => !removed))}`);
+  }
+}
+
+export async function remove(id: string) {
+  const places = await withDatabase(loadTownSettings(), (db) => removePlaces(db, id));
+  console.log(`Removed ${named(places)}.`);
+}
+
+export async function restore(id: string) {
+  const places = await withDatabase(loadTownSettings(), (db) => restorePlaces(db, id));
+  console.log(`Restored ${named(places)}.`);
+}

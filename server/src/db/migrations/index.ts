@@ -14,6 +14,7 @@ import { momentVersions } from './012-moment-versions.ts';
 import { momentEditions } from './013-moment-editions.ts';
 import { secret } from './015-secret.ts';
 import { safety } from './014-safety.ts';
+import { placeSources } from './016-place-sources.ts';
 
 /** In order. A released migration is never edited: add another. */
 export const migrations: Record<string, Migration> = {
@@ -32,4 +33,5 @@ export const migrations: Record<string, Migration> = {
   '013-moment-editions': momentEditions,
   '014-safety': safety,
   '015-secret': secret,
+  '016-place-sources': placeSources,
 };

@@ -4,6 +4,7 @@ import type { Context } from '#server/context.ts';
 import type { Database } from '#server/db/database.ts';
 import { readKnownPlaces, type KnownPlace } from './known-places.ts';
 import { buildPlaceIndex, type PlaceIndex, type Wanted } from './place-index.ts';
+import { lastChange } from './revision.ts';
 
 type Reader = Pick<Context, 'db'>;
 
@@ -12,21 +13,19 @@ const SAME_PLACE_M = 100;
 /** Within a short walk, how well a name fits matters more than which is nearer. */
 const SHORT_WALK_M = 1000;
 
-const held = new WeakMap<Database, { revision: number | null; index: Promise<PlaceIndex> }>();
+const held = new WeakMap<Database, { revision?: number; index: Promise<PlaceIndex> }>();
 
-/** Built at first use, and again after an import by any process. */
-async function currentIndex({ db }: Reader): Promise<PlaceIndex> {
-  const { revision } = await db.read
-    .selectFrom('placeImports')
-    .select(({ fn }) => fn.max<number | null>('key').as('revision'))
-    .executeTakeFirstOrThrow();
+/** Built at first use, and again after a change by any process. */
+export function indexAt(db: Database, revision: number | undefined): Promise<PlaceIndex> {
   const current = held.get(db);
-  if (current?.revision === revision) return current.index;
+  if (current && current.revision === revision) return current.index;
   const index = buildPlaceIndex(readKnownPlaces(db.read));
   held.set(db, { revision, index });
   index.catch(() => held.delete(db));
   return index;
 }
+
+const currentIndex = async ({ db }: Reader) => indexAt(db, (await lastChange(db.read))?.key);
 
 /** Nearest first. */
 export const placesNear = async (ctx: Reader, point: Point, wanted: Wanted & { withinM: number }) =>

@@ -1,9 +1,12 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import { distance, type Point } from '#core/geo.ts';
 import { searchableWords } from '#core/places/words.ts';
+import { heartOf } from './heart.ts';
 import type { KnownPlace } from './known-places.ts';
 import { indexByPosition } from './position-index.ts';
 import { indexByWords } from './word-index.ts';
+
+type Chunk = (KnownPlace & { imported?: boolean })[];
 
 export interface Wanted {
   limit: number;
@@ -14,8 +17,8 @@ export interface Wanted {
 const COMMON = 1000;
 
 /** Every known place, in memory, by position and by the words of its name. */
-export async function buildPlaceIndex(chunks: AsyncIterable<KnownPlace[]> | KnownPlace[][]) {
-  const places: KnownPlace[] = [];
+export async function buildPlaceIndex(chunks: AsyncIterable<Chunk> | Chunk[]) {
+  const places: Chunk = [];
   const placesOfWord = new Map<string, number[]>();
   for await (const chunk of chunks) {
     for (const place of chunk) {
@@ -32,6 +35,8 @@ export async function buildPlaceIndex(chunks: AsyncIterable<KnownPlace[]> | Know
     categories?.includes(places[id]!.category) ?? true;
 
   return {
+    town: heartOf(places.filter(({ imported }) => imported)),
+
     near: (point: Point, withinM: number, wanted: Wanted) =>
       walkOutwards(point, withinM, wanted.limit, (id) => isWanted(id, wanted)),
 

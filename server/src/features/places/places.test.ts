@@ -101,7 +101,7 @@ test('a crossing takes the category of the nearest place within 40 m, anywhere o
       ...offset(corner, step * 25, step * 35 - 30),
     })),
   );
-  await addPlaces(world.ctx.db, places);
+  await addPlaces(world.ctx.db, places, 'a.csv');
   const categoryAt = await loadCategoryLookup(world.ctx.db.read);
 
   const metres = fc.integer({ min: -900, max: 900 }).map((tenths) => tenths / 10 + 0.01);

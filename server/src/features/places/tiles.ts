@@ -1,24 +1,21 @@
 import type { FastifyInstance } from 'fastify';
 import type { Basemap } from '#core/places/contract.ts';
 import type { Context } from '#server/context.ts';
+import { indexAt } from './gazetteer.ts';
+import { lastChange } from './revision.ts';
 
 /** Closer than `max`, the map enlarges that level's tiles. */
 export const TILE_ZOOMS = { min: 9, max: 14 };
 
 export async function describeBasemap({ db, settings }: Context): Promise<Basemap> {
-  const imported = await db.read
-    .selectFrom('placeImports')
-    .select('key')
-    .where('hasTiles', '=', 1)
-    .orderBy('key', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  if (imported) {
-    const tiles = `/tiles/${imported.key}/{z}/{x}/{y}`;
-    return { kind: 'own', tiles, minZoom: TILE_ZOOMS.min, maxZoom: TILE_ZOOMS.max };
+  const last = await lastChange(db.read);
+  const town = settings.TOWN_CENTRE ?? (await indexAt(db, last?.key)).town;
+  if (last?.hasTiles) {
+    const tiles = `/tiles/${last.key}/{z}/{x}/{y}`;
+    return { kind: 'own', tiles, minZoom: TILE_ZOOMS.min, maxZoom: TILE_ZOOMS.max, town };
   }
   const url = settings.MAP_TILES_URL;
-  return url === 'none' ? { kind: 'none' } : { kind: 'hosted', url };
+  return url === 'none' ? { kind: 'none', town } : { kind: 'hosted', url, town };
 }
 
 /** Tiles hold only OpenStreetMap's public data. Each import gives them new URLs, so they keep. */

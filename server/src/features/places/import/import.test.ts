@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { VectorTile } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
 import { useWorld } from '#dev/testing/world.ts';
+import { listPlaces, removePlaces, restorePlaces } from '../removal.ts';
 import { importPlaces } from './index.ts';
 import { tileAt } from './osm/cut-tiles.ts';
 import { encloses } from './shapes.ts';
@@ -52,6 +53,7 @@ describe('an OpenStreetMap extract', () => {
     expect(await search('marees')).toMatchObject([
       { name: 'Café des Marées', address: '3 Rue du Port', lat: 48.6491 },
     ]);
+    expect((await ana.call('GET /basemap')).town.lat).toBeCloseTo(48.65, 1);
     const streets = await featuresAt('transportation_name', [-2.02, 48.649]);
     expect(streets.map(({ properties }) => properties.name)).toContain('Rue du Port');
   });
@@ -132,4 +134,39 @@ test('a failed import changes nothing', async () => {
     'There is no file at missing.csv',
   );
   expect(await stored()).toEqual(before);
+});
+
+describe('removing', () => {
+  const idOf = async (name) => (await listPlaces(world.ctx.db, name))[0].ref;
+  const namedOnMap = async () =>
+    (await featuresAt('poi', [-2.0201, 48.6491])).map(({ properties }) => properties.name);
+
+  test('a place holds through the next import, until it is restored', async () => {
+    expect(await namedOnMap()).toContain('Café des Marées');
+    await removePlaces(world.ctx.db, await idOf('marees'));
+    expect(await search('marees')).toEqual([]);
+    await importPlaces(world.ctx.db, SEASIDE);
+    expect(await search('marees')).toEqual([]);
+    expect(await namedOnMap()).not.toContain('Café des Marées');
+    await restorePlaces(world.ctx.db, await idOf('marees'));
+    expect(await search('marees')).toHaveLength(1);
+  });
+
+  test('works on one bundled place or on all, and refuses an unknown id', async () => {
+    expect(await removePlaces(world.ctx.db, await idOf('tour eiffel'))).toHaveLength(1);
+    expect(await search('tour eiffel')).toEqual([]);
+    expect(await search('louvre')).not.toEqual([]);
+    await removePlaces(world.ctx.db, 'bundled');
+    expect(await search('louvre')).toEqual([]);
+    await expect(removePlaces(world.ctx.db, 'Kiosk')).rejects.toThrow('Nothing has the id');
+  });
+
+  test('an import takes its places and streets, and leaves the others', async () => {
+    await removePlaces(world.ctx.db, 'b.csv');
+    expect(await search('zum')).toMatchObject([{ name: 'Zum Hafen' }]);
+    expect(await ana.call('GET /basemap')).toMatchObject({ kind: 'own' });
+    await removePlaces(world.ctx.db, 'seaside.osm.pbf');
+    expect(await search('marees')).toEqual([]);
+    expect(await ana.call('GET /basemap')).toMatchObject({ kind: 'hosted', town: { lat: 51 } });
+  });
 });

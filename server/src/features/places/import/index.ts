@@ -1,8 +1,10 @@
 import { readFile } from 'node:fs/promises';
-import type { Box } from '#core/presence/grid.ts';
+import { basename } from 'node:path';
+import type { Box } from '#core/geo.ts';
 import type { Database } from '#server/db/database.ts';
 import { requireFile } from '#server/given-file.ts';
 import { OperatorError } from '#server/operator-error.ts';
+import { removedRefs } from '../known-places.ts';
 import { squareAround } from './around.ts';
 import { readList } from './lists/list.ts';
 import { cutTiles } from './osm/cut-tiles.ts';
@@ -33,7 +35,11 @@ async function importExtract(db: Database, file: string, size: number, options: 
     if (percent > shown) options.onProgress?.(`Reading${clip.description}: ${percent}%`);
     shown = percent;
   });
-  const { box, area, places, shapes } = await readExtract(blocks, { stated, clip: clip.box });
+  const { box, area, places, shapes } = await readExtract(blocks, {
+    stated,
+    clip: clip.box,
+    unnamed: await removedRefs(db.read),
+  });
   if (places.length === 0) {
     throw new OperatorError(
       `${file} has no named café, bar, restaurant, park, gym or museum${clip.description}.`,
@@ -42,7 +48,7 @@ async function importExtract(db: Database, file: string, size: number, options: 
   options.onProgress?.('Drawing the map');
   const tiles = cutTiles(shapes, box);
   options.onProgress?.('Saving');
-  const changes = await replaceExtract(db, { area, places, tiles });
+  const changes = await replaceExtract(db, { area, places, tiles }, basename(file));
   return report(places, changes, clip.description, tiles.length);
 }
 
@@ -59,7 +65,7 @@ async function importList(db: Database, file: string, size: number, options: Opt
   );
   const places = listed.filter(({ lng, lat }) => !box || inBox(box, lng, lat));
   if (places.length === 0) throw new OperatorError(`${file} has no places${description}.`);
-  return report(places, await addPlaces(db, places), description);
+  return report(places, await addPlaces(db, places, basename(file)), description);
 }
 
 /** Imports an .osm.pbf extract or a list. Nothing is stored until all of it is read. */

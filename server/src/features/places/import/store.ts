@@ -3,11 +3,12 @@ import type { Insertable } from 'kysely';
 import { chunks } from '#core/chunks.ts';
 import type { Database, Sql } from '#server/db/database.ts';
 import type { KnownPlace } from '../known-places.ts';
+import { noteChange } from '../revision.ts';
 import type { PlacesTables } from '../tables.ts';
 import type { ListedPlace } from './lists/entry.ts';
 import { recognise } from './lists/recognise.ts';
 
-export type Tile = PlacesTables['mapTiles'];
+export type Tile = Omit<PlacesTables['mapTiles'], 'source'>;
 export type MappedPlace = KnownPlace & { ref: string };
 
 export interface Changes {
@@ -16,19 +17,22 @@ export interface Changes {
   removed: number;
 }
 
-async function upsertPlaces(sql: Sql, places: Insertable<PlacesTables['places']>[]) {
+type PlaceRow = Omit<Insertable<PlacesTables['places']>, 'source'>;
+
+async function upsertPlaces(sql: Sql, source: string, places: PlaceRow[]) {
   for (const chunk of chunks(places)) {
     await sql
       .insertInto('places')
       .values(
         chunk.map(
           ({ ref, extract = null, listId = null, name, category, address = null, lat, lng }) => {
-            return { ref, extract, listId, name, category, address, lat, lng };
+            return { ref, source, extract, listId, name, category, address, lat, lng };
           },
         ),
       )
       .onConflict((conflict) =>
         conflict.column('ref').doUpdateSet((row) => ({
+          source: row.ref('excluded.source'),
           extract: row.ref('excluded.extract'),
           listId: row.ref('excluded.listId'),
           name: row.ref('excluded.name'),
@@ -42,24 +46,23 @@ async function upsertPlaces(sql: Sql, places: Insertable<PlacesTables['places']>
   }
 }
 
-async function upsertTiles(sql: Sql, tiles: Tile[]) {
+async function upsertTiles(sql: Sql, source: string, tiles: Tile[]) {
   for (const chunk of chunks(tiles, 50)) {
     await sql
       .insertInto('mapTiles')
-      .values(chunk)
+      .values(chunk.map((tile) => ({ ...tile, source })))
       .onConflict((conflict) =>
         conflict
           .columns(['z', 'x', 'y'])
-          .doUpdateSet((row) => ({ data: row.ref('excluded.data') })),
+          .doUpdateSet((row) => ({ source, data: row.ref('excluded.data') })),
       )
       .execute();
   }
 }
 
 /** Adds a list's places, updating those that an earlier list held. It removes none. */
-export const addPlaces = (db: Database, places: ListedPlace[]): Promise<Changes> =>
+export const addPlaces = (db: Database, places: ListedPlace[], source: string): Promise<Changes> =>
   db.write(async (sql) => {
-    await sql.insertInto('placeImports').values({ hasTiles: 0 }).execute();
     const earlier = await sql
       .selectFrom('places')
       .select(['ref', 'listId', 'name', 'lat', 'lng'])
@@ -68,8 +71,10 @@ export const addPlaces = (db: Database, places: ListedPlace[]): Promise<Changes>
     const refs = recognise(places, earlier);
     await upsertPlaces(
       sql,
+      source,
       places.map((place) => ({ ...place, ref: refs.get(place) ?? randomUUID() })),
     );
+    await noteChange(sql);
     return { added: places.length - refs.size, updated: refs.size, removed: 0 };
   });
 
@@ -77,12 +82,9 @@ export const addPlaces = (db: Database, places: ListedPlace[]): Promise<Changes>
 export const replaceExtract = (
   db: Database,
   { area, places, tiles }: { area: string; places: MappedPlace[]; tiles: Tile[] },
+  source: string,
 ): Promise<Changes> =>
   db.write(async (sql) => {
-    await sql
-      .insertInto('placeImports')
-      .values({ hasTiles: tiles.length > 0 ? 1 : 0 })
-      .execute();
     const earlier = await sql.selectFrom('places').select(['ref', 'extract']).execute();
     const present = new Set(places.map(({ ref }) => ref));
     const closed = earlier.filter(({ ref, extract }) => extract === area && !present.has(ref));
@@ -91,9 +93,11 @@ export const replaceExtract = (
     }
     await upsertPlaces(
       sql,
+      source,
       places.map((place) => ({ ...place, extract: area })),
     );
-    await upsertTiles(sql, tiles);
+    await upsertTiles(sql, source, tiles);
+    await noteChange(sql);
     const updated = earlier.filter(({ ref }) => present.has(ref)).length;
     return { added: places.length - updated, updated, removed: closed.length };
   });

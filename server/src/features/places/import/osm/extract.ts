@@ -1,4 +1,4 @@
-import type { Box } from '#core/presence/grid.ts';
+import type { Box } from '#core/geo.ts';
 import { OperatorError } from '#server/operator-error.ts';
 import { boundsOf, inBox, joinLines, overlap, pointOf, type Line } from '../shapes.ts';
 import type { MappedPlace } from '../store.ts';
@@ -11,10 +11,17 @@ import { addressOf, categoryOf } from './tags.ts';
 /** Enough for 10 km around the centre of the densest cities. */
 const MOST_NODES = 12_000_000;
 
+interface Scope {
+  stated?: Box;
+  clip?: Box;
+  /** The ids of places that the map does not name. */
+  unnamed: Set<string>;
+}
+
 /** Reads the elements once. Only what is inside `clip` is kept, so memory follows the town's size. */
 export async function readExtract(
   blocks: AsyncIterable<Element[]>,
-  { stated, clip }: { stated?: Box; clip?: Box },
+  { stated, clip, unnamed }: Scope,
 ) {
   const store = new GeometryStore();
   const drawing = new Drawing();
@@ -67,7 +74,7 @@ export async function readExtract(
     }
   }
 
-  for (const place of places.values()) drawing.addPlace(place);
+  for (const place of places.values()) if (!unnamed.has(place.ref)) drawing.addPlace(place);
   const box = overlap([...boxes, boundsOf(store.positions())]);
   // The stated box stays the same from one edition of an extract to the next. Its nodes' may not.
   const area = Object.values(boxes.length > 0 ? overlap(boxes) : box) as number[];

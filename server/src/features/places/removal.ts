@@ -1,0 +1,56 @@
+import { foldWords, matchesWords, searchableWords } from '#core/places/words.ts';
+import type { Database, Sql } from '#server/db/database.ts';
+import { OperatorError } from '#server/operator-error.ts';
+import { bundledPlaces, readPlaces, removedRefs } from './known-places.ts';
+import { noteChange } from './revision.ts';
+
+/** The places whose name has these words, removed ones included. */
+export async function listPlaces({ read }: Database, name = '') {
+  const typed = foldWords(name);
+  const removed = await removedRefs(read);
+  return (await Array.fromAsync(readPlaces(read)))
+    .flat()
+    .filter((place) => matchesWords(typed, searchableWords(place.name)))
+    .map((place) => ({ ...place, removed: removed.has(place.ref) }));
+}
+
+/** One place, or all the bundled ones, which have no rows to delete. */
+async function placesCalled(sql: Sql, id: string) {
+  const places = [
+    ...bundledPlaces().filter(({ ref, source }) => id === ref || id === source),
+    ...(await sql.selectFrom('places').select(['ref', 'name']).where('ref', '=', id).execute()),
+  ];
+  if (places.length > 0) return places;
+  throw new OperatorError(
+    `Nothing has the id "${id}". "proximity places list" shows the imports, and with a name, a place's id.`,
+  );
+}
+
+async function deleteImport(sql: Sql, source: string) {
+  await sql.deleteFrom('mapTiles').where('source', '=', source).execute();
+  return sql.deleteFrom('places').where('source', '=', source).returning('name').execute();
+}
+
+/** Deletes an import, or marks a place so that no later import brings it back. Gives what went. */
+export const removePlaces = (db: Database, id: string) =>
+  db.write(async (sql): Promise<{ name: string }[]> => {
+    const deleted = await deleteImport(sql, id);
+    await noteChange(sql);
+    if (deleted.length > 0) return deleted;
+    const places = await placesCalled(sql, id);
+    await sql
+      .insertInto('removedPlaces')
+      .values(places.map(({ ref }) => ({ ref })))
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    return places;
+  });
+
+export const restorePlaces = (db: Database, id: string) =>
+  db.write(async (sql): Promise<{ name: string }[]> => {
+    const places = await placesCalled(sql, id);
+    const refs = places.map(({ ref }) => ref);
+    await sql.deleteFrom('removedPlaces').where('ref', 'in', refs).execute();
+    await noteChange(sql);
+    return places;
+  });
