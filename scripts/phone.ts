@@ -1,8 +1,10 @@
 // Opens the demo to the local network, and starts Expo with the app pointed at it.
 import { spawn } from 'node:child_process';
 import { demo } from '#server/cli/demo.ts';
+import { explainAndExit } from '#server/cli/explain.ts';
 
-const EXPO_PUBLIC_SERVER_URL = await demo({ phone: true });
+const serverless = process.env.EXPO_PUBLIC_SERVICES === 'local';
+const EXPO_PUBLIC_SERVER_URL = serverless ? '' : await demo({ phone: true }).catch(explainAndExit);
 
 const expo = spawn(
   process.execPath,

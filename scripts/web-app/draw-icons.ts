@@ -1,4 +1,4 @@
-// Redraws every icon from the reveal ring: node scripts/web-app/draw-icons.ts
+// Redraws every icon from the reveal ring: node bin/run.js scripts/web-app/draw-icons.ts
 import sharp from 'sharp';
 
 const [TEAL, PAPER, MARIGOLD] = ['#0B7268', '#FBF7F1', '#F2A33A'];

@@ -1,4 +1,5 @@
 import { errorCode, isDiskFull } from '#server/db/faults.ts';
+import { OperatorError } from '#server/operator-error.ts';
 
 const ADVICE: [codes: RegExp, advice: string][] = [
   [/^EADDRINUSE$/, 'Another program has this port. Stop it, or set PORT.'],
@@ -14,11 +15,16 @@ const ADVICE: [codes: RegExp, advice: string][] = [
 ];
 
 /** Says what to do about an error of the system or the database. Any other is a bug. */
-export function explain(error: unknown): string | undefined {
+function explain(error: unknown): string | undefined {
   if (!(error instanceof Error)) return undefined;
   const code = errorCode(error);
   const advice = isDiskFull(error)
     ? 'The disk is full.'
     : ADVICE.find(([codes]) => codes.test(code))?.[1];
   return advice ? `${error.message || code}. ${advice}` : explain(error.cause);
+}
+
+export function explainAndExit(error: unknown): never {
+  console.error(error instanceof OperatorError ? error.message : (explain(error) ?? error));
+  process.exit(1);
 }
