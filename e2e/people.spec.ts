@@ -32,6 +32,41 @@ test('an open profile comes clear as crossings add up', async ({ world, member, 
   await expect(shown(page, 'Slow runner.')).toBeVisible();
 });
 
+test('a new Connection is celebrated once, and nothing moves for those who ask so', async ({
+  world,
+  member,
+  open,
+}) => {
+  const [ana, ben, cleo] = [await member('Ana'), await member('Ben'), await member('Cleo')];
+  for (const other of [ben, cleo]) {
+    await world.cross(ana, other);
+    await other.call('POST /people/:id/unlock', { params: { id: ana.id } });
+  }
+  const page = await open(ana, '/requests', { reducedMotion: 'no-preference' });
+  const bursts = await page.evaluateHandle(() => {
+    const seen = new Set();
+    const note = () => document.querySelectorAll('[data-testid=burst]').forEach(seen.add, seen);
+    new MutationObserver(note).observe(document.body, { childList: true, subtree: true });
+    return seen;
+  });
+  async function burstsOnSeeing(name) {
+    await expect(page.getByRole('img', { name: `Photo of ${name}` })).toBeVisible();
+    return bursts.evaluate(({ size }) => size);
+  }
+
+  await button(page, 'Accept: B.').click();
+  expect(await burstsOnSeeing('Ben')).toBe(1);
+  await page.goBack();
+  await expect(heading(page, 'Requests')).toBeVisible();
+  await page.goForward();
+  expect(await burstsOnSeeing('Ben')).toBe(1);
+
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.goBack();
+  await button(page, 'Accept: C.').click();
+  expect(await burstsOnSeeing('Cleo')).toBe(1);
+});
+
 test('a request can be sent once, withdrawn, accepted and undone', async ({
   world,
   member,

@@ -1,8 +1,23 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Pop } from './motion';
+import { upTo } from '#core/up-to.ts';
+import { Celebration } from './Celebration';
 import { makeStyles } from './theme';
 import { radius, space } from './tokens';
+
+const LARGE = 18;
+
+function LargeSeat({ taken }: { taken: boolean }) {
+  const styles = useStyles();
+  const [wasFree, setWasFree] = useState(false);
+  if (!taken && !wasFree) setWasFree(true);
+  return (
+    <Celebration occasion={taken && wasFree ? 'taken' : undefined} size={LARGE}>
+      <View style={[styles.seat, styles.large, taken && styles.taken]} />
+    </Celebration>
+  );
+}
 
 interface Props {
   spots: number;
@@ -21,14 +36,13 @@ export function SeatDots({ spots, taken, large }: Props) {
       aria-label={t('common.seats', { count: taken, spots })}
       style={styles.seats}
     >
-      {Array.from({ length: spots }, (_, seat) => {
-        const style = [styles.seat, seat < taken && styles.taken];
-        return large ? (
-          <Pop key={seat} value={seat < taken} style={[style, styles.large]} />
+      {upTo(1, spots).map((seat) =>
+        large ? (
+          <LargeSeat key={seat} taken={seat <= taken} />
         ) : (
-          <View key={seat} style={style} />
-        );
-      })}
+          <View key={seat} style={[styles.seat, seat <= taken && styles.taken]} />
+        ),
+      )}
     </View>
   );
 }
@@ -43,5 +57,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.outline,
   },
   taken: { backgroundColor: colors.marigold, borderColor: colors.marigold },
-  large: { width: 18, height: 18 },
+  large: { width: LARGE, height: LARGE },
 }));

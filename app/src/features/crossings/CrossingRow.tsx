@@ -1,16 +1,12 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Crossing } from '#core/crossings/contract.ts';
-import { nameOf } from '#core/people/names.ts';
 import type { Interest } from '#core/profile/interests.ts';
 import { compareInterests } from '@/features/people/InterestTags';
-import { nextReveal } from '@/features/people/words';
 import { PersonRow } from '@/features/people/PersonRow';
+import { nameAndAge, nextReveal } from '@/features/people/words';
 import { capitalize, dayName } from '@/i18n/times';
 import { Text } from '@/ui/Text';
-
-/** A line would otherwise break after the dash. */
-const unbroken = (range: string) => range.replace('–', '–\u2060');
 
 interface Props {
   crossing: Crossing;
@@ -27,7 +23,7 @@ export const CrossingRow = memo(function CrossingRow({ crossing, viewerInterests
   return (
     <PersonRow
       person={person}
-      title={`${nameOf(person)} · ${person.age ?? unbroken(person.ageBand)}`}
+      title={nameAndAge(person)}
       titleLines={2}
       aside={capitalize(dayName(lastDay, now))}
       subtitle={`${t('crossings.count', { count })} · ${t(`crossings.places.${placeCategory}`)}`}

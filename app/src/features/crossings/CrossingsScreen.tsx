@@ -1,41 +1,23 @@
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Footprints from 'lucide-react-native/icons/footprints';
-import Hand from 'lucide-react-native/icons/hand';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/data/me';
 import { useNow } from '@/data/now';
 import { usePages } from '@/data/pages';
 import { InboxButton } from '@/features/notifications/InboxButton';
 import { RecordingNotice } from '@/features/presence/RecordingNotice';
-import { Card } from '@/ui/Card';
+import { RequestsCard } from '@/features/requests/RequestsCard';
 import { Empty } from '@/ui/Empty';
 import { IconButton } from '@/ui/IconButton';
 import { List } from '@/ui/List';
-import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { CrossingRow } from './CrossingRow';
-
-function RequestsLink() {
-  const { t } = useTranslation();
-  const count = usePages('GET /requests').items.length;
-  return (
-    <Card flush>
-      <Row
-        href="/requests"
-        icon={Hand}
-        tone={count ? 'marigold' : 'neutral'}
-        title={t('crossings.requests')}
-        subtitle={count ? t('crossings.waiting', { count }) : undefined}
-      />
-    </Card>
-  );
-}
 
 const header = (
   <>
     <RecordingNotice />
-    <RequestsLink />
+    <RequestsCard />
   </>
 );
 

@@ -2,12 +2,17 @@ import type { Person } from '#core/people/contract.ts';
 import { Avatar } from '@/ui/Avatar';
 import { RevealRing } from '@/ui/RevealRing';
 
+/** What an `Avatar` needs. */
+export const faceOf = (person?: Person | null) => ({
+  url: person?.photos[0]?.url,
+  initial: person?.initial,
+});
+
 /** In a reveal ring until the two are connected. */
 export function PersonAvatar({ person, size = 56 }: { person: Person; size?: number }) {
-  const face = { url: person.photos[0]?.url, initial: person.initial, size };
   return person.connected ? (
-    <Avatar {...face} />
+    <Avatar {...faceOf(person)} size={size} />
   ) : (
-    <RevealRing {...face} crossings={person.crossings} />
+    <RevealRing {...faceOf(person)} size={size} crossings={person.crossings} />
   );
 }

@@ -1,5 +1,6 @@
-import Flag from 'lucide-react-native/icons/flag';
 import { useLocalSearchParams } from 'expo-router';
+import Flag from 'lucide-react-native/icons/flag';
+import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Person } from '#core/people/contract.ts';
@@ -18,6 +19,7 @@ import { toast } from '@/ui/toast';
 import { PersonAction } from './PersonAction';
 import { ProfileView } from './ProfileView';
 import { RevealSteps } from './RevealSteps';
+import { useFirstSight } from './use-first-sight';
 
 function RemoveConnection({ person }: { person: Person }) {
   const { t } = useTranslation();
@@ -34,7 +36,16 @@ function RemoveConnection({ person }: { person: Person }) {
     toast(t('people.remove.done'));
   }
 
-  return <Button small kind="quietDanger" label={t('people.remove.action')} onPress={remove} />;
+  return (
+    <Button
+      small
+      icon={UserRoundMinus}
+      style={{ alignSelf: 'flex-start', paddingHorizontal: 0 }}
+      kind="quietDanger"
+      label={t('people.remove.action')}
+      onPress={remove}
+    />
+  );
 }
 
 /** The Profile Preview, which becomes the Full Profile once the two are connected. */
@@ -46,9 +57,11 @@ export function PersonScreen() {
   // A block hides the person at once, which would blank the screen before it is left.
   const read = useRead('GET /people/:id', { params: { id } }, { enabled: !safety });
   const other = id === me.id ? undefined : read.data;
+  const occasion = useFirstSight(other);
 
   return (
     <Screen
+      refreshable
       title={t('people.title')}
       back="/crossings"
       actions={
@@ -59,10 +72,17 @@ export function PersonScreen() {
       footer={other && <PersonAction key={`${other.connected} ${other.unlock}`} person={other} />}
     >
       <Loaded read={read}>
-        {(person) => <ProfileView person={person} viewerInterests={other && me.interests} />}
+        {(person) => (
+          <ProfileView person={person} viewerInterests={other && me.interests} occasion={occasion}>
+            {other &&
+              (other.connected ? (
+                <RemoveConnection person={other} />
+              ) : (
+                <RevealSteps person={other} />
+              ))}
+          </ProfileView>
+        )}
       </Loaded>
-      {other &&
-        (other.connected ? <RemoveConnection person={other} /> : <RevealSteps person={other} />)}
       {other && (
         <SafetySheet
           open={safety === 'open'}

@@ -1,52 +1,36 @@
 import Footprints from 'lucide-react-native/icons/footprints';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Sprout from 'lucide-react-native/icons/sprout';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import type { Person } from '#core/people/contract.ts';
+import { StyleSheet, View } from 'react-native';
 import { nameOf } from '#core/people/names.ts';
-import type { Interest } from '#core/profile/interests.ts';
-import { Pop } from '@/ui/motion';
-import { Section } from '@/ui/Section';
 import { Stack } from '@/ui/Stack';
 import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
-import { Gallery } from './Gallery';
-import { compareInterests, InterestTags } from './InterestTags';
+import { useWide } from '@/ui/theme';
+import { space } from '@/ui/tokens';
+import { AboutSections } from './AboutSections';
+import { Portrait } from './Portrait';
 import { ageOf } from './words';
-import { PersonAvatar } from './PersonAvatar';
 
-function Portrait({ person }: { person: Person }) {
-  const { t } = useTranslation();
-  if (person.connected) return <Gallery person={person} />;
-  const label = person.photos[0]?.blurred
-    ? t('people.blurredPhoto')
-    : t('people.photoOf', { name: nameOf(person) });
-  return (
-    <View accessible role="img" aria-label={label}>
-      <PersonAvatar person={person} size={184} />
-    </View>
-  );
-}
-
-interface Props {
-  person: Person;
-  /** The viewer's, so that those in common stand out. */
-  viewerInterests?: Interest[];
+interface Props extends ComponentProps<typeof AboutSections> {
+  /** A reveal to celebrate. */
+  occasion?: string;
+  /** What follows the fields. In a wide window, both then stand beside the photo. */
+  children?: ReactNode;
 }
 
 /** Shows whichever fields the server revealed. */
-export function ProfileView({ person, viewerInterests }: Props) {
+export function ProfileView({ person, viewerInterests, occasion, children }: Props) {
   const { t } = useTranslation();
-  const { connected, crossings, bio, languages = [] } = person;
-  const interests = compareInterests(person.interests, viewerInterests);
-  const inCommon = interests.shared.length;
+  const beside = useWide() && !!children;
+  const { connected, crossings } = person;
+  const about = <AboutSections person={person} viewerInterests={viewerInterests} />;
   return (
-    <Stack gap="xl">
-      <Stack>
-        <Pop value={`${connected} ${crossings}`} style={{ alignItems: 'center' }}>
-          <Portrait person={person} />
-        </Pop>
+    <Stack gap="xl" style={beside && styles.columns}>
+      <Stack style={beside && styles.side}>
+        <Portrait person={person} occasion={occasion} />
         <View>
           <Text variant="display" level={2} center>
             {nameOf(person)}
@@ -55,34 +39,27 @@ export function ProfileView({ person, viewerInterests }: Props) {
             {ageOf(person)}
           </Text>
         </View>
-        <Stack row wrap gap="sm" justify="center" aria-live="polite">
-          {connected && <Tag large tone="teal" icon={Handshake} label={t('people.connected')} />}
+        <Stack row wrap gap="xs" justify="center" aria-live="polite">
+          {connected && <Tag tone="teal" icon={Handshake} label={t('people.connected')} />}
           {crossings > 0 && (
-            <Tag large icon={Footprints} label={t('crossings.count', { count: crossings })} />
+            <Tag icon={Footprints} label={t('crossings.count', { count: crossings })} />
           )}
-          {person.newInTown && (
-            <Tag large tone="marigold" icon={Sprout} label={t('people.newInTown')} />
-          )}
+          {person.newInTown && <Tag tone="marigold" icon={Sprout} label={t('people.newInTown')} />}
         </Stack>
       </Stack>
-      {!!bio && (
-        <Section title={t('people.about')}>
-          <Text selectable>{bio}</Text>
-        </Section>
-      )}
-      {!!person.interests?.length && (
-        <Section
-          title={t('profile.fields.interests')}
-          hint={inCommon ? t('people.inCommon', { count: inCommon }) : undefined}
-        >
-          <InterestTags {...interests} />
-        </Section>
-      )}
-      {languages.length > 0 && (
-        <Section title={t('people.languages')}>
-          <Text>{languages.map((code) => t(`profile.languages.${code}`)).join(' · ')}</Text>
-        </Section>
+      {children ? (
+        <Stack gap="xl" grow={beside}>
+          {about}
+          {children}
+        </Stack>
+      ) : (
+        about
       )}
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: space.xxl, paddingTop: space.lg },
+  side: { width: 284 },
+});

@@ -4,8 +4,8 @@ import { nameOf } from '#core/people/names.ts';
 import type { IncomingRequest } from '#core/requests/contract.ts';
 import { act } from '@/data/act';
 import { useFirstTime } from '@/features/moments/use-first-time';
-import { Button } from '@/ui/Button';
 import { toast } from '@/ui/toast';
+import { YesOrNo } from './YesOrNo';
 
 export function AnswerButtons({
   request: { id, kind, person, moment },
@@ -24,24 +24,17 @@ export function AnswerButtons({
       label: t('moments.actions.chat'),
       onPress: () => router.push(`/chats/${threadId}`),
     };
-    if (threadId && moment?.meetNow) chat.onPress();
+    if (kind === 'unlock') router.push(`/people/${person.id}`);
+    else if (threadId && moment?.meetNow) chat.onPress();
     else toast(t(`requests.accepted.${kind}`, { name }), { action: threadId ? chat : undefined });
   }
 
   return (
     <>
-      <Button
-        small
-        kind="quiet"
-        label={t('requests.decline')}
-        spokenLabel={t('requests.declineFrom', { name })}
-        onPress={() => act('POST /requests/:id/decline', input)}
-      />
-      <Button
-        small
-        label={t('requests.accept')}
-        spokenLabel={t('requests.acceptFrom', { name })}
-        onPress={accept}
+      <YesOrNo
+        name={name}
+        accept={accept}
+        decline={() => act('POST /requests/:id/decline', input)}
       />
       {firstTime.sheet}
     </>

@@ -1,11 +1,11 @@
 import Hand from 'lucide-react-native/icons/hand';
 import { useTranslation } from 'react-i18next';
-import { usePages } from '@/data/pages';
 import { IconButton } from '@/ui/IconButton';
+import { useWaitingRequests } from './use-requests';
 
 export function RequestsButton() {
   const { t } = useTranslation();
-  const count = usePages('GET /requests').items.length;
+  const count = useWaitingRequests().length;
   const label = count > 0 ? t('requests.waiting', { count }) : t('requests.title');
   return <IconButton icon={Hand} label={label} badge={count} href="/requests" />;
 }

@@ -8,9 +8,6 @@ export const crossings = {
     other: 'out and about',
     home_area: 'near home',
   },
-  requests: 'Requests',
-  waiting_one: '{{count}} is waiting for your answer',
-  waiting_other: '{{count}} are waiting for your answer',
   empty: {
     title: 'No crossings yet — keep the app visible while you go about your day.',
     text: 'Each time you pass the same person, a little more of their profile comes clear.',

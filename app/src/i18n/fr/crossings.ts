@@ -11,9 +11,6 @@ export const crossings: Translation<typeof english> = {
     other: 'en ville',
     home_area: 'près de chez vous',
   },
-  requests: 'Demandes',
-  waiting_one: '{{count}} attend votre réponse',
-  waiting_other: '{{count}} attendent votre réponse',
   empty: {
     title: 'Aucun croisement pour l’instant — restez visible au fil de votre journée.',
     text: 'Chaque fois que vous croisez la même personne, son profil se dévoile un peu plus.',

@@ -29,7 +29,7 @@ export const people: Translation<typeof english> = {
     tier5: 'Sa présentation',
     all: 'Toutes les photos, l’âge exact et les messages',
     after: 'Après {{times}} croisements',
-    mutual: 'Quand vous dites oui tous les deux',
+    mutual: 'Après un oui de chaque côté',
     onlyUnlockLeft: 'Entrez en contact pour voir la suite',
     shown: 'Dévoilé',
     hidden: 'Pas encore dévoilé',

@@ -5,8 +5,10 @@ export const requests: Translation<typeof english> = {
   title: 'Demandes',
   waiting_one: 'Demandes, {{count}} en attente',
   waiting_other: 'Demandes, {{count}} en attente',
+  unanswered_one: '{{count}} attend votre réponse',
+  unanswered_other: '{{count}} attendent votre réponse',
   kinds: {
-    unlock: 'Aimerait dévoiler vos profils et discuter',
+    unlock: 'Aimerait entrer en contact',
     join: 'Demande à rejoindre votre Moment',
     invitation: 'Vous invite à un Moment',
     meetNow: 'Est libre et aimerait vous retrouver',
@@ -16,7 +18,6 @@ export const requests: Translation<typeof english> = {
   decline: 'Refuser',
   declineFrom: 'Refuser\u00a0: {{name}}',
   accepted: {
-    unlock: 'Vous voilà en contact.',
     join: '{{name}} a une place.',
     invitation: 'Vous avez une place.',
   },

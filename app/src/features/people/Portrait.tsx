@@ -1,16 +1,26 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { Person } from '#core/people/contract.ts';
 import { nameOf } from '#core/people/names.ts';
+import { Celebration } from '@/ui/Celebration';
 import { Photo } from '@/ui/Photo';
 import { Stack } from '@/ui/Stack';
 import { makeStyles } from '@/ui/theme';
 import { radius, size } from '@/ui/tokens';
 import { Touch } from '@/ui/Touch';
+import { PersonAvatar } from './PersonAvatar';
+
+const RING = 168;
+const PHOTO = 240;
+
+interface Props {
+  person: Person;
+  occasion: string | undefined;
+}
 
 /** All of a Connection's photos: one large, and the rest to choose from. */
-export function Gallery({ person }: { person: Person }) {
+function Photos({ person, occasion }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { photos } = person;
@@ -19,12 +29,19 @@ export function Gallery({ person }: { person: Person }) {
   const label = t('people.photoOf', { name: nameOf(person) });
   if (!shown) return null;
   return (
-    <Stack gap="sm" style={styles.gallery}>
-      <View style={styles.large}>
-        <Photo url={shown.url} label={label} style={StyleSheet.absoluteFill} />
-      </View>
+    <Stack gap="sm" align="center">
+      <Celebration occasion={occasion} size={PHOTO}>
+        <Photo url={shown.url} label={label} style={styles.large} />
+      </Celebration>
       {photos.length > 1 && (
-        <Stack row wrap gap="xs" justify="center" role="radiogroup" aria-label={t('people.photos')}>
+        <Stack
+          row
+          wrap
+          gap="xs"
+          role="radiogroup"
+          aria-label={t('people.photos')}
+          style={styles.choices}
+        >
           {photos.map((photo, index) => (
             <Touch
               key={photo.url}
@@ -43,19 +60,27 @@ export function Gallery({ person }: { person: Person }) {
   );
 }
 
+export function Portrait({ person, occasion }: Props) {
+  const { t } = useTranslation();
+  if (person.connected) return <Photos person={person} occasion={occasion} />;
+  const label = person.photos[0]?.blurred
+    ? t('people.blurredPhoto')
+    : t('people.photoOf', { name: nameOf(person) });
+  return (
+    <View accessible role="img" aria-label={label} style={{ alignSelf: 'center' }}>
+      <Celebration occasion={occasion} size={RING}>
+        <PersonAvatar person={person} size={RING} />
+      </Celebration>
+    </View>
+  );
+}
+
 const useStyles = makeStyles(({ colors }) => ({
-  gallery: { width: '100%', maxWidth: 400 },
-  large: {
-    aspectRatio: 1,
-    overflow: 'hidden',
-    borderRadius: radius.sheet,
-    backgroundColor: colors.sunken,
-  },
+  large: { width: PHOTO, height: PHOTO, borderRadius: PHOTO / 6, backgroundColor: colors.sunken },
+  choices: { alignSelf: 'stretch', justifyContent: 'center' },
   choice: {
-    flex: 1,
-    minWidth: size.target,
-    maxWidth: 60,
-    aspectRatio: 1,
+    width: size.target,
+    height: size.target,
     padding: 2,
     borderWidth: 2,
     borderColor: 'transparent',

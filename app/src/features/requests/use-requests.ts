@@ -1,0 +1,3 @@
+import { usePages } from '@/data/pages';
+
+export const useWaitingRequests = () => usePages('GET /requests').items;
