@@ -17,11 +17,11 @@ for (const [url, unicodeRange] of subsets) {
 export const useTypeface = () => true;
 
 /** In rem, so that text follows the size chosen in the browser. React Native types sizes as numbers. */
-const rem = (points: number) => `${points / 16}rem` as unknown as number;
+export const withText = (points: number) => `${points / 16}rem` as unknown as number;
 
 export const font: typeof native.font = (weight, fontSize, lineHeight) => ({
   fontFamily: 'Figtree, system-ui, sans-serif',
   fontWeight: weight,
-  fontSize: rem(fontSize),
-  lineHeight: rem(lineHeight),
+  fontSize: withText(fontSize),
+  lineHeight: withText(lineHeight),
 });

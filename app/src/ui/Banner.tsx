@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet, View } from 'react-native';
+import { withText } from '@/platform/typeface';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
@@ -14,14 +15,13 @@ interface Props {
   icon?: Glyph;
   /** The way to fix what the banner says. */
   action?: ButtonProps;
-  testID?: string;
 }
 
-export function Banner({ text, title, tone = 'teal', icon, action, testID }: Props) {
+export function Banner({ text, title, tone = 'teal', icon, action }: Props) {
   const { colors } = useTheme();
   const { ground, figure } = tones[tone];
   return (
-    <View testID={testID} style={[styles.banner, { backgroundColor: colors[ground] }]}>
+    <View style={[styles.banner, { backgroundColor: colors[ground] }]}>
       <View role={tone === 'danger' ? 'alert' : 'status'} style={styles.message}>
         <Icon icon={icon ?? (tone === 'danger' ? CircleAlert : Info)} color={figure} />
         <View style={styles.lines}>
@@ -44,6 +44,12 @@ const styles = StyleSheet.create({
     padding: space.md,
     borderRadius: radius.card,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 200, flexDirection: 'row', gap: space.sm },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: withText(200),
+    flexDirection: 'row',
+    gap: space.sm,
+  },
   lines: { flex: 1 },
 });

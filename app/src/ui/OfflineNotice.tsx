@@ -12,9 +12,9 @@ export function OfflineNotice() {
   const styles = useStyles();
   if (useOnline()) return null;
   return (
-    <View role="status" style={styles.strip}>
-      <Icon icon={WifiOff} color="paper" size={16} />
-      <Text variant="caption" color="paper" style={styles.text}>
+    <View style={styles.strip}>
+      <Icon icon={WifiOff} color="muted" size={16} />
+      <Text variant="caption" style={styles.text}>
         {t('common.offlineNotice')}
       </Text>
     </View>
@@ -29,7 +29,7 @@ const useStyles = makeStyles(({ colors }) => ({
     gap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
-    backgroundColor: colors.ink,
+    backgroundColor: colors.sunken,
   },
   text: { flexShrink: 1 },
 }));

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { withText } from '@/platform/typeface';
 import { Icon, IconTile, type Glyph } from './Icon';
 import { Text } from './Text';
 import { makeStyles } from './theme';
@@ -25,16 +26,16 @@ export interface RowProps extends Press {
   actions?: ReactNode;
   /** More lines under the subtitle. */
   children?: ReactNode;
-  spokenLabel?: string;
 }
 
 export function Row(props: RowProps) {
   const { title, subtitle, subtitleLines, icon, tone, leading, trailing, actions, ...more } = props;
-  const { children, spokenLabel, titleLines, aside, ...press } = more;
+  const { children, titleLines, aside, ...press } = more;
   const styles = useStyles();
+  const picture = leading ?? (icon && <IconTile icon={icon} tone={tone} />);
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {!!picture && <View style={!!children && styles.atTop}>{picture}</View>}
       <View style={styles.lines}>
         <View style={[styles.firstLine, !!titleLines && { flexWrap: 'nowrap' }]}>
           <Text
@@ -64,13 +65,11 @@ export function Row(props: RowProps) {
   const style = [styles.row, !!actions && styles.besideActions];
   const row =
     press.href || press.onPress ? (
-      <Touch {...press} aria-label={spokenLabel} style={style} activeStyle={styles.active}>
+      <Touch {...press} style={style} activeStyle={styles.active}>
         {content}
       </Touch>
     ) : (
-      <View testID={press.testID} style={style}>
-        {content}
-      </View>
+      <View style={style}>{content}</View>
     );
   if (!actions) return row;
   return (
@@ -93,6 +92,7 @@ const useStyles = makeStyles(({ colors }) => ({
     outlineOffset: -2,
   },
   active: { backgroundColor: colors.sunken },
+  atTop: { alignSelf: 'flex-start' },
   lines: { flex: 1, gap: 2 },
   firstLine: {
     flexDirection: 'row',
@@ -107,7 +107,7 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  besideActions: { flexGrow: 1, flexShrink: 1, flexBasis: 210 },
+  besideActions: { flexGrow: 1, flexShrink: 1, flexBasis: withText(210) },
   actions: {
     maxWidth: '100%',
     flexDirection: 'row',

@@ -7,7 +7,7 @@ import { nameOf } from '#core/people/names.ts';
 import { act } from '@/data/act';
 import { ACTIVITY_ICONS } from '@/features/moments/activities';
 import { PersonRow } from '@/features/people/PersonRow';
-import { ageOf } from '@/features/people/words';
+import { nameAndAge } from '@/features/people/words';
 import { clockTime } from '@/i18n/times';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -40,7 +40,7 @@ export function FreeMemberCard({
     <Card flush>
       <PersonRow
         person={person}
-        aside={ageOf(person)}
+        title={nameAndAge(person)}
         subtitle={t('free.activityUntil', {
           activity: t(`moments.activities.${activity}`),
           time: clockTime(until),

@@ -74,7 +74,7 @@ export function FreeScreen() {
   const { t } = useTranslation();
   const { read, mine } = useFree({ refetchInterval: useIsFocused() && REFRESH_MS });
   return (
-    <Screen title={t('free.title')} back="/">
+    <Screen refreshable title={t('free.title')} back="/">
       <Loaded read={read}>
         {(free) => (mine ? <WhileFree {...free} mine={mine} /> : <FreePicker />)}
       </Loaded>

@@ -6,6 +6,7 @@ import type { FreeMember } from '#core/free/contract.ts';
 import { act } from '@/data/act';
 import { useNow } from '@/data/now';
 import { useRead } from '@/data/read';
+import { YesOrNo } from '@/features/requests/YesOrNo';
 import { when } from '@/i18n/times';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Row';
@@ -39,21 +40,11 @@ export function Meeting({ momentId, state, name }: Props) {
       />
     ),
     received: (
-      <>
-        <Button
-          small
-          kind="quiet"
-          label={t('requests.decline')}
-          spokenLabel={t('requests.declineFrom', { name })}
-          onPress={() => act('POST /moments/:id/leave', input)}
-        />
-        <Button
-          small
-          label={t('requests.accept')}
-          spokenLabel={t('requests.acceptFrom', { name })}
-          onPress={() => act('POST /moments/:id/join', input)}
-        />
-      </>
+      <YesOrNo
+        name={name}
+        accept={() => act('POST /moments/:id/join', input)}
+        decline={() => act('POST /moments/:id/leave', input)}
+      />
     ),
     accepted: <Button small label={t('moments.actions.chat')} href={chat} />,
   };

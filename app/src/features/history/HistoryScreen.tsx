@@ -4,29 +4,30 @@ import { useTranslation } from 'react-i18next';
 import type { HistoryEntry } from '#core/history/contract.ts';
 import { useNow } from '@/data/now';
 import { usePages } from '@/data/pages';
-import { ACTIVITY_ICONS } from '@/features/moments/activities';
-import { underHeadings } from '@/features/moments/under-headings';
-import { titleOf } from '@/features/moments/words';
+import { Poster } from '@/features/moments/Poster';
 import { PersonRow } from '@/features/people/PersonRow';
-import { capitalize, dayName } from '@/i18n/times';
+import { clockTime, dayTitle } from '@/i18n/times';
 import { Empty } from '@/ui/Empty';
 import { Choice } from '@/ui/fields/Chips';
-import { IconTile } from '@/ui/Icon';
 import { List } from '@/ui/List';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
+import { underHeadings } from '@/ui/under-headings';
 
 const FILTERS = [undefined, 'moment', 'meetup', 'connection', 'crossing'] as const;
 
-function Entry({ entry: { kind, person, moment } }: { entry: HistoryEntry }) {
+function Entry({ entry: { kind, person, moment, placeCategory } }: { entry: HistoryEntry }) {
   const { t } = useTranslation();
-  const subtitle = t(`history.kinds.${kind}`, { count: person?.crossings ?? 0 });
+  const what = t(`history.kinds.${kind}`, { count: person?.crossings ?? 0 });
+  const where = placeCategory ? t(`crossings.places.${placeCategory}`) : moment?.placeName;
+  const subtitle = where ? `${what} · ${where}` : what;
   if (moment) {
+    const time = clockTime(moment.startsAt, moment.timeZone);
     return (
       <Row
-        leading={<IconTile icon={ACTIVITY_ICONS[moment.activity]} tone="marigold" size={56} />}
-        title={titleOf(moment)}
-        subtitle={[subtitle, moment.placeName].filter(Boolean).join(' · ')}
+        leading={<Poster square activity={moment.activity} time={time} height={56} />}
+        title={moment.title}
+        subtitle={subtitle}
         href={`/moments/${moment.id}`}
         trailing={false}
       />
@@ -45,7 +46,7 @@ export function HistoryScreen() {
   const items = pages.items.filter(
     (entry) => kind ?? !(entry.kind === 'moment' && entry.moment?.attended),
   );
-  const dayOf = ({ day }: HistoryEntry) => capitalize(dayName(day, now));
+  const dayOf = ({ day }: HistoryEntry) => dayTitle(day, now);
   return (
     <Screen title={t('history.title')} back="/crossings" layout="fixed">
       <List

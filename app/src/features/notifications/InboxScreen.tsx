@@ -11,11 +11,10 @@ import { capitalize, when } from '@/i18n/times';
 import { Empty } from '@/ui/Empty';
 import { IconButton } from '@/ui/IconButton';
 import { List } from '@/ui/List';
-import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { lookOf } from './looks';
 import { markRead } from './mark-read';
+import { NotificationRow } from './NotificationRow';
 import { PushPrompt } from './PushPrompt';
 
 export function InboxScreen() {
@@ -51,7 +50,9 @@ export function InboxScreen() {
         pages={pages}
         header={<PushPrompt />}
         keyOf={({ id }) => id}
-        renderItem={(item) => <InboxRow {...item} isNew={!item.read || newIds.includes(item.id)} />}
+        renderItem={(item) => (
+          <InboxRow item={item} isNew={!item.read || newIds.includes(item.id)} />
+        )}
         empty={
           <Empty
             icon={Bell}
@@ -65,22 +66,22 @@ export function InboxScreen() {
   );
 }
 
-function InboxRow({ title, body, data, createdAt, isNew }: Notification & { isNew: boolean }) {
+function InboxRow({ item, isNew }: { item: Notification; isNew: boolean }) {
   const { t } = useTranslation();
+  const { data, createdAt } = item;
   const at = Date.parse(createdAt);
   const time = when(at, Math.max(useNow(), at + 1));
   const path = notificationPath(data);
   return (
-    <Row
-      {...lookOf(data.kind)}
-      title={title}
-      subtitle={body}
+    <NotificationRow
+      notification={item}
       subtitleLines={data.kind === 'message' ? 2 : undefined}
       href={path === INBOX_PATH ? undefined : path}
+      trailing={false}
     >
       <Text variant="caption" color={isNew ? 'teal' : 'muted'}>
         {isNew ? t('notifications.newAt', { time }) : capitalize(time)}
       </Text>
-    </Row>
+    </NotificationRow>
   );
 }

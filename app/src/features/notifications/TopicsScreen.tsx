@@ -1,9 +1,10 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { TOPICS } from '#core/notifications/kinds.ts';
 import { act } from '@/data/act';
 import { useRead } from '@/data/read';
+import { openSettingsAction } from '@/features/settings/open-settings';
 import { Banner } from '@/ui/Banner';
 import { Card } from '@/ui/Card';
 import { Switch } from '@/ui/fields/Switch';
@@ -49,13 +50,12 @@ function NoPush({ hasWebPush }: { hasWebPush: boolean }) {
     return <Banner tone="neutral" icon={BellOff} text={t(`notifications.push.${why}`)} />;
   }
   if (permission !== 'denied') return null;
-  const action = { label: t('presence.openSettings'), onPress: () => Linking.openSettings() };
   return (
     <Banner
       tone="marigold"
       icon={BellOff}
       text={t(`notifications.push.${inBrowser ? 'deniedInBrowser' : 'denied'}`)}
-      action={inBrowser ? undefined : action}
+      action={inBrowser ? undefined : openSettingsAction()}
     />
   );
 }

@@ -9,8 +9,8 @@ export const history = {
     crossing: 'Crossings',
   },
   kinds: {
-    crossing_one: 'Crossed paths for the first time',
-    crossing_other: 'Crossed paths again, {{count}} times so far',
+    crossing_one: 'First crossing',
+    crossing_other: '{{count}} crossings so far',
     moment: 'Took part',
     meetup: 'Met up',
     connection: 'New Connection',

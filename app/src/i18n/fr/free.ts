@@ -7,14 +7,14 @@ export const free: Translation<typeof english> = {
   howLong: 'Pour combien de temps\u00a0?',
   whatFor: 'De quoi avez-vous envie\u00a0?',
   makesOpen:
-    'Vous serez en mode Ouvert pendant {{duration}}\u00a0: sur la carte à 200\u00a0m près, et les membres libres à proximité verront votre activité. Cela s’arrête tout seul.',
+    'Pendant {{duration}}, vous serez en mode Ouvert, visible sur la carte à 200\u00a0m près. Les membres libres à proximité verront votre activité.',
   activityUntil: '{{activity}}, jusqu’à {{time}}',
   youAreOpen: 'Vous êtes en mode Ouvert d’ici là.',
   stop: 'Arrêter',
   nearby_one: '{{count}} personne libre à proximité',
   nearby_other: '{{count}} personnes libres à proximité',
   reveals:
-    'Inviter montre votre prénom, votre photo et vos centres d’intérêt. Accepter montre votre prénom et votre photo.',
+    'En invitant, vous montrez votre prénom, votre photo et vos centres d’intérêt\u00a0; en acceptant, votre prénom et votre photo.',
   nobody: 'Personne d’autre n’est libre pour l’instant',
   nobodyText: 'Toute personne qui se libère à moins de 2\u00a0km apparaît ici, et vous voit aussi.',
   unlocated: 'En attente de votre position',

@@ -13,7 +13,7 @@ export const history: Translation<typeof english> = {
   },
   kinds: {
     crossing_one: 'Premier croisement',
-    crossing_other: 'Nouveau croisement, {{count}} en tout',
+    crossing_other: 'Déjà {{count}} croisements',
     moment: 'Participation',
     meetup: 'Rencontre',
     connection: 'Nouveau contact',
