@@ -136,7 +136,7 @@ test('a suspended member is signed out and told why', async ({ world, member, op
     params: { id },
     body: { action: 'suspend', reason: 'Borrowed photos' },
   });
-  await expect(page.getByRole('alert')).toHaveText(/signed out/);
+  await expect(page.getByRole('alert')).toHaveText(/suspended.*Borrowed photos/);
 
   await askForCode(page, ana.email);
   await field(page, 'Code').fill(world.outbox.codeSentTo(ana.email));

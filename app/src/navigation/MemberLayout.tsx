@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { followHints } from '@/data/live';
 import { useMe } from '@/data/me';
+import { useFailedSends } from '@/features/chat/use-failed-sends';
 import { Notifier } from '@/features/notifications/Notifier';
 import { Recorder } from '@/features/presence/Recorder';
 import { useLanguageOnServer } from '@/features/settings/use-language-on-server';
@@ -16,6 +17,7 @@ export function MemberLayout() {
   useEffect(() => followHints(id), [id]);
   useEffect(() => void openWantedLink(), []);
   useLanguageOnServer();
+  useFailedSends();
 
   return (
     <View style={styles.frame}>

@@ -1,10 +1,13 @@
 import { Stack } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useRead } from '@/data/read';
 import { useSession } from '@/data/session';
+import { Showcase } from '@/features/auth/Showcase';
 import { useOnboardingStep } from '@/features/profile/onboarding-step';
 import { Screen } from '@/ui/Screen';
+import { useWide } from '@/ui/theme';
 import { Unloaded } from '@/ui/Unloaded';
 import { fetchLaterScreens } from './later';
 import { useRememberLink } from './wanted-link';
@@ -15,6 +18,7 @@ export function Stages() {
   const { session } = useSession();
   const me = useRead('GET /me', session ? undefined : null);
   const [step] = useOnboardingStep();
+  const wide = useWide();
   const isMember = !!session && !!me.data?.onboarded && !step;
   const waiting = !!session && !me.data;
   useRememberLink(!isMember && !waiting);
@@ -28,16 +32,26 @@ export function Stages() {
     );
   }
   return (
-    <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
-      <Stack.Protected guard={isMember}>
-        <Stack.Screen name="(member)" />
-      </Stack.Protected>
-      <Stack.Protected guard={!!session && !isMember}>
-        <Stack.Screen name="onboarding" />
-      </Stack.Protected>
-      <Stack.Protected guard={!session}>
-        <Stack.Screen name="welcome" />
-      </Stack.Protected>
-    </Stack>
+    <View style={styles.frame}>
+      <View style={styles.screens}>
+        <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+          <Stack.Protected guard={isMember}>
+            <Stack.Screen name="(member)" />
+          </Stack.Protected>
+          <Stack.Protected guard={!!session && !isMember}>
+            <Stack.Screen name="onboarding" />
+          </Stack.Protected>
+          <Stack.Protected guard={!session}>
+            <Stack.Screen name="welcome" />
+          </Stack.Protected>
+        </Stack>
+      </View>
+      {wide && !isMember && <Showcase />}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, flexDirection: 'row' },
+  screens: { flex: 1 },
+});

@@ -5,8 +5,8 @@ import MapIcon from 'lucide-react-native/icons/map';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
-import { usePages } from '@/data/pages';
 import { useRead } from '@/data/read';
+import { useWaitingRequests } from '@/features/requests/use-requests';
 
 /** `holds` names the other screens that count as being under a tab. */
 export const TABS = [
@@ -29,14 +29,21 @@ export const TABS = [
   },
 ] as const;
 
+/** From a screen above the tabs, this closes it first. */
+export function useOpenTab() {
+  const pathname = usePathname();
+  const onTab = TABS.some(({ path }) => path === pathname);
+  return (path: string) => (onTab ? router.navigate(path) : router.dismissTo(path));
+}
+
 /** What the bottom bar and the side rail both show. */
 export function useTabs() {
   const { t } = useTranslation();
   const pathname = usePathname();
-  const onTab = TABS.some(({ path }) => path === pathname);
+  const openTab = useOpenTab();
   const waiting: Record<string, number | undefined> = {
     chats: useRead('GET /threads/unread').data?.unread,
-    crossings: usePages('GET /requests').items.length,
+    crossings: useWaitingRequests().length,
   };
 
   return TABS.map(({ name, path, icon, holds }) => {
@@ -47,7 +54,7 @@ export function useTabs() {
       role: 'tab',
       'aria-selected': selected,
       'aria-label': count ? t('common.tabs.waiting', { tab: label, count }) : label,
-      onPress: () => (onTab ? router.navigate(path) : router.dismissTo(path)),
+      onPress: () => openTab(path),
     } as const;
     return { label, icon, count, selected, touch };
   });

@@ -12,7 +12,8 @@ import { Input } from '@/ui/fields/Input';
 import { Intro } from '@/ui/Intro';
 import { Screen } from '@/ui/Screen';
 import { Stack } from '@/ui/Stack';
-import { textStyles } from '@/ui/Text';
+import { Text, textStyles } from '@/ui/Text';
+import { space } from '@/ui/tokens';
 import { codeIn } from './code';
 import { forgetSentCode, sendCode, type SentCode } from './sent-code';
 import { SignInFailure } from './SignInFailure';
@@ -86,6 +87,7 @@ export function CodeScreen({ sent, onSent, onBack }: Props) {
         <Input
           autoFocus
           label={t('auth.code')}
+          placeholder={'•'.repeat(digits)}
           value={code}
           error={resend.fieldError ?? verify.fieldError}
           inputMode="numeric"
@@ -100,14 +102,19 @@ export function CodeScreen({ sent, onSent, onBack }: Props) {
           busy={verify.busy || accepted}
           onPress={() => submit(code)}
         />
-        <Button
-          small
-          kind="quiet"
-          label={wait ? t('auth.resendIn', { wait: duration(wait) }) : t('auth.resend')}
-          disabled={wait > 0}
-          busy={resend.busy}
-          onPress={resend.run}
-        />
+        {wait > 0 ? (
+          <Text variant="small" color="muted" center style={{ paddingVertical: space.md }}>
+            {t('auth.resendIn', { wait: duration(wait) })}
+          </Text>
+        ) : (
+          <Button
+            small
+            kind="quiet"
+            label={t('auth.resend')}
+            busy={resend.busy}
+            onPress={resend.run}
+          />
+        )}
       </Stack>
     </Screen>
   );

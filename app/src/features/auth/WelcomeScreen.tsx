@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGES } from '#core/languages.ts';
+import { useSession } from '@/data/session';
+import { LegalLinks } from '@/features/settings/LegalLinks';
 import { chooseLanguage, LANGUAGE_NAMES } from '@/i18n/language';
 import { fetchLaterScreens } from '@/navigation/later';
 import { useCameForMoment } from '@/navigation/wanted-link';
@@ -8,6 +10,8 @@ import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Intro } from '@/ui/Intro';
 import { Screen } from '@/ui/Screen';
+import { Stack } from '@/ui/Stack';
+import { useWide } from '@/ui/theme';
 import { Wordmark } from '@/ui/Wordmark';
 import { AddressForm } from './AddressForm';
 import { CodeScreen } from './CodeScreen';
@@ -19,6 +23,8 @@ export function WelcomeScreen() {
   const [address, setAddress] = useState<Address>({ by: 'email', text: '' });
   const [sent, setSent] = useSentCode();
   const cameForMoment = useCameForMoment();
+  const { refusal } = useSession();
+  const wide = useWide();
   useEffect(() => void (sent && fetchLaterScreens()), [sent]);
 
   if (sent) {
@@ -44,9 +50,13 @@ export function WelcomeScreen() {
         />
       ))}
     >
-      {cameForMoment ? <Banner tone="marigold" text={t('auth.forMoment')} /> : <Neighbourhood />}
-      <Intro title={t('auth.headline')} text={t('auth.promise')} />
-      <AddressForm address={address} onChange={setAddress} onSent={setSent} />
+      {!wide && !cameForMoment && !refusal && <Neighbourhood />}
+      <Stack gap="xl" style={wide && { marginVertical: 'auto' }}>
+        {cameForMoment && <Banner tone="marigold" text={t('auth.forMoment')} />}
+        <Intro title={t('auth.headline')} text={t('auth.promise')} />
+        <AddressForm address={address} onChange={setAddress} onSent={setSent} />
+      </Stack>
+      <LegalLinks centred pages={['privacy', 'terms']} />
     </Screen>
   );
 }

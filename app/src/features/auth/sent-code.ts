@@ -1,6 +1,7 @@
+import { getLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
 import { LIMITS } from '#core/limits.ts';
-import { getLocales } from 'expo-localization';
+import { readJson } from '#core/stored-json.ts';
 import { services } from '@/data/services';
 import { currentLanguage } from '@/i18n/i18n';
 
@@ -38,9 +39,8 @@ export const forgetSentCode = () => services.storage.removeItem(KEY);
 export function useSentCode() {
   const [sent, setSent] = useState<SentCode>();
   useEffect(() => {
-    void services.storage.getItem(KEY).then((stored) => {
-      if (!stored) return;
-      const earlier = JSON.parse(stored) as SentCode;
+    void readJson<SentCode>(services.storage, KEY).then((earlier) => {
+      if (!earlier) return;
       if (Date.now() - earlier.sentAt < LIMITS.code.lifeMs) setSent(earlier);
       else void forgetSentCode();
     });

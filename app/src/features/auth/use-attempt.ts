@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ApiError, type FailureCode } from '#core/api-error.ts';
+import { ApiError, isWorthRetrying, type FailureCode } from '#core/api-error.ts';
 import { failureText } from '@/i18n/errors';
 import { useAction } from '@/ui/use-action';
 
@@ -31,6 +31,6 @@ export function useAttempt<Input extends unknown[]>(step: (...input: Input) => P
     clear: () => setFailure(undefined),
     fieldError: aboutTheField ? failureText(failure) : undefined,
     failure: aboutTheField ? undefined : failure?.body,
-    worthRetrying: !!failure && (failure.status === 0 || failure.status >= 500),
+    worthRetrying: isWorthRetrying(failure),
   };
 }

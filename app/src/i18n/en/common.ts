@@ -7,6 +7,7 @@ export const common = {
   continue: 'Continue',
   retry: 'Try again',
   save: 'Save',
+  skipList: 'Skip the list',
   loading: 'Loading',
   notLoaded: 'This didn’t load',
   offlineNotice: 'You’re offline. Showing what was saved.',
@@ -18,6 +19,20 @@ export const common = {
   more_other: '{{count}} more',
   seats_one: '{{count}} of {{spots}} spots taken',
   seats_other: '{{count}} of {{spots}} spots taken',
+  promises: {
+    crossings: {
+      title: 'Cross paths',
+      text: 'Each time you pass the same person, a little more of their profile comes clear.',
+    },
+    moments: {
+      title: 'Share a Moment',
+      text: 'A coffee, a walk or a game, with a few people from around the corner.',
+    },
+    consent: {
+      title: 'Stay in charge',
+      text: 'You choose who sees you, and nobody writes to you in private until you both say yes.',
+    },
+  },
   gone: {
     title: 'This isn’t available',
     text: 'It may have been removed, or the link may be wrong.',

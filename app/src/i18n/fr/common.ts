@@ -10,9 +10,10 @@ export const common: Translation<typeof english> = {
   continue: 'Continuer',
   retry: 'Réessayer',
   save: 'Enregistrer',
+  skipList: 'Passer la liste',
   loading: 'Chargement',
   notLoaded: 'Le chargement a échoué',
-  offlineNotice: 'Vous êtes hors ligne. Ces données peuvent dater.',
+  offlineNotice: 'Hors ligne. Ces données peuvent dater.',
   increase: '{{label}}\u00a0: plus',
   decrease: '{{label}}\u00a0: moins',
   choose: { date: 'Choisir une date', time: 'Choisir une heure' },
@@ -21,6 +22,20 @@ export const common: Translation<typeof english> = {
   more_other: '{{count}} autres',
   seats_one: '{{count}} place prise sur {{spots}}',
   seats_other: '{{count}} places prises sur {{spots}}',
+  promises: {
+    crossings: {
+      title: 'Croisez-vous',
+      text: 'Chaque fois que vous croisez la même personne, son profil se dévoile un peu plus.',
+    },
+    moments: {
+      title: 'Partagez un Moment',
+      text: 'Un café, une balade ou un jeu, avec quelques personnes du quartier.',
+    },
+    consent: {
+      title: 'Gardez la main',
+      text: 'Vous choisissez qui vous voit, et personne ne vous écrit en privé sans votre accord.',
+    },
+  },
   gone: {
     title: 'Ce contenu n’est pas disponible',
     text: 'Il a peut-être été retiré, ou le lien est incorrect.',
