@@ -1,4 +1,4 @@
-import { spawn, spawnSync } from 'node:child_process';
+import { execFileSync, spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { cpSync, mkdirSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
@@ -103,8 +103,9 @@ test('an older Node fetches Node 24 once, and passes on signals and the exit cod
 });
 
 test('the lockfile that ships is the current one, as `npm run dependencies` makes it', () => {
+  // As committed, since every install refreshes the copy on disk.
   const [shipped, current] = ['deploy/build-lock.json', 'package-lock.json'].map((path) =>
-    readFileSync(join(ROOT, path)),
+    execFileSync('git', ['rev-parse', `HEAD:${path}`], { cwd: ROOT, encoding: 'utf8' }),
   );
-  expect(shipped.equals(current)).toBe(true);
+  expect(shipped).toBe(current);
 });
