@@ -34,7 +34,7 @@ export function PhotoTile({ url, number, total, onPress }: PhotoTileProps) {
       >
         <Photo url={url} label="" style={styles.photo} />
         <View style={styles.pencil}>
-          <Icon icon={Pencil} size={14} />
+          <Icon icon={Pencil} size={12} />
         </View>
         <View style={styles.main}>
           {number === 1 && <Tag tone="teal" label={t('photos.main')} />}
@@ -100,11 +100,11 @@ const useStyles = makeStyles(({ colors }) => ({
     position: 'absolute',
     top: space.xs,
     right: space.xs,
-    padding: space.sm,
+    padding: 6,
     borderRadius: radius.round,
     backgroundColor: colors.card,
   },
-  main: { position: 'absolute', left: space.sm, bottom: space.sm },
+  main: { position: 'absolute', left: space.xs, bottom: space.xs },
   well: { alignItems: 'center', justifyContent: 'center', gap: space.sm },
   add: {
     borderWidth: 2,

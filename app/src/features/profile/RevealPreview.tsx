@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { nameOf } from '#core/people/names.ts';
+import { ABOUT } from '#core/profile/about.ts';
 import { useRead } from '@/data/read';
 import { PersonAvatar } from '@/features/people/PersonAvatar';
 import { Card } from '@/ui/Card';
@@ -12,18 +13,18 @@ export function RevealPreview() {
   const { t } = useTranslation();
   const views = useRead('GET /me/privacy').data?.views;
   if (!views) return null;
-  // The last tier adds only the bio.
-  const stages = views.filter(({ tier, connected }) => connected || tier < 5);
+  // Later tiers change neither.
+  const stages = views.filter(({ tier }) => tier <= ABOUT.firstName.tier);
   return (
     <Appear>
       <Card>
         <Text variant="label" level={2}>
           {t('profile.onboarding.photo.preview')}
         </Text>
-        <Stack row wrap gap="sm" align="flex-start" justify="space-around">
+        <Stack row wrap gap="sm" align="flex-start" justify="space-evenly">
           {stages.map((person) => (
-            <Stack key={person.tier} gap="none" align="center" style={{ maxWidth: '100%' }}>
-              <PersonAvatar person={person} size={68} />
+            <Stack key={person.tier} gap="xs" align="center" style={{ maxWidth: '100%' }}>
+              <PersonAvatar person={person} size={88} />
               <Text variant="label" center>
                 {nameOf(person)}
               </Text>
