@@ -1,6 +1,6 @@
 import { HOUR, MINUTE } from '#core/time.ts';
 import { i18n } from './i18n';
-import { clockTime, dayName, dayOf, duration, when } from './times';
+import { clockTime, dayName, dayOf, dayTitle, duration, when } from './times';
 
 const PARIS = 'Europe/Paris';
 const now = Date.parse('2027-03-27T11:00:00Z');
@@ -29,6 +29,13 @@ test('a day is that of the zone asked for', () => {
 
 test('a day in another year says which', () => {
   expect(dayName('2026-12-24', now, PARIS)).toBe('24 December 2026');
+});
+
+test('French says "1er" for the first of the month only', async () => {
+  expect(dayTitle('2027-04-01T10:00Z', now, PARIS)).toBe('Thursday 1 April');
+  await i18n.changeLanguage('fr');
+  expect(dayTitle('2027-04-01T10:00Z', now, PARIS)).toBe('Jeudi 1er avril');
+  expect(dayTitle('2027-04-21T10:00Z', now, PARIS)).toBe('Mercredi 21 avril');
 });
 
 test("a zone that the engine refuses falls back to the device's", () => {

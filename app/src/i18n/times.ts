@@ -1,16 +1,17 @@
+import { LOCALES } from '#core/languages.ts';
 import { DAY, HOUR, MINUTE, SECOND } from '#core/time.ts';
 import { currentLanguage, i18n } from './i18n';
 
 /** Epoch milliseconds, or an ISO instant as the API gives it. */
 type Instant = number | string;
 
-/** Both put the day first and use the 24-hour clock. */
-export const currentLocale = () => ({ en: 'en-GB', fr: 'fr-FR' })[currentLanguage()];
+export const currentLocale = () => LOCALES[currentLanguage()];
 
 const STYLES = {
   clock: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
   digits: { year: 'numeric', month: '2-digit', day: '2-digit' },
   thisYear: { weekday: 'short', day: 'numeric', month: 'short' },
+  spelled: { weekday: 'long', day: 'numeric', month: 'long' },
   full: { day: 'numeric', month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
@@ -31,7 +32,9 @@ function format(style: keyof typeof STYLES, at: Instant, timeZone?: string) {
   const key = `${locale} ${style} ${timeZone ?? new Date().getTimezoneOffset()}`;
   const made = formats.get(key) ?? makeFormat(locale, STYLES[style], timeZone);
   formats.set(key, made);
-  return made.format(new Date(at));
+  const text = made.format(new Date(at));
+  // French says "1er mars", which Intl does not.
+  return currentLanguage() === 'fr' ? text.replace(/\b1(?=\s)/, '1er') : text;
 }
 
 /** "19:00". Without a zone, here and below, the device's is used. */
@@ -45,13 +48,22 @@ export const dayOf = (at: Instant, timeZone?: string) =>
 export const fullDate = (day: string) => format('full', day, 'UTC');
 
 /** "today", "tomorrow", "yesterday" or "Sun 28 Mar", from `YYYY-MM-DD`. */
-export function dayName(day: string, now: number, timeZone?: string): string {
+export function dayName(
+  day: string,
+  now: number,
+  timeZone?: string,
+  style: 'thisYear' | 'spelled' = 'thisYear',
+): string {
   const today = dayOf(now, timeZone);
   const ahead = (Date.parse(day) - Date.parse(today)) / DAY;
   const near = (['yesterday', 'today', 'tomorrow'] as const)[ahead + 1];
   if (near) return i18n.t(`common.time.${near}`);
-  return day.slice(0, 4) === today.slice(0, 4) ? format('thisYear', day, 'UTC') : fullDate(day);
+  return day.slice(0, 4) === today.slice(0, 4) ? format(style, day, 'UTC') : fullDate(day);
 }
+
+/** "Tomorrow" or "Sunday 28 March", for a heading. */
+export const dayTitle = (at: Instant, now: number, timeZone?: string) =>
+  capitalize(dayName(dayOf(at, timeZone), now, timeZone, 'spelled'));
 
 /** "tomorrow 19:00". */
 export const dayAndTime = (at: Instant, now: number, timeZone?: string): string =>

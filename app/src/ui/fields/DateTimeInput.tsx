@@ -10,14 +10,12 @@ import { Field, useBoxStyles, type ValueProps } from './Field';
 /** The value is `YYYY-MM-DD` or `HH:mm`, in no time zone, and empty until one is chosen. */
 export interface DateTimeInputProps extends ValueProps<string> {
   mode: 'date' | 'time';
-  min?: string;
-  max?: string;
   /** Starts from the year, as for a birth date. */
   distant?: boolean;
 }
 
 export function DateTimeInput(props: DateTimeInputProps) {
-  const { mode, min, max, distant, value, onChange, ...field } = props;
+  const { mode, distant, value, onChange, ...field } = props;
   const { t } = useTranslation();
   const styles = useBoxStyles();
   // iOS draws the picker under the field. Android's dialog would start over at each new element.
@@ -36,8 +34,6 @@ export function DateTimeInput(props: DateTimeInputProps) {
       locale={currentLocale()}
       is24Hour
       value={value ? toDate(value) : new Date()}
-      minimumDate={min ? toDate(min) : undefined}
-      maximumDate={max ? toDate(max) : undefined}
       onDismiss={() => setOpened(undefined)}
       onValueChange={(_event, date) => {
         if (!inline) setOpened(undefined);
