@@ -1,8 +1,8 @@
 import { offset } from '#core/geo.ts';
 import { HOUR, MINUTE } from '#core/time.ts';
+import { hostMoment } from '#dev/testing/moments.ts';
 import { PARIS } from '#dev/testing/world.ts';
 import { button, heading, link, radio, row, shown } from './harness/locators.ts';
-import { hostMoment } from './harness/moments.ts';
 import {
   agreeToReveal,
   choosePlace,
@@ -20,7 +20,7 @@ test('check 6: the last spot of an auto Moment is taken, and the next member see
   member,
   open,
 }) => {
-  await hostMoment(world, await member('Hugo'), { spots: 3, guests: [await member('Gus')] });
+  await hostMoment(world, await member('Hugo'), { spots: 3 }, [await member('Gus')]);
   const ana = await open(await member('Ana'), '/moments');
   const ben = await open(await member('Ben'), '/moments');
   for (const page of [ana, ben]) {
@@ -37,7 +37,7 @@ test('check 6: the last spot of an auto Moment is taken, and the next member see
   await expect(shown(ben, 'Full').first()).toBeVisible();
   await expect(button(ben, 'Request to join')).toHaveCount(0);
   await goToTab(ben, 'Moments');
-  await expect(row(ben, 'Flat whites')).toContainText('Full');
+  await expect(row(ben, 'Coffee and a chat')).toContainText('Full');
 });
 
 test('check 7: a request still pending at the start shows as declined', async ({
@@ -45,7 +45,10 @@ test('check 7: a request still pending at the start shows as declined', async ({
   member,
   open,
 }) => {
-  const { path } = await hostMoment(world, await member('Hugo'), { acceptance: 'manual' });
+  const { path } = await hostMoment(world, await member('Hugo'), {
+    acceptance: 'manual',
+    startsInMs: HOUR,
+  });
   const ana = await open(await member('Ana'), path);
   await button(ana, 'Request to join').click();
   await agreeToReveal(ana);
@@ -55,7 +58,7 @@ test('check 7: a request still pending at the start shows as declined', async ({
   await expect(shown(ana, 'Declined')).toBeVisible();
   await goToTab(ana, 'Moments');
   await radio(ana, 'Mine').click();
-  await expect(row(ana, 'Flat whites')).toContainText('Declined');
+  await expect(row(ana, 'Coffee and a chat')).toContainText('Declined');
 });
 
 test('check 8: an invite-only Moment is in neither the list nor the map of a stranger', async ({
@@ -95,7 +98,7 @@ test('check 9: two who tick each other are connected, and History lists it', asy
   open,
 }) => {
   const [a, b] = [await member('Ana'), await member('Ben')];
-  await hostMoment(world, a, { guests: [b] });
+  await hostMoment(world, a, { startsInMs: HOUR }, [b]);
   await world.advance(4 * HOUR);
   const [ana, ben] = [await open(a, '/moments'), await open(b, '/moments')];
 
@@ -112,7 +115,7 @@ test('check 9: two who tick each other are connected, and History lists it', asy
 
   await link(ana, 'History').click();
   await expect(heading(ana, 'Today')).toBeVisible();
-  await expect(row(ana, 'Flat whites')).toBeVisible();
+  await expect(row(ana, 'Coffee and a chat')).toBeVisible();
   await link(ana, /^Ben.*New Connection/).click();
   await expect(button(ana, 'Message')).toBeVisible();
 });
@@ -123,7 +126,7 @@ test('check 12: cancelling sends each participant a push and locks the chat', as
   open,
 }) => {
   const [h, ...guests] = [await member('Hugo'), await member('Ana'), await member('Ben')];
-  const { path } = await hostMoment(world, h, { guests });
+  const { path } = await hostMoment(world, h, { startsInMs: HOUR }, guests);
   const [hugo, ana] = [await open(h, path), await open(guests[0], path)];
   await link(ana, 'Open chat').click();
   await expect(composer(ana)).toBeVisible();

@@ -1,8 +1,14 @@
 import { DAY, MINUTE } from '#core/time.ts';
 import { plainPhoto } from '#dev/testing/members.ts';
-import { button, heading, link, radio, row, sheet, shown } from './harness/locators.ts';
-import { hostMoment } from './harness/moments.ts';
-import { agreeToReveal, askForCode, continueFromPhoto, giveName } from './harness/steps.ts';
+import { hostMoment } from '#dev/testing/moments.ts';
+import { button, heading, link, radio, row, sheet, shown, tab } from './harness/locators.ts';
+import {
+  agreeToReveal,
+  askForCode,
+  continueFromPhoto,
+  giveName,
+  goToTab,
+} from './harness/steps.ts';
 import { expect, test } from './harness/test.ts';
 
 test.use({ plainMap: true });
@@ -25,6 +31,7 @@ test('Nearby filters by activity, day and language, here in French', async ({
   const page = await open(await member('Ana'), '/moments', { locale: 'fr-FR' });
   const rows = row(page, 'places libres');
   await expect(rows).toHaveCount(4);
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Aujourd’hui', 'Demain']);
 
   for (const [filter, choice, left] of [
     ['Activité', 'Balade', 3],
@@ -59,13 +66,46 @@ test('an empty list suggests a real place, and a member who asked hears of it', 
   await expect(ana.getByTestId('notification-banner')).toContainText('Happening near you');
 });
 
+test('the next member to use a device is told, too, what hosting reveals', async ({
+  world,
+  member,
+  open,
+}) => {
+  const page = await open(await member('Hugo'), '/moments');
+  async function hostLunch() {
+    await radio(page, 'Mine').click();
+    await button(page, /^Host: Lunch/).click();
+    await agreeToReveal(page);
+    await expect(shown(page, 'Hosted by you')).toBeVisible();
+  }
+  await hostLunch();
+  await goToTab(page, 'Settings');
+  await button(page, 'Sign out').click();
+  await button(sheet(page), 'Sign out').click();
+
+  const { address } = await (await member('Ana')).call('GET /me');
+  await (await askForCode(page, address)).fill(world.outbox.codeSentTo(address));
+  await tab(page, 'Moments').click();
+  await hostLunch();
+});
+
+test('where no place is known, an idea opens the form with its activity and time', async ({
+  member,
+  open,
+}) => {
+  const page = await open(await member('Ana'), '/moments', { at: { lat: 47.32, lng: 5.04 } });
+  await row(page, 'Lunch Today 12:30').click();
+  await expect(radio(page, 'Lunch')).toBeChecked();
+  await expect(page.getByLabel('Start time')).toHaveValue('12:30');
+});
+
 test('a shared link names nobody, and leads through sign-up back to the Moment', async ({
   world,
   member,
   open,
 }) => {
   const h = await member('Hugo');
-  const { path } = await hostMoment(world, h);
+  const { path } = await hostMoment(world, h, { title: 'Flat whites' });
   const hugo = await open(h, path, { permissions: ['clipboard-read', 'clipboard-write'] });
   await hugo.evaluate(() => delete Navigator.prototype.share);
   await button(hugo, 'Share the link').click();

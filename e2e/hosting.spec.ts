@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE } from '#core/time.ts';
+import { hostMoment } from '#dev/testing/moments.ts';
 import { button, heading, link, radio, row, sheet, shown } from './harness/locators.ts';
-import { hostMoment } from './harness/moments.ts';
-import { agreeToReveal, choosePlace, goToTab } from './harness/steps.ts';
+import { agreeToReveal, choosePlace } from './harness/steps.ts';
 import { expect, test } from './harness/test.ts';
 
 test.use({ plainMap: true });
@@ -18,7 +18,7 @@ test('with its defaults, a Moment takes five taps and one search', async ({ memb
   await agreeToReveal(page);
 
   await expect(heading(page, 'Coffee and a chat')).toBeVisible();
-  await expect(shown(page, /^Today, (10:30–12:30|11:00–13:00)$/)).toBeVisible();
+  await expect(shown(page, /^(10:30–12:30|11:00–13:00) · 2.h$/)).toBeVisible();
   expect(await hosted(hugo)).toMatchObject([
     { placeName: 'Sacré-Cœur', spots: 4, acceptance: 'auto', audience: 'public' },
   ]);
@@ -33,13 +33,14 @@ test('19:00 in Paris, set from New York on the day the clocks change, is 17:00 U
   const hugo = await member('Hugo');
   const page = await open(hugo, '/moments/new', { timezoneId: 'America/New_York' });
   await radio(page, 'Sun 28 Mar').click();
-  await page.getByLabel('Start time').fill('19:00');
+  await page.getByLabel('Start time').fill('7pm');
   await choosePlace(page, 'sacre', 'Sacré-Cœur');
+  await expect(page.getByLabel('Start time')).toHaveValue('19:00');
   await button(page, 'Publish').click();
   await agreeToReveal(page);
 
-  await expect(shown(page, 'Sun 28 Mar, 19:00–21:00')).toBeVisible();
-  await expect(shown(page, 'Paris time')).toBeVisible();
+  await expect(shown(page, 'Sunday 28 March')).toBeVisible();
+  await expect(shown(page, '19:00–21:00 · Paris time')).toBeVisible();
   expect(await hosted(hugo)).toMatchObject([{ startsAt: '2027-03-28T17:00:00.000Z' }]);
 });
 
@@ -58,7 +59,10 @@ test('the form names each mistake, needs a connection, and keeps its draft', asy
   ]);
 
   await title(page).fill('Crêpes & <b>cider</b>');
-  await page.getByLabel('Start time').fill('18:00');
+  await page.getByLabel('Start time').fill('28h');
+  await expect(shown(page, 'Times go from 00:00 to 23:59.')).toBeVisible();
+  await page.getByLabel('Start time').fill('18h');
+  await page.getByLabel('Description').fill('Top of the steps. Bring a cup.');
   await choosePlace(page, 'sacre', 'Sacré-Cœur');
   await page.context().setOffline(true);
   await button(page, 'Publish').click();
@@ -70,6 +74,7 @@ test('the form names each mistake, needs a connection, and keeps its draft', asy
   await page.reload();
   await button(page, 'Publish').click();
   await expect(heading(page, 'Crêpes & <b>cider</b>')).toBeVisible();
+  await expect(shown(page, 'Top of the steps. Bring a cup.')).toBeVisible();
   await page.goto('/moments/new');
   await expect(title(page)).toHaveValue('');
 });
@@ -80,7 +85,7 @@ test('a running Moment can be renamed, and "I’m here" puts it in History', asy
   open,
 }) => {
   const hugo = await member('Hugo');
-  const { path } = await hostMoment(world, hugo);
+  const { path } = await hostMoment(world, hugo, { startsInMs: HOUR });
   await world.advance(HOUR + 20 * MINUTE);
   const page = await open(hugo, path);
   await link(page, 'Edit the Moment').click();
@@ -102,7 +107,12 @@ test('a host answers requests in the inbox and on the Moment, removes a guest an
   const [h, ...guests] = await Promise.all(
     ['Hugo', 'Ana', 'Ben', 'Cleo'].map((name) => member(name)),
   );
-  const { path } = await hostMoment(world, h, { acceptance: 'manual', guests });
+  const { path } = await hostMoment(
+    world,
+    h,
+    { title: 'Flat whites', acceptance: 'manual' },
+    guests,
+  );
   const hugo = await open(h, '/moments');
   await link(hugo, 'Requests, 3 waiting').click();
   await button(hugo, 'Accept: Ana').click();
@@ -127,23 +137,28 @@ test('a host answers requests in the inbox and on the Moment, removes a guest an
   await expect(shown(hugo, 'Hosted by Ana')).toBeVisible();
 });
 
-test('"Host again" proposes next week and invites the guests who are Connections', async ({
+test('next week takes two taps: Connections are invited, and other guests find a link', async ({
   world,
   member,
   open,
 }) => {
   const [h, friend, other] = [await member('Hugo'), await member('Fay'), await member('Otto')];
   await world.connect(h, friend);
-  const { path } = await hostMoment(world, h, { guests: [friend, other] });
+  const { path } = await hostMoment(world, h, { startsInMs: HOUR }, [friend, other]);
   await world.advance(4 * HOUR);
-  const page = await open(h, path);
+  const page = await open(h, '/moments?list=mine');
   await row(page, 'Host again').click();
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveAccessibleName('Fay');
   await button(page, 'Publish').click();
   await agreeToReveal(page);
 
-  await expect(shown(page, 'Mon 8 Mar, 11:00–13:00')).toBeVisible();
+  await expect(shown(page, 'Coffee · Mon 8 Mar 11:00')).toBeVisible();
   await expect(button(page, /^Take back the invitation/)).toHaveAccessibleName(/Fay$/);
-  await goToTab(page, 'Moments');
-  await radio(page, 'Mine').click();
+  await page.goBack();
   await expect(row(page, 'Corner Café')).toContainText(['Hosting', 'Ended']);
+  await expect(row(page, 'Host again')).toHaveCount(0);
+
+  const otto = await open(other, path);
+  await row(otto, 'Next edition').click();
+  await expect(button(otto, 'Request to join')).toBeVisible();
 });

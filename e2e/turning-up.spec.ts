@@ -1,7 +1,7 @@
 import { text } from 'node:stream/consumers';
 import { HOUR } from '#core/time.ts';
+import { hostMoment } from '#dev/testing/moments.ts';
 import { button, link, shown } from './harness/locators.ts';
-import { hostMoment } from './harness/moments.ts';
 import { agreeToReveal } from './harness/steps.ts';
 import { expect, test } from './harness/test.ts';
 
@@ -13,11 +13,15 @@ test('"Still coming?" frees a spot in one tap, and the waitlist fills it', async
   open,
 }) => {
   const guest = await member('Gus');
-  const { path } = await hostMoment(world, await member('Hugo'), {
-    spots: 2,
-    startsInMs: 5 * HOUR,
-    guests: [guest],
-  });
+  const { path } = await hostMoment(
+    world,
+    await member('Hugo'),
+    {
+      spots: 2,
+      startsInMs: 5 * HOUR,
+    },
+    [guest],
+  );
   const wanda = await open(await member('Wanda'), path);
   await button(wanda, 'Join the waitlist').click();
   await agreeToReveal(wanda);
@@ -35,7 +39,7 @@ test('a guest gets a calendar event, directions and a message for a friend', asy
   open,
 }) => {
   const guest = await member('Gus');
-  const { path } = await hostMoment(world, await member('Hugo'), { guests: [guest] });
+  const { path } = await hostMoment(world, await member('Hugo'), { startsInMs: HOUR }, [guest]);
   const page = await open(guest, path, { userAgent: 'Mozilla/5.0 (iPhone)' });
   // Stand-ins for the share sheet and the maps app, which a headless browser lacks.
   const handedOver = [];
@@ -48,7 +52,7 @@ test('a guest gets a calendar event, directions and a message for a friend', asy
   const download = page.waitForEvent('download');
   await button(page, 'Add to calendar').click();
   const calendar = await text(await (await download).createReadStream());
-  expect(calendar).toContain('SUMMARY:Flat whites');
+  expect(calendar).toContain('SUMMARY:Coffee and a chat');
   expect(calendar).toContain('DTSTART:20270301T100000Z');
 
   await button(page, 'Directions').click();

@@ -1,6 +1,6 @@
 import type { PlaceCategory } from '../places/categories.ts';
-import { DAY, HOUR, toDay } from '../time.ts';
-import type { Activity } from './activities.ts';
+import { addDays, HOUR, toInstant } from '../time.ts';
+import { ACTIVITIES, type Activity } from './activities.ts';
 import { startProblem } from './timing.ts';
 import { fromWallTime, toWallTime } from './wall-time.ts';
 
@@ -23,9 +23,24 @@ export const CUSTOMS: Record<Activity, { at: PlaceCategory[]; times: string[] }>
 const NOTICE_MS = HOUR;
 
 /** The next usual time for an activity: on the given day, or else today or tomorrow. */
-export function usualStart(activity: Activity, timeZone: string, now: number, onDay?: string) {
+function usualStart(activity: Activity, timeZone: string, now: number, onDay?: string) {
   const today = toWallTime(now, timeZone).day;
-  return (onDay ? [onDay] : [today, toDay(Date.parse(today) + DAY)])
+  return (onDay ? [onDay] : [today, addDays(today, 1)])
     .flatMap((day) => CUSTOMS[activity].times.map((time) => fromWallTime({ day, time }, timeZone)))
     .find((startsAt) => startsAt >= now + NOTICE_MS && !startProblem(startsAt, now));
 }
+
+export const MOST_SUGGESTIONS = 3;
+
+/** Each activity at its next usual time, soonest first. */
+export const usualIdeas = (
+  timeZone: string,
+  now: number,
+  wanted: { activity?: Activity; day?: string },
+) =>
+  (wanted.activity ? [wanted.activity] : ACTIVITIES)
+    .flatMap((activity) => {
+      const startsAt = usualStart(activity, timeZone, now, wanted.day);
+      return startsAt === undefined ? [] : { activity, startsAt: toInstant(startsAt) };
+    })
+    .sort((a, b) => a.startsAt.localeCompare(b.startsAt));

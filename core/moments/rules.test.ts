@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import { HOUR, MINUTE, toInstant } from '../time.ts';
 import { mainAction } from './action.ts';
 import { fromWallTime, toWallTime } from './wall-time.ts';
+import { nextWeekly } from './weekly.ts';
 
 const ZONES = [
   'Europe/Paris',
@@ -34,6 +35,20 @@ test.each([
 ])('when the clocks change, %s', (_rule, day, time, instant) => {
   expect(toInstant(fromWallTime({ day, time }, 'Europe/Paris'))).toBe(instant);
 });
+
+test.each([
+  ['before it has happened', '2027-03-21T18:00Z', '2027-03-20T09:00Z', '2027-03-28T17:00Z'],
+  ['weeks later', '2027-03-07T18:00Z', '2027-03-22T09:00Z', '2027-03-28T17:00Z'],
+  ['just after a short week', '2027-03-21T18:00Z', '2027-03-28T17:30Z', '2027-04-04T17:00Z'],
+  ['at the end of a long week', '2027-10-24T17:00Z', '2027-10-31T17:30Z', '2027-10-31T18:00Z'],
+])(
+  'hosted again %s, a Moment keeps its weekday and its hour on the wall',
+  (_when, startsAt, now, next) => {
+    expect(nextWeekly({ startsAt, timeZone: 'Europe/Paris' }, Date.parse(now))).toBe(
+      Date.parse(next),
+    );
+  },
+);
 
 const OPEN = { state: 'open', spotsLeft: 2, acceptance: 'auto', audience: 'public', myState: null };
 

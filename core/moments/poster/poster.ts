@@ -18,7 +18,7 @@ export function skyAt(time: string): Sky {
 }
 
 /** The whole scene, which a narrower frame crops at the sides, and the square round its emblem. */
-export const POSTER_VIEWS = { wide: '-360 -164 720 200', square: '-78 -140 156 156' };
+export const POSTER_VIEWS = { wide: '-360 -164 720 200', square: '-86 -139 172 172' };
 
 const HEIGHTS = [58, 84, 46, 72, 92, 54, 0, 0, 0, 0, 76, 48, 88, 60, 80, 50];
 const LOTS = HEIGHTS.map((height, at) => ({ x: at * 45 - 360, height })).filter(
@@ -37,7 +37,7 @@ const STREET = {
 
 const PARK = {
   far: LOTS.flatMap(({ x, height }) => [
-    disc(x + 21, -height * 0.66, height / 3.4),
+    disc(x + 21, -height * 0.625, height / 4 + 4),
     box(x + 19, -height / 2, 4, height / 2),
   ]),
   lamps: [],

@@ -4,7 +4,6 @@ import { distance } from '#core/geo.ts';
 import { inTurn } from '#core/in-turn.ts';
 import type { Alerts } from '#core/moments/contract.ts';
 import { NEARBY } from '#core/moments/nearby.ts';
-import { cache } from '@/data/cache';
 import { useRead } from '@/data/read';
 import { services } from '@/data/services';
 import { useBrowsePoint } from '@/features/presence/use-position';
@@ -16,6 +15,7 @@ import { Loaded } from '@/ui/Loaded';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { useActivityOptions } from './activities';
+import { showAtOnce } from './show-at-once';
 
 /** From this far, the saved area is no longer "near me". */
 const MOVED_M = 1000;
@@ -23,14 +23,12 @@ const MOVED_M = 1000;
 const inOrder = inTurn();
 
 /** Shows the choice at once, so that a quick second tap builds on the first. */
-async function save(before: Alerts, body: Partial<Alerts>) {
-  const show = (alerts: Alerts) => cache.setQueryData(['GET /me/alerts'], alerts);
-  show({ ...before, ...body });
-  await inOrder(() => services.data.call('PUT /me/alerts', { body })).catch((error: unknown) => {
-    show(before);
-    throw error;
-  });
-}
+const save = (body: Partial<Alerts>) =>
+  showAtOnce<Alerts>(
+    ['GET /me/alerts'],
+    (alerts) => void Object.assign(alerts, body),
+    () => inOrder(() => services.data.call('PUT /me/alerts', { body })),
+  );
 
 function Choices({ alerts }: { alerts: Alerts }) {
   const { t } = useTranslation();
@@ -49,9 +47,7 @@ function Choices({ alerts }: { alerts: Alerts }) {
           tone="marigold"
           options={useActivityOptions()}
           value={alerts.activities}
-          onChange={(activities) =>
-            save(alerts, { activities, point: watching ? alerts.point : here })
-          }
+          onChange={(activities) => save({ activities, point: watching ? alerts.point : here })}
         />
       </Section>
       {watching && elsewhere && (
@@ -60,7 +56,7 @@ function Choices({ alerts }: { alerts: Alerts }) {
           text={t('moments.alerts.elsewhere')}
           action={{
             label: t('moments.alerts.useHere'),
-            onPress: () => save(alerts, { point: here }),
+            onPress: () => save({ point: here }),
           }}
         />
       )}
@@ -72,7 +68,7 @@ function Choices({ alerts }: { alerts: Alerts }) {
           label={t('moments.alerts.friends')}
           hint={t('moments.alerts.friendsHint')}
           value={alerts.friendsFree}
-          onChange={(friendsFree) => save(alerts, { friendsFree })}
+          onChange={(friendsFree) => save({ friendsFree })}
         />
       </Card>
     </>

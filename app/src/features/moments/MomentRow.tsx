@@ -1,29 +1,37 @@
 import { View } from 'react-native';
 import type { Moment } from '#core/moments/contract.ts';
 import { isOver } from '#core/moments/lifecycle.ts';
+import { clockTime } from '@/i18n/times';
 import { Avatar } from '@/ui/Avatar';
-import { IconTile } from '@/ui/Icon';
 import { Row, type RowProps } from '@/ui/Row';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { makeStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
-import { ACTIVITY_ICONS } from './activities';
+import { Poster } from './Poster';
 import { Seats } from './Seats';
 import { StatusTag } from './StatusTag';
-import { useMomentWords } from './words';
+import { useWhen } from './words';
 
-export function MomentRow({ moment, ...row }: { moment: Moment } & Partial<RowProps>) {
+interface Props extends Partial<RowProps> {
+  moment: Moment;
+  /** A heading above it names the day. */
+  underDay?: boolean;
+}
+
+export function MomentRow({ moment, underDay, ...row }: Props) {
   const styles = useStyles();
-  const { title, start } = useMomentWords(moment);
-  const { host, placeName } = moment;
+  const start = useWhen(moment, underDay);
+  const { activity, title, host, placeName } = moment;
   const over = isOver(moment.state);
   const picture = (
     <View style={styles.picture}>
-      <IconTile
-        icon={ACTIVITY_ICONS[moment.activity]}
-        tone={over ? 'neutral' : 'marigold'}
-        size={56}
+      <Poster
+        square
+        activity={activity}
+        time={clockTime(moment.startsAt, moment.timeZone)}
+        height={68}
+        faded={over}
       />
       {host && (
         <View style={styles.host}>
@@ -34,16 +42,18 @@ export function MomentRow({ moment, ...row }: { moment: Moment } & Partial<RowPr
   );
   return (
     <Row title={title} leading={picture} href={`/moments/${moment.id}`} trailing={false} {...row}>
-      <Text variant="small" color="muted">
-        <Text variant="label" color={over ? 'muted' : 'amber'}>
+      <Stack row wrap gap="sm" style={styles.when}>
+        <Text variant="label" color={over ? 'muted' : 'amber'} style={styles.start}>
           {start}
         </Text>
-        {!!placeName && ` · ${placeName}`}
-      </Text>
-      <Stack row wrap gap="sm" style={styles.state}>
         <StatusTag moment={moment} />
-        {!over && <Seats moment={moment} />}
       </Stack>
+      {!!placeName && (
+        <Text variant="small" color="muted">
+          {placeName}
+        </Text>
+      )}
+      {!over && <Seats moment={moment} />}
     </Row>
   );
 }
@@ -58,5 +68,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.paper,
     borderRadius: radius.round,
   },
-  state: { marginTop: 2 },
+  when: { rowGap: 2 },
+  start: { flexShrink: 1 },
 }));

@@ -24,7 +24,7 @@ export function PersonTick({ person, ticked, onChange }: Props) {
       onPress={() => onChange(toggled)}
       style={styles.line}
     >
-      <Avatar url={person.photos[0]?.url} initial={person.initial} size={56} />
+      <Avatar url={person.photos[0]?.url} initial={person.initial} size={44} />
       <Text variant="strong" style={styles.name}>
         {nameOf(person)}
       </Text>

@@ -20,6 +20,7 @@ import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { toast } from '@/ui/toast';
 import { PersonTick } from './PersonTick';
+import { othersIn } from './status';
 import { WithMoment } from './WithMoment';
 
 function Prompt({ moment, until }: { moment: Moment; until: string }) {
@@ -31,9 +32,7 @@ function Prompt({ moment, until }: { moment: Moment; until: string }) {
   const saved = useRead('GET /moments/:id/stay-in-touch', { params });
   const [changed, setChanged] = useState<string[]>();
   const ticked = changed ?? saved.data?.personIds ?? [];
-  const others = moment.participants
-    .filter((other) => 'id' in other)
-    .filter(({ id }) => id !== me.id);
+  const others = othersIn(moment, me.id);
 
   async function save() {
     await act('PUT /moments/:id/stay-in-touch', { params, body: { personIds: ticked } });

@@ -2,16 +2,14 @@ import { useTranslation } from 'react-i18next';
 import type { Moment } from '#core/moments/contract.ts';
 import { act } from '@/data/act';
 import { Button } from '@/ui/Button';
-import { Card } from '@/ui/Card';
-import { Stack } from '@/ui/Stack';
-import { Text } from '@/ui/Text';
 import { toast } from '@/ui/toast';
 import { sayComing } from './participation';
-import { useMomentWords } from './words';
+import { Question } from './Question';
+import { useWhen } from './words';
 
 export function StillComing({ moment }: { moment: Moment }) {
   const { t } = useTranslation();
-  const { title, start } = useMomentWords(moment);
+  const start = useWhen(moment);
 
   async function freeSpot() {
     await act('POST /moments/:id/leave', { params: { id: moment.id } });
@@ -19,17 +17,9 @@ export function StillComing({ moment }: { moment: Moment }) {
   }
 
   return (
-    <Card tone="marigold">
-      <Stack gap="none">
-        <Text variant="heading" level={2}>
-          {t('moments.stillComing.title')}
-        </Text>
-        <Text variant="small">{`${title} · ${start}`}</Text>
-      </Stack>
-      <Stack row wrap gap="sm">
-        <Button small label={t('moments.stillComing.yes')} onPress={() => sayComing(moment)} />
-        <Button small kind="quiet" label={t('moments.stillComing.no')} onPress={freeSpot} />
-      </Stack>
-    </Card>
+    <Question title={t('moments.stillComing.title')} text={`${moment.title} · ${start}`}>
+      <Button small label={t('moments.stillComing.yes')} onPress={() => sayComing(moment)} />
+      <Button small kind="quiet" label={t('moments.stillComing.no')} onPress={freeSpot} />
+    </Question>
   );
 }

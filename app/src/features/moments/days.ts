@@ -1,9 +1,8 @@
 import { TIMING } from '#core/moments/timing.ts';
-import { DAY, toInstant } from '#core/time.ts';
+import { addDays, DAY } from '#core/time.ts';
 import { capitalize, clockTime, dayName, dayOf } from '@/i18n/times';
 
-export const addDays = (day: string, days: number) =>
-  toInstant(Date.parse(day) + days * DAY).slice(0, 10);
+export const deviceZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 /** The days on which a Moment can start. */
 export const dayOptions = (now: number, timeZone?: string) =>

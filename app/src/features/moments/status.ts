@@ -1,4 +1,5 @@
 import type { Moment } from '#core/moments/contract.ts';
+import { isOver } from '#core/moments/lifecycle.ts';
 import type { Tone } from '@/ui/tokens';
 
 export const STATUS_TONES = {
@@ -27,3 +28,10 @@ export function statusOf({
   if (hosting) return 'hosting';
   return myState === 'left' ? null : myState;
 }
+
+export const choosesGuests = ({ hosting, meetNow, state }: Moment) =>
+  hosting && !meetNow && !isOver(state);
+
+/** The viewer's fellow participants. Someone without a spot knows none of them. */
+export const othersIn = ({ participants }: Moment, viewerId: string) =>
+  participants.filter((other) => 'id' in other).filter(({ id }) => id !== viewerId);

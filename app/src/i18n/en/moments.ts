@@ -80,12 +80,25 @@ export const moments = {
     empty: 'No plans yet',
     emptyText: 'The Moments that you host, join or are invited to are kept here.',
   },
-  suggestions: { title: 'Ready to host', host: 'Host', hostThis: 'Host: {{title}}' },
+  suggestions: {
+    title: 'Ready to host',
+    host: 'Host',
+    hostThis: 'Host: {{title}}',
+    ideas: 'Ideas to start with',
+    ideasHint: 'Pick one, then choose where.',
+  },
   form: {
     new: 'New Moment',
     edit: 'Edit the Moment',
     publish: 'Publish',
     title: 'Title',
+    description: 'Description (optional)',
+    descriptionExample: 'We meet at the north gate. Bring water.',
+    descriptionHints: {
+      public:
+        'Anyone with the link can read it. If you dropped a pin, only the guests you accept or invite can, so that it doesn’t give the spot away.',
+      invite: 'Only the Connections you invite can read it.',
+    },
     place: 'Place',
     date: 'Date',
     time: 'Start time',
@@ -167,8 +180,22 @@ export const moments = {
     friendText: 'Send the place and time to someone you trust.',
     friendMessage:
       'I’m meeting people through Proximity: “{{title}}”, at {{place}}, on {{date}} from {{from}} to {{to}}.',
-    again: 'Host again',
-    againText: 'The same Moment on a new date. Guests who are your Connections are invited.',
+  },
+  gather: {
+    title: 'Who’s coming?',
+    public: 'Members nearby can see it now. Bring your own people too.',
+    invite: 'Nobody sees it until you invite them.',
+    ask: 'Invite',
+    share: 'Share',
+  },
+  again: {
+    title: 'Host again',
+    text: 'The same Moment, a week later.',
+    next: 'Next edition',
+    guests: 'Invite again',
+    others_one: '{{count}} guest isn’t your Connection, so you can’t invite them.',
+    others_other: '{{count}} guests aren’t your Connections, so you can’t invite them.',
+    findable: 'The last Moment’s page will lead them to this one.',
   },
   leave: {
     action: 'Leave the Moment',
@@ -179,7 +206,7 @@ export const moments = {
   cancel: {
     action: 'Cancel the Moment',
     title: 'Cancel this Moment?',
-    text: 'Everyone is told and the group chat is locked. This can’t be undone.',
+    text: 'Everyone is told and the group chat is locked for good. To say why, write there first.',
     keep: 'Keep it',
   },
   stillComing: {

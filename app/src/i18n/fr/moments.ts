@@ -85,12 +85,25 @@ export const moments: Translation<typeof english> = {
     emptyText:
       'Vous retrouverez ici vos invitations et les Moments que vous organisez ou rejoignez.',
   },
-  suggestions: { title: 'Prêts à lancer', host: 'Lancer', hostThis: 'Lancer\u00a0: {{title}}' },
+  suggestions: {
+    title: 'Prêts à lancer',
+    host: 'Lancer',
+    hostThis: 'Lancer\u00a0: {{title}}',
+    ideas: 'Des idées pour commencer',
+    ideasHint: 'Choisissez-en une, puis le lieu.',
+  },
   form: {
     new: 'Nouveau Moment',
     edit: 'Modifier le Moment',
     publish: 'Publier',
     title: 'Titre',
+    description: 'Description (facultatif)',
+    descriptionExample: 'Rendez-vous à l’entrée nord. Prévoyez de l’eau.',
+    descriptionHints: {
+      public:
+        'Toute personne qui a le lien peut la lire. Si vous avez placé un repère, elle est réservée aux personnes acceptées ou invitées, pour ne pas dévoiler le lieu.',
+      invite: 'Seuls les contacts que vous invitez peuvent la lire.',
+    },
     place: 'Lieu',
     date: 'Date',
     time: 'Heure de début',
@@ -178,9 +191,23 @@ export const moments: Translation<typeof english> = {
     friendText: 'Envoyez le lieu et l’heure à une personne de confiance.',
     friendMessage:
       'Je retrouve des gens par Proximity\u00a0: «\u00a0{{title}}\u00a0», le {{date}} de {{from}} à {{to}}. Lieu\u00a0: {{place}}.',
-    again: 'Organiser à nouveau',
-    againText:
-      'Le même Moment à une autre date. Les participants qui sont vos contacts sont invités.',
+  },
+  gather: {
+    title: 'Qui sera là\u00a0?',
+    public: 'Les membres à proximité le voient déjà. Parlez-en aussi autour de vous.',
+    invite: 'Personne ne le voit sans votre invitation.',
+    ask: 'Inviter',
+    share: 'Partager',
+  },
+  again: {
+    title: 'Organiser à nouveau',
+    text: 'Le même Moment, une semaine plus tard.',
+    next: 'Édition suivante',
+    guests: 'Inviter à nouveau',
+    others_one: '{{count}} personne n’est pas dans vos contacts et ne peut pas être invitée.',
+    others_other:
+      '{{count}} personnes ne sont pas dans vos contacts et ne peuvent pas être invitées.',
+    findable: 'La page du Moment précédent mènera à celui-ci.',
   },
   leave: {
     action: 'Quitter le Moment',
@@ -191,7 +218,7 @@ export const moments: Translation<typeof english> = {
   cancel: {
     action: 'Annuler le Moment',
     title: 'Annuler ce Moment\u00a0?',
-    text: 'Tout le monde est prévenu et la discussion du groupe est fermée. C’est définitif.',
+    text: 'Tout le monde est prévenu et la discussion du groupe est fermée pour de bon. Pour expliquer pourquoi, écrivez-y d’abord.',
     keep: 'Le maintenir',
   },
   stillComing: {
@@ -204,7 +231,7 @@ export const moments: Translation<typeof english> = {
     title: 'Garder le contact',
     prompt: 'Qui aimeriez-vous revoir\u00a0?',
     secret:
-      'Personne n’apprend votre choix, sauf s’il est réciproque. Vous pouvez changer d’avis avant {{until}}.',
+      'Personne n’apprend votre choix, sauf s’il est réciproque. Les choix se ferment {{until}}.',
     already: 'Déjà dans vos contacts',
     keep_one: 'Garder {{count}} personne',
     keep_other: 'Garder {{count}} personnes',

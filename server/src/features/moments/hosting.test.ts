@@ -107,12 +107,14 @@ test('the chat turns read-only 48 hours after the end, as last edited', async ()
   await refused(say(ana, threadId), 'thread_closed');
 });
 
-test('leaving a Moment clears its unread badge', async () => {
+test('leaving a Moment clears its unread badge, and puts it after those still coming', async () => {
   const moment = await hostMoment(world, host, {}, [ana]);
   await say(host, (await see(host, moment)).threadId);
   expect(await ana.call('GET /threads/unread')).toEqual({ unread: 1 });
   await ana.call('POST /moments/:id/leave', moment);
   expect(await ana.call('GET /threads/unread')).toEqual({ unread: 0 });
+  const later = await hostMoment(world, host, { startsInMs: DAY }, [ana]);
+  expect((await ana.call('GET /moments/mine')).items).toMatchObject([later.params, moment.params]);
 });
 
 test('a Moment is handed over only once the guest agrees', async () => {
@@ -141,7 +143,14 @@ test('a new host does not inherit a guest whom they blocked', async () => {
 });
 
 test('"Host again" copies a Moment and invites the guests who are Connections', async () => {
-  const kept = { title: 'Chess', activity: 'games', spots: 5, language: 'fr', audience: 'public' };
+  const kept = {
+    title: 'Chess',
+    description: 'Bring a clock.',
+    activity: 'games',
+    spots: 5,
+    language: 'fr',
+    audience: 'public',
+  };
   const moment = await hostMoment(world, host, { ...kept, endsAt: fromNow(4 * HOUR) }, [ana, ben]);
   await world.connect(host, ana);
   await world.advance(DAY);
@@ -150,10 +159,35 @@ test('"Host again" copies a Moment and invites the guests who are Connections', 
   const next = await host.call('POST /moments/:id/again', again);
   expect(next).toMatchObject({ ...kept, ...PARIS, endsAt: fromNow(6 * DAY + HOUR), spotsLeft: 4 });
   expect(next.pending).toMatchObject([{ state: 'invited', person: { id: ana.id } }]);
+  expect((await see(ben, moment)).next).toEqual({ id: next.id, startsAt: next.startsAt });
+  expect(await see(await world.member(), moment)).not.toHaveProperty('next');
+});
+
+test('a next edition invites only the Connections who are ticked, and a private one is hidden from the rest', async () => {
+  const moment = await hostMoment(world, host, {}, [ana, ben]);
+  await world.connect(host, ana);
+  const again = (guest) =>
+    host.call('POST /moments/:id/again', {
+      ...moment,
+      body: { startsAt: fromNow(7 * DAY), audience: 'invite', personIds: [guest.id] },
+    });
+  await refused(again(ben), 'not_a_connection');
+  expect((await host.call('GET /moments/mine')).items).toHaveLength(1);
+
+  await world.connect(host, ben);
+  const { id } = await again(ben);
+  expect(await see(ben, moment)).toMatchObject({ next: { id } });
+  expect(await see(ana, moment)).not.toHaveProperty('next');
 });
 
 test("deleting the host's account cancels the Moment and drops what they wrote", async () => {
-  const moment = await hostMoment(world, host, { title: 'At my place' }, [ana]);
+  const moment = await hostMoment(
+    world,
+    host,
+    { title: 'At my place', description: 'Third floor' },
+    [ana],
+  );
+  expect(await see(ana, moment)).toHaveProperty('description');
   await host.call('DELETE /me');
   expect(await see(ana, moment)).toMatchObject({
     state: 'cancelled',
@@ -161,5 +195,6 @@ test("deleting the host's account cancels the Moment and drops what they wrote",
     placeName: '',
     host: null,
   });
+  expect(await see(ana, moment)).not.toHaveProperty('description');
   expect(await toldOf(world, ana, moment)).toEqual(['moment_cancelled']);
 });

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE } from '#core/time.ts';
+import { DAY, HOUR, MINUTE } from '#core/time.ts';
 import { cast, hostMoment, toldOf } from '#dev/testing/moments.ts';
 import { refused } from '#dev/testing/refused.ts';
 import { useWorld } from '#dev/testing/world.ts';
@@ -171,3 +171,21 @@ test('someone who withdrew does not follow a Moment that turns private and moves
   await host.call('PATCH /moments/:id', { ...moment, body: { placeName: 'Elsewhere' } });
   await refused(see(ana, moment), 'not_found');
 });
+
+test.each([
+  ['auto', 'guest_joined'],
+  ['manual', 'join_request'],
+])(
+  'the host hears once a day, under %s acceptance, of a guest who comes and goes',
+  async (acceptance, kind) => {
+    const moment = await hostMoment(world, host, { acceptance, startsInMs: 2 * DAY }, [ana]);
+    async function comeBack() {
+      await ana.call('POST /moments/:id/leave', moment);
+      await ana.call('POST /moments/:id/join', moment);
+      return toldOf(world, host, moment);
+    }
+    expect(await comeBack()).toEqual([kind]);
+    await world.advance(DAY);
+    expect(await comeBack()).toEqual([kind, kind]);
+  },
+);

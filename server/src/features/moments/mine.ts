@@ -1,4 +1,5 @@
 import { sql as raw, type SqlBool } from 'kysely';
+import { INVOLVED } from '#core/moments/lifecycle.ts';
 import { TIMING } from '#core/moments/timing.ts';
 import type { Context } from '#server/context.ts';
 import { openCursor, PAGE_ROWS, toPage } from '#server/http/paging.ts';
@@ -26,6 +27,7 @@ export async function listMine(ctx: Context, viewerKey: number, cursor?: string)
   // Every page ranks as the first did, so a Moment that ends meanwhile does not come twice.
   const after = openCursor(ctx, cursor, 'asOf', 'rank', 'key') ?? { asOf: now, rank: 0, key: 0 };
   const rank = raw<number>`case when "endsAt" > ${after.asOf} and "cancelledAt" is null
+    and state in (${raw.join(INVOLVED)})
     then "startsAt" else ${raw.lit(HORIZON)} - "startsAt" end`;
   const found = await ownMoments(ctx, viewerKey)
     .select(rank.as('rank'))

@@ -1,4 +1,5 @@
 import ICAL from 'ical.js';
+import sharp from 'sharp';
 import { distance, offset } from '#core/geo.ts';
 import { snap } from '#core/presence/grid.ts';
 import { HOUR, toInstant } from '#core/time.ts';
@@ -172,7 +173,13 @@ test('the share page previews a public Moment in both languages, with no person 
   );
   expect(english).toContain('og:title" content="&quot;&gt;&lt;script&gt;');
   expect(english).toContain(`href="/moments/${moment.params.id}"`);
+  expect(english).toContain('2 spots left');
   expect(english).not.toMatch(/<script|Hugo|Ana|Corner|48\.85|2\.35/);
+  const picture = await fetch(/og:image" content="(.*?coffee.evening.png)"/.exec(english)[1]);
+  expect(await sharp(await picture.arrayBuffer()).metadata()).toMatchObject({
+    width: 1200,
+    height: 630,
+  });
 
   await host.call('PATCH /moments/:id', { ...moment, body: { audience: 'invite' } });
   const [hidden, missing] = [await open('en'), await fetch(`${world.url}/m/nothing`)];

@@ -1,19 +1,16 @@
 import type { Point } from '#core/geo.ts';
 import { LIMITS } from '#core/limits.ts';
-import { ACTIVITIES, ACTIVITY_NAMES, type Activity } from '#core/moments/activities.ts';
+import { ACTIVITY_NAMES, type Activity } from '#core/moments/activities.ts';
 import { SPOTS } from '#core/moments/capacity.ts';
 import type { Suggestion, Venue } from '#core/moments/contract.ts';
-import { CUSTOMS, usualStart } from '#core/moments/customs.ts';
+import { CUSTOMS, MOST_SUGGESTIONS, usualIdeas } from '#core/moments/customs.ts';
 import { NEARBY } from '#core/moments/nearby.ts';
 import type { PlaceCategory } from '#core/places/categories.ts';
 import { fitsLength } from '#core/text.ts';
-import { toInstant } from '#core/time.ts';
 import type { Viewer } from '#server/access/viewer.ts';
 import type { Context } from '#server/context.ts';
 import { placesNear } from '#server/features/places/gazetteer.ts';
 import { timeZoneAt } from '#server/features/places/time-zone.ts';
-
-const MOST_SUGGESTIONS = 3;
 
 /** The few nearest known places, as a Moment would name them. */
 export async function venuesNear(
@@ -38,14 +35,7 @@ export async function suggestMoments(
   viewer: Viewer,
   wanted: Point & { activity?: Activity; day?: string },
 ) {
-  const timeZone = timeZoneAt(wanted);
-  const ideas = (wanted.activity ? [wanted.activity] : ACTIVITIES)
-    .flatMap((activity) => {
-      const startsAt = usualStart(activity, timeZone, ctx.clock.now(), wanted.day);
-      return startsAt === undefined ? [] : { activity, startsAt };
-    })
-    .sort((a, b) => a.startsAt - b.startsAt);
-
+  const ideas = usualIdeas(timeZoneAt(wanted), ctx.clock.now(), wanted);
   const items: Suggestion[] = [];
   for (const { activity, startsAt } of ideas) {
     const venues = await venuesNear(ctx, wanted, NEARBY.radiusM, CUSTOMS[activity].at);
@@ -57,7 +47,7 @@ export async function suggestMoments(
       ...venue,
       activity,
       title: titleFor(viewer, activity),
-      startsAt: toInstant(startsAt),
+      startsAt,
       timeZone: timeZoneAt(venue),
       spots: SPOTS.default,
       acceptance: 'auto',

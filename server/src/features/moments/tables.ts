@@ -90,16 +90,6 @@ export interface MomentsTables {
     resetsAt: number;
   };
   friendAlerts: { memberKey: number };
-  freeMembers: {
-    memberKey: number;
-    activity: Activity;
-    until: number;
-    /** The member's `openUntil` before, which stopping early puts back. */
-    openBefore: number | null;
-    /** 0 until the member has a dot, and so someone nearby to tell. */
-    announced: 0 | 1;
-    friendsToldAt: number | null;
-  };
 }
 
 export type MomentRow = Selectable<MomentsTables['moments']>;

@@ -8,12 +8,13 @@ import type { Moment } from '#core/moments/contract.ts';
 import { isOver } from '#core/moments/lifecycle.ts';
 import { useNow } from '@/data/now';
 import { PlaceMap } from '@/features/places/PlaceMap';
-import { capitalize, clockTime, dayName, dayOf, duration } from '@/i18n/times';
+import { dayTitle, duration } from '@/i18n/times';
 import { Card } from '@/ui/Card';
 import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
 import { space } from '@/ui/tokens';
 import { foreignZone } from '../days';
+import { hoursOf } from '../words';
 import { addToCalendar, openDirections } from './other-apps';
 
 /** When and where. */
@@ -22,7 +23,6 @@ export function Facts({ moment }: { moment: Moment }) {
   const now = useNow();
   const { timeZone, placeName, approximate, state, lat, lng } = moment;
   const [startsAt, endsAt] = [Date.parse(moment.startsAt), Date.parse(moment.endsAt)];
-  const day = capitalize(dayName(dayOf(startsAt, timeZone), now, timeZone));
   const city = foreignZone(startsAt, timeZone);
   const over = isOver(state);
   // A cancelled Moment's file takes the event off the calendar.
@@ -47,8 +47,8 @@ export function Facts({ moment }: { moment: Moment }) {
       <Row
         icon={CalendarDays}
         tone="neutral"
-        title={`${day}, ${clockTime(startsAt, timeZone)}–${clockTime(endsAt, timeZone)}`}
-        subtitle={city ? t('moments.zone', { city }) : duration(endsAt - startsAt)}
+        title={dayTitle(startsAt, now, timeZone)}
+        subtitle={`${hoursOf(moment)} · ${city ? t('moments.zone', { city }) : duration(endsAt - startsAt)}`}
         trailing={calendar}
       />
       {!!placeName && (

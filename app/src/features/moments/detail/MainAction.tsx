@@ -7,27 +7,25 @@ import { mainAction, type MomentAction } from '#core/moments/action.ts';
 import type { Moment } from '#core/moments/contract.ts';
 import { isOver } from '#core/moments/lifecycle.ts';
 import { canSayHere } from '#core/moments/timing.ts';
-import { act } from '@/data/act';
 import { useNow } from '@/data/now';
 import { Button } from '@/ui/Button';
 import { goBack } from '@/ui/go-back';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-import { sayHere } from '../participation';
+import { changePart, sayHere } from '../participation';
 import { useFirstTime } from '../use-first-time';
 
 export function MainAction({ moment }: { moment: Moment }) {
   const { t } = useTranslation();
   const now = useNow();
   const firstTime = useFirstTime('guest');
-  const input = { params: { id: moment.id } };
   const span = { startsAt: Date.parse(moment.startsAt), endsAt: Date.parse(moment.endsAt) };
   const arriving = !moment.attended && !isOver(moment.state) && canSayHere(span, now);
 
   const ask = (how: 'join' | 'waitlist') => async () => {
-    if (await firstTime.agreed()) await act(`POST /moments/:id/${how}`, input);
+    if (await firstTime.agreed()) await changePart(moment, how);
   };
-  const leave = () => act('POST /moments/:id/leave', input);
+  const leave = () => changePart(moment, 'leave');
 
   const join = (label: string) => <Button kind="marigold" label={label} onPress={ask('join')} />;
   const note = (text: string) => (

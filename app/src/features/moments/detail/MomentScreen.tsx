@@ -1,6 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Languages from 'lucide-react-native/icons/languages';
-import Lock from 'lucide-react-native/icons/lock';
+import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
@@ -9,19 +8,19 @@ import { mainAction } from '#core/moments/action.ts';
 import type { Moment } from '#core/moments/contract.ts';
 import { isOver } from '#core/moments/lifecycle.ts';
 import { SafetySheet } from '@/features/moderation/SafetySheet';
+import { Button } from '@/ui/Button';
 import { goBack } from '@/ui/go-back';
 import { IconButton } from '@/ui/IconButton';
 import { Screen } from '@/ui/Screen';
 import { Stack } from '@/ui/Stack';
-import { Tag } from '@/ui/Tag';
-import { statusOf } from '../status';
-import { StatusTag } from '../StatusTag';
+import { Text } from '@/ui/Text';
 import { WithMoment } from '../WithMoment';
-import { useMomentWords } from '../words';
 import { Cover } from './Cover';
 import { Facts } from './Facts';
+import { InviteSheet } from './InviteSheet';
 import { MainAction } from './MainAction';
 import { MoreActions } from './MoreActions';
+import { NextStep } from './NextStep';
 import { Notices } from './Notices';
 import { shareLink } from './other-apps';
 import { Participants } from './Participants';
@@ -54,44 +53,42 @@ function HeaderActions({ moment }: { moment: Moment }) {
   );
 }
 
-function Tags({ moment }: { moment: Moment }) {
-  const { t } = useTranslation();
-  const { language } = moment;
-  const full = moment.state === 'full';
-  const inviteOnly = moment.audience === 'invite';
-  if (!statusOf(moment) && !full && !inviteOnly && !language) return null;
-  return (
-    <Stack row wrap gap="sm">
-      <StatusTag moment={moment} />
-      {full && <Tag tone="marigold" label={t('moments.full')} />}
-      {inviteOnly && <Tag icon={Lock} label={t('moments.audiences.invite')} />}
-      {language && <Tag icon={Languages} label={t(`profile.languages.${language}`)} />}
-    </Stack>
-  );
-}
-
 function Detail({ moment }: { moment: Moment }) {
-  const { title } = useMomentWords(moment);
+  const { t } = useTranslation();
+  const tookPart = ['accepted', 'left', 'removed'].includes(moment.myState ?? '');
+  const [inviting, setInviting] = useState(false);
+  const invite = () => setInviting(true);
   return (
     <Screen
-      title={title}
+      title={moment.title}
       heading={null}
+      refreshable
       back="/moments"
       actions={<HeaderActions moment={moment} />}
       footer={mainAction(moment) !== 'none' && <MainAction moment={moment} />}
     >
       <Stack aria-live="polite">
-        <Cover moment={moment}>
-          <Tags moment={moment} />
-        </Cover>
+        <Cover moment={moment} />
         <Notices moment={moment} />
       </Stack>
+      <NextStep moment={moment} onInvite={invite} />
       <Waiting moment={moment} state="requested" />
+      {!!moment.description && <Text selectable>{moment.description}</Text>}
       <Facts moment={moment} />
-      <Participants moment={moment} />
+      <Participants moment={moment} onInvite={invite} />
       <Waiting moment={moment} state="waitlisted" />
       <Waiting moment={moment} state="invited" />
       {moment.myState === 'accepted' && <MoreActions moment={moment} />}
+      {tookPart && (
+        <Button
+          small
+          kind="quiet"
+          icon={Flag}
+          label={t('moderation.someone.title')}
+          href={`/report?moment=${moment.id}`}
+        />
+      )}
+      {inviting && <InviteSheet moment={moment} onClose={() => setInviting(false)} />}
     </Screen>
   );
 }

@@ -7,7 +7,9 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import type { Moment } from '#core/moments/contract.ts';
 import { isOver } from '#core/moments/lifecycle.ts';
+import { canHostAgain } from '#core/moments/weekly.ts';
 import { act } from '@/data/act';
+import { useNow } from '@/data/now';
 import { Card } from '@/ui/Card';
 import { confirm } from '@/ui/confirm';
 import { Row } from '@/ui/Row';
@@ -16,10 +18,11 @@ import { tellFriend } from './other-apps';
 /** For those who have a spot. */
 export function MoreActions({ moment }: { moment: Moment }) {
   const { t } = useTranslation();
+  const now = useNow();
   const { id, hosting } = moment;
   const over = isOver(moment.state);
   const exit = hosting ? 'cancel' : 'leave';
-  if (over && !hosting && !moment.stayInTouchUntil) return null;
+  if (over && !moment.stayInTouchUntil) return null;
 
   async function quit() {
     const sure = await confirm({
@@ -57,11 +60,11 @@ export function MoreActions({ moment }: { moment: Moment }) {
           onPress={() => tellFriend(moment)}
         />
       )}
-      {hosting && (
+      {!over && canHostAgain(moment, now) && (
         <Row
           icon={Repeat}
-          title={t('moments.more.again')}
-          subtitle={t('moments.more.againText')}
+          title={t('moments.again.title')}
+          subtitle={t('moments.again.text')}
           href={`/moments/${id}/again`}
         />
       )}

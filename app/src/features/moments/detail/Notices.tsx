@@ -4,9 +4,7 @@ import { isOver } from '#core/moments/lifecycle.ts';
 import { act } from '@/data/act';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
-import { Card } from '@/ui/Card';
-import { Stack } from '@/ui/Stack';
-import { Text } from '@/ui/Text';
+import { Question } from '../Question';
 import { STATUS_TONES, statusOf } from '../status';
 import { StillComing } from '../StillComing';
 
@@ -23,25 +21,22 @@ function HandoverOffer({ moment: { id, host } }: { moment: Moment }) {
   const { t } = useTranslation();
   const input = { params: { id } };
   return (
-    <Card tone="marigold">
-      <Text variant="heading" level={2}>
-        {t('moments.handover.offered', { name: host?.firstName ?? t('moments.guests.host') })}
-      </Text>
-      <Text variant="small">{t('moments.firstTime.host.text')}</Text>
-      <Stack row wrap gap="sm">
-        <Button
-          small
-          label={t('moments.handover.accept')}
-          onPress={() => act('POST /moments/:id/handover/accept', input)}
-        />
-        <Button
-          small
-          kind="quiet"
-          label={t('requests.decline')}
-          onPress={() => act('DELETE /moments/:id/handover', input)}
-        />
-      </Stack>
-    </Card>
+    <Question
+      title={t('moments.handover.offered', { name: host?.firstName ?? t('moments.guests.host') })}
+      text={t('moments.firstTime.host.text')}
+    >
+      <Button
+        small
+        label={t('moments.handover.accept')}
+        onPress={() => act('POST /moments/:id/handover/accept', input)}
+      />
+      <Button
+        small
+        kind="quiet"
+        label={t('requests.decline')}
+        onPress={() => act('DELETE /moments/:id/handover', input)}
+      />
+    </Question>
   );
 }
 

@@ -1,3 +1,4 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Moment } from '#core/moments/contract.ts';
@@ -6,18 +7,16 @@ import { useMe } from '@/data/me';
 import { PersonRow } from '@/features/people/PersonRow';
 import { Avatar } from '@/ui/Avatar';
 import { Card } from '@/ui/Card';
+import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
 import { Seats } from '../Seats';
+import { choosesGuests } from '../status';
 import { GuestMenu } from './GuestMenu';
-import { InvitePicker } from './InvitePicker';
 
 type Guest = Extract<Moment['participants'][number], { id: string }>;
-
-const choosesGuests = ({ hosting, meetNow, state }: Moment) =>
-  hosting && !meetNow && !isOver(state);
 
 function Participant({ moment, guest }: { moment: Moment; guest: Guest }) {
   const { t } = useTranslation();
@@ -65,7 +64,7 @@ function Initials({ moment: { participants, host, state } }: { moment: Moment })
   );
 }
 
-export function Participants({ moment }: { moment: Moment }) {
+export function Participants({ moment, onInvite }: { moment: Moment; onInvite: () => void }) {
   const { t } = useTranslation();
   const over = isOver(moment.state);
   const known = moment.participants.filter((guest) => 'id' in guest);
@@ -81,7 +80,9 @@ export function Participants({ moment }: { moment: Moment }) {
           {known.map((guest) => (
             <Participant key={guest.id} moment={moment} guest={guest} />
           ))}
-          {choosesGuests(moment) && <InvitePicker moment={moment} />}
+          {choosesGuests(moment) && (
+            <Row icon={UserPlus} title={t('moments.invite.title')} onPress={onInvite} />
+          )}
         </Card>
       ) : (
         <Initials moment={moment} />

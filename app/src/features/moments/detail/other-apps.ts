@@ -2,7 +2,7 @@ import { Linking } from 'react-native';
 import type { Moment } from '#core/moments/contract.ts';
 import { sharePath } from '#core/moments/nearby.ts';
 import { services } from '@/data/services';
-import { i18n } from '@/i18n/i18n';
+import { currentLanguage, i18n } from '@/i18n/i18n';
 import { clockTime, dayOf, fullDate } from '@/i18n/times';
 import { directionsLink, mapLink } from '@/platform/directions';
 import { saveFile } from '@/platform/save-file';
@@ -13,7 +13,9 @@ async function share(text: string) {
   if ((await shareText(text)) === 'copied') toast(i18n.t('moments.copied'));
 }
 
-export const shareLink = ({ id }: Moment) => share(services.serverUrl + sharePath(id));
+/** It names the language, since a messenger asks for its preview in none. */
+export const shareLink = ({ id }: Moment) =>
+  share(`${services.serverUrl}${sharePath(id)}?lang=${currentLanguage()}`);
 
 /** The date is written out, since the friend may read it on another day. */
 export function tellFriend(moment: Moment) {

@@ -1,11 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useState } from 'react';
-import { useForm, useFormState, useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '#core/limits.ts';
 import type { Moment, MomentDraft } from '#core/moments/contract.ts';
-import { readKept, useDraft } from '@/data/kept';
+import { toWallTime } from '#core/moments/wall-time.ts';
+import type { Person } from '#core/people/contract.ts';
 import { useOnline } from '@/data/online';
 import { services } from '@/data/services';
 import { PlacePicker } from '@/features/places/PlacePicker';
@@ -14,17 +14,19 @@ import { Button } from '@/ui/Button';
 import { ChoiceField, TextField, useField } from '@/ui/form';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+import { useDraftForm } from '@/ui/use-draft-form';
 import { useSubmit } from '@/ui/use-submit';
 import { useActivityOptions } from '../activities';
 import { useFirstTime } from '../use-first-time';
-import { draftOf, momentSchema, type MomentValues } from './values';
+import { LastGuests } from './LastGuests';
+import { Preview } from './Preview';
+import { draftOf, momentSchema, zoneOf, type MomentValues } from './values';
 import { WhenFields } from './WhenFields';
 import { WhoFields } from './WhoFields';
 
 interface Props {
   title: string;
   submitLabel: string;
-  hint?: string;
   back: string;
   /** Where the unsaved values are kept. */
   draftKey: string;
@@ -32,7 +34,8 @@ interface Props {
   /** The start, unless the host chooses another. */
   proposedStart: number;
   edited?: Moment;
-  save: (draft: MomentDraft) => Promise<Moment>;
+  lastGuests?: Person[];
+  save: (draft: MomentDraft, personIds: string[]) => Promise<Moment>;
   onSaved: (moment: Moment) => void;
 }
 
@@ -41,15 +44,17 @@ const resolver = yupResolver(momentSchema(() => services.data.now()));
 const FIELD_FOR = { startsAt: 'start', endsAt: 'lengthMs', placeName: 'place' } as const;
 
 export function MomentForm(props: Props) {
-  const { draftKey, initial, proposedStart, edited } = props;
+  const { draftKey, initial, proposedStart, edited, lastGuests = [] } = props;
   const { t } = useTranslation();
   const online = useOnline();
   const firstTime = useFirstTime('host');
-  const [restored, setRestored] = useState(() => readKept<MomentValues>(draftKey));
-  const form = useForm<MomentValues>({ resolver, defaultValues: restored ?? initial });
+  const { form, ...draft } = useDraftForm(draftKey, { resolver, defaultValues: initial });
   const { control } = form;
-  const draft = useDraft(draftKey, form);
-  const [activity, place] = useWatch({ control, name: ['activity', 'place'] });
+  const [activity, place, chosen, audience] = useWatch({
+    control,
+    name: ['activity', 'place', 'start', 'audience'],
+  });
+  const start = chosen ?? toWallTime(proposedStart, zoneOf(place));
   const placeField = useField({ control, name: 'place' });
   const proposed = { title: t(`moments.titles.${activity}`), startsAt: proposedStart };
   const problems = Object.keys(useFormState({ control }).errors).length;
@@ -58,18 +63,12 @@ export function MomentForm(props: Props) {
     form,
     async (values) => {
       if (!edited && !(await firstTime.agreed())) return;
-      const moment = await props.save(draftOf(values, proposed));
+      const moment = await props.save(draftOf(values, proposed), values.personIds);
       draft.discard();
       props.onSaved(moment);
     },
     FIELD_FOR,
   );
-
-  function startOver() {
-    form.reset(initial);
-    draft.discard();
-    setRestored(undefined);
-  }
 
   const footer = (
     <>
@@ -84,16 +83,21 @@ export function MomentForm(props: Props) {
   );
   return (
     <Screen title={props.title} back={props.back} footer={footer}>
-      {restored && (
+      {draft.restored && (
         <Banner
           text={t('moments.form.restored')}
-          action={{ label: t('moments.form.startOver'), onPress: startOver }}
+          action={{ label: t('moments.form.startOver'), onPress: draft.startOver }}
         />
       )}
-      {!!props.hint && <Text color="muted">{props.hint}</Text>}
+      <Preview control={control} start={start} proposedTitle={proposed.title} />
+      {edited && <Banner text={t('moments.form.editHint')} />}
+      {lastGuests.length > 0 && (
+        <LastGuests control={control} guests={lastGuests} isPublic={audience === 'public'} />
+      )}
       <ChoiceField
         control={control}
         name="activity"
+        scroll
         tone="marigold"
         label={t('moments.filters.activity')}
         options={useActivityOptions()}
@@ -106,10 +110,15 @@ export function MomentForm(props: Props) {
         placeholder={proposed.title}
         limit={LIMITS.text.title}
       />
-      <WhenFields
+      <WhenFields control={control} start={start} started={edited?.state === 'started'} />
+      <TextField
+        multiline
         control={control}
-        proposedStart={proposedStart}
-        started={edited?.state === 'started'}
+        name="description"
+        label={t('moments.form.description')}
+        placeholder={t('moments.form.descriptionExample')}
+        hint={t(`moments.form.descriptionHints.${audience}`)}
+        limit={LIMITS.text.description}
       />
       <WhoFields control={control} edited={edited} />
       {firstTime.sheet}

@@ -3,9 +3,10 @@ import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TIMING } from '#core/moments/timing.ts';
-import { toWallTime } from '#core/moments/wall-time.ts';
+import type { WallTime } from '#core/moments/wall-time.ts';
 import { useNow } from '@/data/now';
-import { duration, fullDate } from '@/i18n/times';
+import { duration } from '@/i18n/times';
+import { withText } from '@/platform/typeface';
 import { Choice } from '@/ui/fields/Chips';
 import { DateTimeInput } from '@/ui/fields/DateTimeInput';
 import { StepperField, useField } from '@/ui/form';
@@ -15,18 +16,18 @@ import { zoneOf, type MomentValues } from './values';
 
 interface Props {
   control: Control<MomentValues>;
-  proposedStart: number;
+  /** The one that the host chose, or else the one proposed. */
+  start: WallTime;
   /** A Moment that has started keeps its start. */
   started: boolean;
 }
 
-export function WhenFields({ control, proposedStart, started }: Props) {
+export function WhenFields({ control, start, started }: Props) {
   const { t } = useTranslation();
   const now = useNow();
   const [place, chosen] = useWatch({ control, name: ['place', 'start'] });
   const { onChange, error } = useField({ control, name: 'start' });
   const timeZone = zoneOf(place);
-  const start = chosen ?? toWallTime(proposedStart, timeZone);
   const city = foreignZone(now, timeZone);
 
   useEffect(() => {
@@ -50,14 +51,14 @@ export function WhenFields({ control, proposedStart, started }: Props) {
     <>
       <Choice
         scroll
+        tone="marigold"
         label={t('moments.form.date')}
-        hint={fullDate(start.day)}
         options={dayOptions(now, timeZone)}
         value={start.day}
         onChange={(day) => onChange({ ...start, day })}
       />
       <Stack row wrap gap="xl" align="flex-start">
-        <View style={{ flexGrow: 1, flexBasis: 140 }}>
+        <View style={{ flexGrow: 1, flexBasis: withText(140) }}>
           <DateTimeInput
             mode="time"
             label={t('moments.form.time')}
@@ -67,7 +68,7 @@ export function WhenFields({ control, proposedStart, started }: Props) {
             onChange={(time) => onChange({ ...start, time })}
           />
         </View>
-        <View style={{ flexGrow: 1, flexBasis: 184 }}>{length}</View>
+        <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: withText(184) }}>{length}</View>
       </Stack>
     </>
   );

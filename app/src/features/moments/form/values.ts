@@ -1,34 +1,46 @@
-import { mixed, number, object, string, type InferType } from 'yup';
+import { array, mixed, number, object, string, type ObjectSchema } from 'yup';
 import type { SpokenLanguage } from '#core/languages.ts';
 import { LIMITS } from '#core/limits.ts';
 import { ACTIVITIES } from '#core/moments/activities.ts';
 import { ACCEPTANCES, AUDIENCES, SPOTS } from '#core/moments/capacity.ts';
-import type { Moment, MomentDraft } from '#core/moments/contract.ts';
-import { startProblem, TIMING } from '#core/moments/timing.ts';
+import type { Moment, MomentDraft, Venue } from '#core/moments/contract.ts';
+import { startProblem, TIMING, type Span } from '#core/moments/timing.ts';
 import { fromWallTime, toWallTime, type WallTime } from '#core/moments/wall-time.ts';
 import { fitsLength } from '#core/text.ts';
-import { DAY, MINUTE, toInstant } from '#core/time.ts';
-import type { PickedPlace } from '@/features/places/PlacePicker';
-import { addDays } from '../days';
+import { MINUTE, toInstant } from '#core/time.ts';
+import type { PickedPlace } from '@/features/places/PinDrop';
+import { deviceZone } from '../days';
 
 const HALF_HOUR = 30 * MINUTE;
-const WEEK_DAYS = 7;
 
 /** The first round half hour that leaves others half an hour to come. */
 export const defaultStart = (now: number) => (Math.ceil(now / HALF_HOUR) + 1) * HALF_HOUR;
 
-export const zoneOf = (place: PickedPlace | null) =>
-  place?.timeZone ?? Intl.DateTimeFormat().resolvedOptions().timeZone;
+export const zoneOf = (place: PickedPlace | null) => place?.timeZone ?? deviceZone();
 
-export const momentSchema = (now: () => number) =>
+/** The contract's draft, but for its place and times, so that a field added there is missed here. */
+export interface MomentValues extends Required<Omit<MomentDraft, keyof Venue | keyof Span>> {
+  place: PickedPlace | null;
+  /** `null` until the host chooses one, so that the proposed start follows the place's zone. */
+  start: WallTime | null;
+  lengthMs: number;
+  /** The last edition's guests who are asked again. */
+  personIds: string[];
+}
+
+const text = (most: number) =>
+  string()
+    .trim()
+    .defined()
+    .test('length', 'too_long', (value) => fitsLength(value, most));
+
+export const momentSchema = (now: () => number): ObjectSchema<MomentValues> =>
   object({
     activity: string().oneOf(ACTIVITIES).required(),
     /** Left empty, the activity's own is used. */
-    title: string()
-      .defined()
-      .test('length', 'too_long', (title) => fitsLength(title.trim(), LIMITS.text.title)),
+    title: text(LIMITS.text.title),
+    description: text(LIMITS.text.description),
     place: mixed<PickedPlace>().defined().nullable().test('chosen', 'place_required', Boolean),
-    /** `null` until the host chooses one, so that the proposed start follows the place's zone. */
     start: mixed<WallTime>()
       .defined()
       .nullable()
@@ -47,13 +59,13 @@ export const momentSchema = (now: () => number) =>
     acceptance: string().oneOf(ACCEPTANCES).required(),
     audience: string().oneOf(AUDIENCES).required(),
     language: string<SpokenLanguage>().defined().nullable(),
+    personIds: array(string().defined()).defined(),
   });
-
-export type MomentValues = InferType<ReturnType<typeof momentSchema>>;
 
 export const BLANK: MomentValues = {
   activity: 'coffee',
   title: '',
+  description: '',
   place: null,
   start: null,
   lengthMs: TIMING.length.defaultMs,
@@ -61,24 +73,15 @@ export const BLANK: MomentValues = {
   acceptance: 'auto',
   audience: 'public',
   language: null,
+  personIds: [],
 };
 
 export function valuesOf(moment: Moment): MomentValues {
-  const { activity, title, spots, acceptance, audience, language, lat, lng, timeZone } = moment;
-  const place = { name: moment.placeName, lat, lng, timeZone };
+  const { activity, title, description = '', spots, acceptance, audience, language } = moment;
+  const { placeName: name, lat, lng, timeZone } = moment;
   const lengthMs = Date.parse(moment.endsAt) - Date.parse(moment.startsAt);
-  return { activity, title, place, start: null, lengthMs, spots, acceptance, audience, language };
-}
-
-/** The same time on the same weekday, in the first week after the Moment's that is still to come. */
-export function nextWeekly(
-  { startsAt, timeZone }: Pick<Moment, 'startsAt' | 'timeZone'>,
-  now: number,
-) {
-  const first = Date.parse(startsAt);
-  const weeks = Math.max(1, Math.ceil((now - first) / (WEEK_DAYS * DAY)));
-  const { day, time } = toWallTime(first, timeZone);
-  return fromWallTime({ day: addDays(day, weeks * WEEK_DAYS), time }, timeZone);
+  const choices = { activity, title, description, spots, acceptance, audience, language };
+  return { ...BLANK, ...choices, place: { name, lat, lng, timeZone }, lengthMs };
 }
 
 /** From values that passed the schema. `proposed` fills in what the host left alone. */
@@ -86,7 +89,7 @@ export function draftOf(
   values: MomentValues,
   proposed: { title: string; startsAt: number },
 ): MomentDraft {
-  const { place, start, lengthMs, title, ...choices } = values;
+  const { place, start, lengthMs, title, personIds, ...choices } = values;
   const { name, lat, lng, timeZone } = place as PickedPlace;
   const startsAt = start ? fromWallTime(start, timeZone) : proposed.startsAt;
   return {

@@ -20,8 +20,7 @@ export interface Filter {
 interface Props {
   value: Filter;
   onChange: (filter: Filter) => void;
-  /** That of the place being browsed, which decides what "today" is. */
-  timeZone?: string;
+  timeZone: string;
 }
 
 export function Filters({ value, onChange, timeZone }: Props) {

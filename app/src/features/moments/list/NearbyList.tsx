@@ -4,24 +4,29 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Sun from 'lucide-react-native/icons/sun';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Moment } from '#core/moments/contract.ts';
+import { useNow } from '@/data/now';
 import { usePages } from '@/data/pages';
-import { useRead } from '@/data/read';
 import { HomeCityButton } from '@/features/places/HomeCityButton';
 import { useBrowsePoint } from '@/features/presence/use-position';
+import { dayTitle } from '@/i18n/times';
 import { Button } from '@/ui/Button';
 import { Empty } from '@/ui/Empty';
 import { List } from '@/ui/List';
 import { MomentRow } from '../MomentRow';
+import { underHeadings } from '@/ui/under-headings';
 import { BROWSING_REFRESH_MS } from '../use-moment';
 import { Filters, type Filter } from './Filters';
 import { Prompts } from './Prompts';
 import { Suggestions } from './Suggestions';
+import { useBrowseZone } from './use-browse-zone';
 
 export function NearbyList() {
   const { t } = useTranslation();
   const point = useBrowsePoint();
   const [filter, setFilter] = useState<Filter>({});
-  const zone = useRead('GET /time-zone', point && { query: point }, { staleTime: Infinity });
+  const now = useNow();
+  const zone = useBrowseZone();
   const pages = usePages('GET /moments', point && { query: { ...point, ...filter } }, {
     enabled: useIsFocused(),
     staleTime: 0,
@@ -41,6 +46,8 @@ export function NearbyList() {
     );
   }
 
+  const groupOf = ({ startsAt, timeZone }: Moment) =>
+    dayTitle(Math.max(Date.parse(startsAt), now), now, timeZone);
   const filtered = Object.values(filter).some(Boolean);
   const alerts = (
     <Button
@@ -55,12 +62,14 @@ export function NearbyList() {
     <List
       pages={pages}
       keyOf={(moment) => moment.id}
-      renderItem={(moment) => <MomentRow moment={moment} />}
+      renderItem={underHeadings(pages.items, groupOf, (moment) => (
+        <MomentRow underDay moment={moment} />
+      ))}
       header={
         <>
           <Prompts />
           {(filtered || pages.items.length > 0) && (
-            <Filters value={filter} onChange={setFilter} timeZone={zone.data?.timeZone} />
+            <Filters value={filter} onChange={setFilter} timeZone={zone} />
           )}
         </>
       }

@@ -8,14 +8,13 @@ import { usePages } from '@/data/pages';
 import { Button } from '@/ui/Button';
 import { Empty } from '@/ui/Empty';
 import { List } from '@/ui/List';
-import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
 import { toast } from '@/ui/toast';
 import { space } from '@/ui/tokens';
 import { PersonTick } from '../PersonTick';
 import { shareLink } from './other-apps';
 
-function InviteSheet({ moment, onClose }: { moment: Moment; onClose: () => void }) {
+export function InviteSheet({ moment, onClose }: { moment: Moment; onClose: () => void }) {
   const { t } = useTranslation();
   const connections = usePages('GET /connections');
   const [personIds, setPersonIds] = useState<string[]>([]);
@@ -66,16 +65,5 @@ function InviteSheet({ moment, onClose }: { moment: Moment; onClose: () => void 
         />
       </View>
     </Sheet>
-  );
-}
-
-export function InvitePicker({ moment }: { moment: Moment }) {
-  const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
-  return (
-    <>
-      <Row icon={UserPlus} title={t('moments.invite.title')} onPress={() => setOpen(true)} />
-      {open && <InviteSheet moment={moment} onClose={() => setOpen(false)} />}
-    </>
   );
 }
