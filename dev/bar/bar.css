@@ -37,17 +37,8 @@ body > #root {
   min-width: 0;
 }
 
-#demo-tools div {
-  display: flex;
-  gap: 4px;
-  overflow-x: auto;
-  scrollbar-width: thin;
-  scrollbar-color: #4d566b transparent;
-}
-
 /* A 30-point pill inside a 44-point target. */
 #demo-bar button {
-  flex: none;
   position: relative;
   isolation: isolate;
   min-width: 44px;
@@ -116,8 +107,23 @@ body > #root {
 
 #demo-bar p {
   flex: 1 1 280px;
-  margin: 4px 8px 6px;
-  color: #cfd3dc;
+  margin: 0 8px 8px;
   font-size: 0.75rem;
+}
+
+#demo-status {
+  order: 1;
+  color: #cfd3dc;
   font-weight: 400;
+}
+
+#demo-guide {
+  color: #f7c27a;
+}
+
+/* Out of sight, but still read out when it changes. */
+#demo-guide:empty,
+#demo-status.unseen {
+  position: absolute;
+  clip-path: inset(50%);
 }

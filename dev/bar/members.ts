@@ -1,6 +1,7 @@
 import type { KeyValueStore } from '#core/clients.ts';
 import type { Point } from '#core/geo.ts';
 import { askDemo } from './dev-api.ts';
+import { endGuide } from './guide.ts';
 import { position, readPoint } from './position.ts';
 
 type Role = 'member' | 'moderator';
@@ -16,6 +17,7 @@ async function signInAsAsked() {
   const beside = readPoint(asked.get('beside'));
   if (!beside) return;
   history.replaceState(null, '', location.pathname);
+  await endGuide();
   const made = await askDemo<{ storage: Record<string, string>; position: Point }>('members', {
     beside,
     moderator: asked.get('demo') === 'moderator',

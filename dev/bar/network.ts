@@ -1,4 +1,5 @@
 import { callDemo } from './dev-api.ts';
+import { guide } from './guide.ts';
 import { tabValue } from './tab-value.ts';
 
 /** False while the bar has cut this tab off. */
@@ -7,8 +8,13 @@ export const online = tabValue('online', true);
 export const tabFetch: typeof fetch = async (input, init) => {
   if (!online.get()) throw new TypeError('Failed to fetch');
   const response = await fetch(input, init);
-  // A visitor should not have to wait five minutes for a crossing. If this fails, they do.
-  if (response.url.endsWith('/api/pings')) callDemo('jobs', {}).catch(() => undefined);
+  if (response.url.endsWith('/api/pings')) {
+    // A visitor should not have to wait five minutes for a crossing. If this fails, they do.
+    callDemo('jobs', {}).then(
+      () => guide('ping'),
+      () => undefined,
+    );
+  }
   return response;
 };
 

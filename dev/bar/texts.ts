@@ -1,6 +1,12 @@
+import { signal } from './tab-value.ts';
+
 const en = {
   demo: 'Demo',
-  hint: 'Each tab is a member, and the residents are simulated. Skip 3 hours twice to see a profile come clear.',
+  hint: 'Each tab is a member, and the residents are simulated.',
+  skipTwice: 'Press +3\u00a0h twice to see a profile come clear.',
+  skipAgain: 'Once more: the third crossing shows a name.',
+  openCrossings: 'Now open Crossings to see who it is.',
+  skipped: 'It is now {time} in the demo.',
   skip5: '+5 min',
   skip60: '+1 h',
   skip180: '+3 h',
@@ -27,7 +33,11 @@ export type TextName = keyof typeof en;
 
 const fr: Record<TextName, string> = {
   demo: 'Démo',
-  hint: 'Chaque onglet est un membre, et les habitants sont simulés. Avancez deux fois de 3 h pour voir un profil se dévoiler.',
+  hint: 'Chaque onglet est un membre, et les habitants sont simulés.',
+  skipTwice: 'Appuyez deux fois sur +3\u00a0h\u00a0: un profil se dévoile.',
+  skipAgain: 'Encore une fois, et un prénom apparaît.',
+  openCrossings: 'Ouvrez Croisements pour voir de qui il s’agit.',
+  skipped: 'Il est maintenant {time} dans la démo.',
   skip5: '+5 min',
   skip60: '+1 h',
   skip180: '+3 h',
@@ -50,8 +60,17 @@ const fr: Record<TextName, string> = {
   failed: 'Cela n’a pas marché. Le terminal dit peut-être pourquoi.',
 };
 
-/** The app writes its language on the page. */
-export const language = () => (document.documentElement.lang.startsWith('fr') ? 'fr' : 'en');
+/** The browser's, until the app has loaded and writes its own on the page. */
+let spoken = navigator.languages.find((tag) => /^(en|fr)\b/.test(tag));
+
+export const languageChanged = signal();
+
+new MutationObserver(() => {
+  spoken = document.documentElement.lang;
+  void languageChanged.fire();
+}).observe(document.documentElement, { attributeFilter: ['lang'] });
+
+export const language = () => (spoken?.startsWith('fr') ? 'fr' : 'en');
 
 export const text = (name: TextName) => ({ en, fr })[language()][name];
 

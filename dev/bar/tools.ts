@@ -1,4 +1,5 @@
 import { callDemo } from './dev-api.ts';
+import { guide } from './guide.ts';
 import { openTabAs } from './members.ts';
 import { online } from './network.ts';
 import { mapCentre, moveTo, position } from './position.ts';
@@ -13,7 +14,11 @@ export interface Tool {
 
 export const skips: Tool[] = ([5, 60, 180] as const).map((minutes) => ({
   label: () => `skip${minutes}`,
-  use: () => skip(minutes),
+  async use() {
+    await skip(minutes);
+    guide(`skip${minutes}`);
+    return 'skipped';
+  },
 }));
 
 async function putMeHere() {

@@ -11,9 +11,10 @@ const pointTag = (name: string, { lat, lng }: Point) =>
   `<meta name="demo-${name}" content="${lat},${lng}">`;
 
 /** What the demo adds to the app's page. A module in the head runs before the app's own script. */
-export const barMarkup = (town?: Point) =>
+export const barMarkup = ({ town, empty }: { town?: Point; empty?: boolean }) =>
   [
     town ? pointTag('town', town) : pointTag('fallback', PARIS),
+    empty ? '' : '<meta name="demo-residents">',
     '<link rel="stylesheet" href="/demo/bar.css">',
     '<script type="module" src="/demo/index.ts"></script>',
   ].join('');

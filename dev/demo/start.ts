@@ -48,7 +48,7 @@ export async function startDemo({
     { ...outbox.ports, clock, photos: diskPhotoStore(join(dataDir, 'photos')) },
     {
       webRoot,
-      head: barMarkup(centre),
+      head: barMarkup({ town: centre, empty }),
       async mount(app) {
         if (!empty)
           followPings(app, async (at, member) => (await running).town?.visitorAt(at, member));
@@ -67,7 +67,7 @@ export async function startDemo({
         dataDir,
         now: clock.now,
         codeSentTo: outbox.codeSentTo,
-        addPlaces: (places) => addPlaces(server.ctx.db, places),
+        addPlaces: (places) => addPlaces(server.ctx.db, places, 'simulation'),
         onError: (err) => server.ctx.log.error({ err }, 'a resident failed'),
       });
   resolve({ server, town });

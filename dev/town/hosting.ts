@@ -28,12 +28,17 @@ function nextStart({ starts }: Fixture, { now, site: { timeZone } }: Scene) {
   return on(now) > now + ROUND_MS ? on(now) : on(now + DAY);
 }
 
+const wording = ({ title, description }: Fixture, language: Language) => ({
+  title: title[language],
+  description: description[language],
+});
+
 async function announce(fixture: Fixture, scene: Scene, lastId?: string) {
   const { activity, spots, acceptance = 'auto', language, venue } = fixture;
   const host = nth(scene.residents, fixture.host);
   const { name, lat, lng } = nth(venuesOf(scene.site.venues, venue[0]), venue[1]);
   const body = {
-    title: fixture.title[scene.language],
+    ...wording(fixture, scene.language),
     startsAt: toInstant(nextStart(fixture, scene)),
   };
   const again =
@@ -88,7 +93,7 @@ async function gather(
   });
 }
 
-/** Sees that each fixture has a coming Moment, titled in the town's language. */
+/** Sees that each fixture has a coming Moment, worded in the town's language. */
 export async function keepProgramme(scene: Scene) {
   const { site, now, language, residents } = scene;
   for (const [line, fixture] of PROGRAMME.entries()) {
@@ -103,7 +108,7 @@ export async function keepProgramme(scene: Scene) {
       await nth(residents, host).act(async ({ call }) => {
         await call('PATCH /moments/:id', {
           params: { id: last.id },
-          body: { title: fixture.title[language] },
+          body: wording(fixture, language),
         });
         last.language = language;
       });
