@@ -1,6 +1,6 @@
 // What must run on every launch, also one in the background that mounts no screen.
 import { services } from '@/data/services';
-import { forgetWhereabouts, recordWithNoScreen } from '@/features/presence/device';
+import { forgetWhereabouts, recordWithNoScreen } from '@/features/presence/pings';
 import { i18n } from '@/i18n/i18n';
 import { announce } from '@/platform/announce';
 import { forgetPushes } from '@/platform/push';

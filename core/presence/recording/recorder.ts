@@ -1,9 +1,11 @@
 import type { KeyValueStore } from '../../clients.ts';
 import type { Point } from '../../geo.ts';
 import { inTurn } from '../../in-turn.ts';
+import { parseStored } from '../../stored-json.ts';
 import { PING_RULES } from '../pings.ts';
 import type { VisibilityFacts } from '../visibility.ts';
 import { isInvisible, takeBackgroundFixes, takeOpenFix } from './filter.ts';
+import { createLocker, type Cipher } from './locker.ts';
 import {
   emptyTrail,
   newRecording,
@@ -16,25 +18,19 @@ import { isPrivate, withZone, zoneAround, type Zone } from './zones.ts';
 
 const KEY = 'recording';
 
+type Stored = Recording | null;
+
 interface Parts {
   storage: KeyValueStore;
+  cipher: Cipher;
   now: () => number;
   /** Rejects when the pings should be kept. `invisible`: the member went Invisible elsewhere. */
   upload: (pings: QueuedPing[]) => Promise<'done' | 'invisible'>;
-  onChange?: (recording: Recording | null) => void;
+  onChange?: (recording: Stored) => void;
 }
 
-const wantsBackground = (recording: Recording | null, now: number) =>
+const wantsBackground = (recording: Stored, now: number) =>
   recording !== null && recording.background && !isInvisible(recording, now);
-
-/** A value cut short counts as missing, so the device asks for home again. */
-function parse(stored: string | null) {
-  try {
-    return JSON.parse(stored ?? 'null') as Recording | null;
-  } catch {
-    return null;
-  }
-}
 
 /** Drops what the server would refuse, and what a zone added since has come to cover. */
 function tidy(recording: Recording, now: number) {
@@ -47,15 +43,16 @@ function tidy(recording: Recording, now: number) {
 }
 
 /** Turns one member's fixes into pings, through a queue that outlives the process. */
-export function createRecorder({ storage, now, upload, onChange }: Parts) {
+export function createRecorder({ storage, cipher, now, upload, onChange }: Parts) {
+  const locker = createLocker(storage, cipher);
   const inStorage = inTurn();
   const onNetwork = inTurn();
 
   // Storage is read every time, because another browser tab may have added a zone.
-  const replace = (next: (stored: Recording | null) => Recording | null) =>
+  const replace = (next: (stored: Stored) => Stored | Promise<Stored>) =>
     inStorage(async () => {
       const before = await storage.getItem(KEY);
-      const recording = next(parse(before));
+      const recording = await next(parseStored<Recording>(before));
       if (recording) tidy(recording, now());
       const after = recording && JSON.stringify(recording);
       if (after !== before) await (after ? storage.setItem(KEY, after) : storage.removeItem(KEY));
@@ -83,16 +80,25 @@ export function createRecorder({ storage, now, upload, onChange }: Parts) {
       });
     });
 
-  return {
-    /** Records for this member from now on. Nothing of another member's is kept. */
-    follow: (memberId: string, visibility: VisibilityFacts) =>
-      replace((stored) =>
-        stored?.memberId === memberId
-          ? { ...stored, visibility }
-          : newRecording(memberId, visibility),
-      ),
+  /** Zones that cannot be locked are lost, and the device then asks for home again. */
+  async function putAway(leaving: Stored) {
+    if (leaving?.zoneKey) await locker.lock(leaving.zones, leaving.zoneKey).catch(() => undefined);
+    return null;
+  }
 
-    forget: () => replace(() => null),
+  return {
+    /** Records for this member from now on, with the zones that they left on this device. */
+    follow: (memberId: string, visibility: VisibilityFacts, zoneKey?: string) =>
+      replace(async (stored) => {
+        if (stored?.memberId === memberId) return { ...stored, visibility, zoneKey };
+        await putAway(stored);
+        const zones = zoneKey ? await locker.open(zoneKey) : [];
+        const homeAsked = zones.some(({ kind }) => kind === 'home');
+        return { ...newRecording(memberId, visibility), zoneKey, zones, homeAsked };
+      }),
+
+    /** Leaves nothing that another user of the device could read. */
+    forget: () => replace(putAway),
 
     choose: (choices: Partial<Omit<Choices, 'zones'>>) =>
       edit((recording) => Object.assign(recording, choices)),

@@ -29,6 +29,8 @@ export interface Trail {
 export interface Recording extends Choices {
   memberId: string;
   visibility: VisibilityFacts;
+  /** Kept here because a sign-in can end with no screen and no network. */
+  zoneKey?: string;
   nights: Nights;
   trail: Trail;
 }

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { Point } from '#core/geo.ts';
-import { cellBox, cellOf, snap } from '#core/presence/grid.ts';
+import { cellOf, snap } from '#core/presence/grid.ts';
 import { Card } from '@/ui/Card';
+import { cellOutline } from './cell-outline';
 import { Pin } from './Pin';
 import { TownMap } from './TownMap';
 
@@ -11,12 +12,6 @@ interface Props {
   /** Shades the point's grid cell in place of a pin. */
   approximate?: boolean;
   color?: 'marigold' | 'teal';
-}
-
-export function cellOutline(cell: number): Point[] {
-  const { south, north, west, east } = cellBox(cell);
-  // prettier-ignore
-  return [{ lat: south, lng: west }, { lat: north, lng: west }, { lat: north, lng: east }, { lat: south, lng: east }];
 }
 
 /** A small still map of one place. */

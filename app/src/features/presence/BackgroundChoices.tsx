@@ -5,9 +5,10 @@ import { Card } from '@/ui/Card';
 import { Stepper } from '@/ui/fields/Stepper';
 import { Switch } from '@/ui/fields/Switch';
 import { Sheet } from '@/ui/Sheet';
-import { recorder, useDevice } from './device';
+import { useDevice } from './device';
 import { Disclosure } from './Disclosure';
 import { recordsInBackground } from './hindrance';
+import { recorder } from './pings';
 
 const onTheHour = (hour: number) => `${String(hour % 24).padStart(2, '0')}:00`;
 const pauseDuring = (nightPause: Hours | null) => recorder.choose({ nightPause });

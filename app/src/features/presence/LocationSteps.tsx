@@ -3,11 +3,12 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import House from 'lucide-react-native/icons/house';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { allowWhileOpen } from './access';
-import { recorder, useDevice } from './device';
+import { allowWhileOpen, canLocate, useDeviceState } from './access';
+import { useDevice } from './device';
 import { Disclosure } from './Disclosure';
 import { Explanation } from './Explanation';
-import { canLocate, useDeviceState, useFixes } from './use-fixes';
+import { recorder } from './pings';
+import { useFixes } from './use-fixes';
 import { ZoneStep } from './ZoneStep';
 
 interface Props {

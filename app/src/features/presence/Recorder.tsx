@@ -10,8 +10,10 @@ import { useNow } from '@/data/now';
 import { services } from '@/data/services';
 import { useActive } from '@/platform/active';
 import { startBackground, stopBackground } from '@/platform/location';
-import { byServerClock, recorder, useDevice } from './device';
-import { useDeviceState, useFixes } from './use-fixes';
+import { useDeviceState } from './access';
+import { useDevice } from './device';
+import { byServerClock, recorder } from './pings';
+import { useFixes } from './use-fixes';
 import { useVisibility } from './use-visibility';
 
 /** Sends the member's pings. It draws nothing. */

@@ -5,8 +5,9 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useNow } from '@/data/now';
+import { openSettingsAction } from '@/features/settings/open-settings';
 import { Banner } from '@/ui/Banner';
 import type { ButtonProps } from '@/ui/Button';
 import { Icon, type Glyph } from '@/ui/Icon';
@@ -57,19 +58,18 @@ function Notice({ reason, onSetUp }: { reason: Hindrance; onSetUp: () => void })
 
   if (reason === 'privateZone' || reason === 'onlyWhileOpen') {
     return (
-      <Touch
-        href="/settings/location"
-        style={[styles.chip, reason === 'privateZone' && styles.inZone]}
-      >
-        <Icon icon={icon} color={reason === 'privateZone' ? 'teal' : 'muted'} size={16} />
-        <Text variant="caption" style={styles.words}>
-          {text}
-        </Text>
+      <Touch href="/settings/location" style={styles.target}>
+        <View style={[styles.chip, reason === 'privateZone' && styles.inZone]}>
+          <Icon icon={icon} color={reason === 'privateZone' ? 'teal' : 'muted'} size={16} />
+          <Text variant="caption" style={styles.words}>
+            {text}
+          </Text>
+        </View>
       </Touch>
     );
   }
 
-  const settings = { label: t('presence.openSettings'), onPress: () => Linking.openSettings() };
+  const settings = openSettingsAction();
   const actions: Partial<Record<Hindrance, ButtonProps>> = {
     unasked: { label: t('presence.allow'), onPress: homeAsked ? allowWhileOpen : onSetUp },
     denied: inBrowser ? { label: t('common.retry'), onPress: allowWhileOpen } : settings,
@@ -82,18 +82,27 @@ function Notice({ reason, onSetUp }: { reason: Hindrance; onSetUp: () => void })
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  chip: {
+  // A slim chip, in a target of full height.
+  target: {
     alignSelf: 'center',
     maxWidth: '100%',
     minHeight: size.target,
+    marginVertical: -space.sm,
+    paddingVertical: space.sm,
+    borderRadius: radius.sheet,
+  },
+  chip: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: radius.sheet,
-    backgroundColor: colors.sunken,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
   },
-  inZone: { backgroundColor: colors.tealSoft },
+  inZone: { borderColor: colors.tealSoft, backgroundColor: colors.tealSoft },
   words: { flexShrink: 1 },
 }));

@@ -2,12 +2,12 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Point } from '#core/geo.ts';
 import { zoneAround } from '#core/presence/recording/zones.ts';
-import { cellOutline } from '@/features/places/PlaceMap';
+import { cellOutline } from '@/features/places/cell-outline';
 import { PointPicker } from '@/features/places/PointPicker';
 import { Banner } from '@/ui/Banner';
 import type { ButtonProps } from '@/ui/Button';
-import { recorder } from './device';
 import { Explanation } from './Explanation';
+import { recorder } from './pings';
 import { usePosition } from './use-position';
 
 interface Props {
@@ -21,8 +21,8 @@ interface Props {
 export function ZoneStep({ kind, onAdded, ...rest }: Props) {
   const { t } = useTranslation();
   const [moved, setMoved] = useState<Point>();
-  const here = usePosition().point;
-  const point = moved ?? here;
+  const { point: start, source } = usePosition();
+  const point = moved ?? start;
   const areas = useMemo(
     () => (point ? zoneAround(point, kind).cells.map(cellOutline) : []),
     [point, kind],
@@ -33,7 +33,8 @@ export function ZoneStep({ kind, onAdded, ...rest }: Props) {
       text={t(`presence.newZone.${kind}.text`)}
       accept={{
         label: t(`presence.newZone.${kind}.accept`),
-        disabled: !point,
+        // The middle of town, shown for want of a position, would leave the real place unprotected.
+        disabled: !moved && source !== 'device',
         onPress: () => point && recorder.addZone(point, kind).then(onAdded),
       }}
       {...rest}

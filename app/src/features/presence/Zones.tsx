@@ -7,14 +7,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { distance } from '#core/geo.ts';
 import { isPrivate, type Zone } from '#core/presence/recording/zones.ts';
-import { cellOutline } from '@/features/places/PlaceMap';
+import { cellOutline } from '@/features/places/cell-outline';
 import { Card } from '@/ui/Card';
 import { confirm } from '@/ui/confirm';
 import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
-import { recorder, useDevice } from './device';
+import { useDevice } from './device';
+import { recorder } from './pings';
 import { ZoneStep } from './ZoneStep';
 
 const ICONS = { home: House, chosen: ShieldCheck, nights: Moon };

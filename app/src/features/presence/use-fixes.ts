@@ -2,26 +2,11 @@ import { useEffect } from 'react';
 import { whyWithheld } from '#core/presence/recording/filter.ts';
 import { hasMoved, type Fix } from '#core/presence/recording/thinning.ts';
 import { MINUTE } from '#core/time.ts';
-import { useMe } from '@/data/me';
 import { useActive } from '@/platform/active';
-import { watchFixes, type LocationAccess } from '@/platform/location';
-import { refreshAccess } from './access';
-import { byServerClock, recorder, useDevice } from './device';
-import { useVisibility } from './use-visibility';
-
-export const canLocate = (access?: LocationAccess) =>
-  access?.whileOpen === 'precise' || access?.whileOpen === 'approximate';
-
-/** Stores the member's mode for the background task, and reads permissions on each return. */
-export function useDeviceState() {
-  const { id } = useMe();
-  const { lasting, openUntil } = useVisibility();
-  const active = useActive();
-  useEffect(() => {
-    if (!active) return;
-    void recorder.follow(id, { visibility: lasting, openUntil }).then(refreshAccess);
-  }, [active, id, lasting, openUntil]);
-}
+import { watchFixes } from '@/platform/location';
+import { canLocate, refreshAccess } from './access';
+import { useDevice } from './device';
+import { byServerClock } from './pings';
 
 /** The map is drawn again for a real change, and not for each second's jitter. */
 function show(fix: Fix) {

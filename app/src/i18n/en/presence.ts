@@ -69,7 +69,7 @@ export const presence = {
   },
   zones: {
     title: 'Private zones',
-    hint: 'Nothing is recorded inside them. They stay on this device, until you sign out.',
+    hint: 'Nothing is recorded inside them. They stay on this device, locked while you’re signed out.',
     kinds: { home: 'Home', chosen: 'Private place', nights: 'Where you spent two nights' },
     here: 'You’re here now',
     away: '{{km, number}}\u00a0km away',

@@ -31,7 +31,7 @@ export const presence: Translation<typeof english> = {
     inaccurate:
       'Votre position est trop imprécise pour les croisements. Essayez d’activer le Wi-Fi.',
     privateZone: 'Zone privée\u00a0: rien n’est enregistré ici',
-    onlyWhileOpen: 'Croisements seulement quand l’appli est ouverte',
+    onlyWhileOpen: 'Pas de croisements si l’appli est fermée',
   },
   allow: 'Autoriser la localisation',
   notNow: 'Plus tard',
@@ -75,7 +75,7 @@ export const presence: Translation<typeof english> = {
   },
   zones: {
     title: 'Zones privées',
-    hint: 'Rien n’y est enregistré. Elles restent sur cet appareil, jusqu’à votre déconnexion.',
+    hint: 'Rien n’y est enregistré. Elles restent sur cet appareil, verrouillées quand vous vous déconnectez.',
     kinds: { home: 'Domicile', chosen: 'Lieu privé', nights: 'Là où vous avez passé deux nuits' },
     here: 'Vous y êtes',
     away: 'À {{km, number}}\u00a0km',
