@@ -1,4 +1,3 @@
-import List from 'lucide-react-native/icons/list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,21 +25,10 @@ export function MapNotices({ children }: { children: ReactNode }) {
   );
 }
 
-interface ControlsProps {
-  view: ReturnType<typeof useCamera>;
-  /** Left out where the list is beside the map already. */
-  onList?: () => void;
-}
-
-export function MapControls({ view, onList }: ControlsProps) {
+export function MapControls({ view }: { view: ReturnType<typeof useCamera> }) {
   const { t } = useTranslation();
   return (
     <View style={styles.bottom}>
-      <View style={styles.side}>
-        {onList && (
-          <IconButton kind="floating" icon={List} label={t('map.list.open')} onPress={onList} />
-        )}
-      </View>
       <View style={styles.middle}>
         <FreeNowButton />
       </View>
@@ -66,14 +54,14 @@ const styles = StyleSheet.create({
     flexGrow: 0,
     maxHeight: '55%',
   },
-  notices: { gap: space.sm, padding: space.md, paddingBottom: 0 },
+  notices: { gap: space.sm, padding: space.md, paddingBottom: space.xs },
   // The strip below is for the map's credit.
   bottom: {
     zIndex: 1,
     position: 'absolute',
-    left: space.md,
+    left: space.md + size.target + space.sm,
     right: space.md,
-    bottom: space.xxl,
+    bottom: space.xl,
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: space.sm,

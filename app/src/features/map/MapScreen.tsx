@@ -18,17 +18,18 @@ import { Text } from '@/ui/Text';
 import { makeStyles, useWide } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { arrange } from './arrange';
+import { ListBar } from './ListBar';
+import { MapList } from './MapList';
 import { MapControls, MapNotices } from './MapOverlay';
 import { MapStatus } from './MapStatus';
 import { dotMarker, ownMarker, pinMarker } from './markers';
-import { NearbyList, type Nearby } from './NearbyList';
+import { NOTHING, type Nearby } from './nearby';
 import { useCamera } from './use-camera';
 
 /** No hint says that a dot has moved. */
 const REFRESH_MS = 15 * SECOND;
 /** A tap on a larger group zooms in on it instead of listing it. */
 const MOST_LISTED = 10;
-const NOTHING: Nearby = { people: [], moments: [] };
 
 export function MapScreen() {
   const { t } = useTranslation();
@@ -68,33 +69,32 @@ export function MapScreen() {
     ...pins.map((group) => pinMarker(group, now, opener('moments', group))),
     ...(own ? [ownMarker(own)] : []),
   ];
-  const list = <Loaded read={read}>{(nearby) => <NearbyList nearby={nearby} from={own} />}</Loaded>;
+  const list = <Loaded read={read}>{(nearby) => <MapList nearby={nearby} from={own} />}</Loaded>;
 
   return (
     <Screen layout="bare" title={t('common.tabs.map')}>
-      <View style={styles.panes}>
-        {wide && (
+      <View style={wide ? styles.beside : styles.below}>
+        {wide ? (
           <ScrollView style={styles.aside}>
             <Text variant="display" level={2} style={styles.heading}>
               {t('map.list.title')}
             </Text>
             {list}
           </ScrollView>
+        ) : (
+          <ListBar nearby={read.data} onOpen={() => setSheet({ title: t('map.list.title') })} />
         )}
         <View style={styles.map}>
           <MapNotices>
             <MapStatus read={read} />
           </MapNotices>
-          <MapControls
-            view={view}
-            onList={wide ? undefined : () => setSheet({ title: t('map.list.title') })}
-          />
+          <MapControls view={view} />
           <TownMap
             label={t('map.label')}
             camera={camera}
             onMove={view.move}
             markers={markers}
-            rings={ringsAround(home)}
+            rings={ringsAround(home, own ? 'walk' : 'distance')}
             namesAround={around}
           />
         </View>
@@ -102,7 +102,7 @@ export function MapScreen() {
       {sheet && (
         <Sheet title={sheet.title} onClose={() => setSheet(undefined)}>
           <View style={styles.edgeToEdge}>
-            {sheet.group ? <NearbyList untitled nearby={sheet.group} from={own} /> : list}
+            {sheet.group ? <MapList untitled nearby={sheet.group} from={own} /> : list}
           </View>
         </Sheet>
       )}
@@ -111,7 +111,9 @@ export function MapScreen() {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  panes: { flex: 1, flexDirection: 'row' },
+  beside: { flex: 1, flexDirection: 'row' },
+  // The keyboard and a screen reader come to the list before the map.
+  below: { flex: 1, flexDirection: 'column-reverse' },
   aside: {
     flexGrow: 0,
     width: '42%',

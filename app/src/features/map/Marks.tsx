@@ -35,12 +35,19 @@ export function OwnMark() {
 const useStyles = makeStyles(({ colors }) => ({
   disc: { borderRadius: radius.round, alignItems: 'center', justifyContent: 'center' },
   haze: { minWidth: size.target, minHeight: size.target, backgroundColor: `${colors.teal}1f` },
-  dot: { minWidth: 24, minHeight: 24, paddingHorizontal: 4, backgroundColor: colors.teal },
+  dot: {
+    minWidth: 28,
+    minHeight: 28,
+    paddingHorizontal: 4,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.teal,
+  },
   own: {
     width: 24,
     height: 24,
     backgroundColor: colors.card,
-    boxShadow: `0 0 0 2px ${colors.ink}, ${shadow.floating}`,
+    boxShadow: `0 0 0 8px ${colors.ink}24, ${shadow.floating}`,
   },
-  core: { width: 14, height: 14, backgroundColor: colors.ink },
+  core: { width: 16, height: 16, backgroundColor: colors.ink },
 }));

@@ -16,18 +16,21 @@ export function PickerField({ chosen, placeholder, onOpen, ...field }: Props) {
   const styles = useBoxStyles();
   return (
     <Field {...field}>
-      <Touch
-        aria-label={`${field.label}, ${chosen ?? placeholder}`}
-        onPress={onOpen}
-        style={[styles.box, !!field.error && styles.invalid]}
-      >
-        <Stack row gap="sm">
-          <Icon icon={MapPin} color={chosen ? 'teal' : 'muted'} />
-          <Text color={chosen ? 'ink' : 'muted'} style={{ flex: 1 }}>
-            {chosen ?? placeholder}
-          </Text>
-        </Stack>
-      </Touch>
+      {(described) => (
+        <Touch
+          {...described}
+          aria-label={`${field.label}, ${chosen ?? placeholder}`}
+          onPress={onOpen}
+          style={[styles.box, !!field.error && styles.invalid]}
+        >
+          <Stack row gap="sm">
+            <Icon icon={MapPin} color={chosen ? 'teal' : 'muted'} />
+            <Text color={chosen ? 'ink' : 'muted'} style={{ flex: 1 }}>
+              {chosen ?? placeholder}
+            </Text>
+          </Stack>
+        </Touch>
+      )}
     </Field>
   );
 }

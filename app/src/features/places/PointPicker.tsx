@@ -14,11 +14,10 @@ import { ZoomButtons } from './ZoomButtons';
 
 interface Props extends ValueProps<Point> {
   areas?: Point[][];
-  height?: number;
 }
 
 /** A map that moves under a fixed pin. The point may be a home, so the server is not asked about it. */
-export function PointPicker({ value, onChange, areas, height = 260, ...field }: Props) {
+export function PointPicker({ value, onChange, areas, ...field }: Props) {
   const { t } = useTranslation();
   const { point: own, source } = usePosition();
   const [zoom, setZoom] = useState(14.5);
@@ -31,14 +30,14 @@ export function PointPicker({ value, onChange, areas, height = 260, ...field }: 
 
   return (
     <Field hint={t('places.pin.how')} {...field}>
-      <Card flush style={{ height }}>
+      <Card flush style={styles.frame}>
         <TownMap
           label={field.label}
           camera={camera}
           onMove={move}
           onPress={onChange}
           areas={areas?.map((outline) => ({ outline, color: 'teal' }))}
-          rings={own && source === 'device' ? ringsAround(own) : undefined}
+          rings={own ? ringsAround(own, source === 'device' ? 'walk' : 'distance') : undefined}
           namesAround={useBrowsePoint()}
         />
         <View style={styles.pin}>
@@ -51,6 +50,7 @@ export function PointPicker({ value, onChange, areas, height = 260, ...field }: 
 }
 
 const styles = StyleSheet.create({
+  frame: { height: 260 },
   pin: {
     position: 'absolute',
     left: '50%',

@@ -22,11 +22,15 @@ export function dotDistanceText(from: Point, dot: Point): string {
     : i18n.t('map.list.about', { distance: distanceText(metres, CELL_M) });
 }
 
-export const ringsAround = (centre: Point): Ring[] => [
+/** Only rings around the member can say how long they would walk. */
+export const ringsAround = (centre: Point, namedBy: 'walk' | 'distance'): Ring[] => [
   ...[5, 10, 20].map((minutes) => ({
     centre,
     radiusM: minutes * WALK_M_PER_MINUTE,
-    label: i18n.t('places.walk', { minutes }),
+    label:
+      namedBy === 'walk'
+        ? i18n.t('places.walk', { minutes })
+        : distanceText(minutes * WALK_M_PER_MINUTE),
   })),
   { centre, radiusM: NEARBY.radiusM, label: distanceText(NEARBY.radiusM) },
 ];

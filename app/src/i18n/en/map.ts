@@ -4,13 +4,14 @@ export const map = {
   recentre: 'Back to my position',
   someone: 'Someone nearby',
   pin: '{{title}}, {{when}}',
-  people_one: '{{count}} person',
-  people_other: '{{count}} people',
-  moments_one: '{{count}} Moment',
-  moments_other: '{{count}} Moments',
+  people_one: '{{count}}\u00a0person',
+  people_other: '{{count}}\u00a0people',
+  moments_one: '{{count}}\u00a0Moment',
+  moments_other: '{{count}}\u00a0Moments',
   notLoaded: 'The map isn’t up to date',
   list: {
     open: 'Show as a list',
+    short: 'List',
     title: 'Around here',
     moments: 'Moments',
     people: 'People in Open mode',
@@ -23,7 +24,7 @@ export const map = {
   quiet: {
     title: 'All quiet around here',
     text: 'Nobody nearby is in Open mode and nothing is planned. Start something?',
-    host: 'Host a Moment',
+    ideas: 'See ideas',
   },
   errors: {},
 } as const;

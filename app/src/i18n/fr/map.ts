@@ -7,13 +7,14 @@ export const map: Translation<typeof english> = {
   recentre: 'Revenir à ma position',
   someone: 'Quelqu’un à proximité',
   pin: '{{title}}, {{when}}',
-  people_one: '{{count}} personne',
-  people_other: '{{count}} personnes',
-  moments_one: '{{count}} Moment',
-  moments_other: '{{count}} Moments',
+  people_one: '{{count}}\u00a0personne',
+  people_other: '{{count}}\u00a0personnes',
+  moments_one: '{{count}}\u00a0Moment',
+  moments_other: '{{count}}\u00a0Moments',
   notLoaded: 'La carte n’est pas à jour',
   list: {
     open: 'Afficher en liste',
+    short: 'Liste',
     title: 'Dans les environs',
     moments: 'Moments',
     people: 'Personnes en mode Ouvert',
@@ -26,7 +27,7 @@ export const map: Translation<typeof english> = {
   quiet: {
     title: 'Tout est calme par ici',
     text: 'Personne n’est en mode Ouvert et rien n’est prévu. Et si vous lanciez quelque chose\u00a0?',
-    host: 'Proposer un Moment',
+    ideas: 'Voir des idées',
   },
   errors: {},
 };

@@ -5,15 +5,26 @@ import { useTheme } from '@/ui/theme';
 import { Credit } from './Credit';
 import './libre.css';
 import { mapStyle } from './libre-style';
-import { ignoreClickAfterDrag, LibreMarker } from './LibreMarker';
+import { ignoreClickAfterDrag, leaveArrowsToMarkers, LibreMarker } from './LibreMarker';
 import { looksTheSame } from './projection';
+import { drawSpot } from './spots';
 import { ZOOMS, type Camera, type MapProps } from './types';
+import { useFence } from './use-fence';
 
 setWorkerUrl(MAP_WORKER_PATH);
 
 function cameraOf(map: Libre): Camera {
   const { lat, lng } = map.getCenter().wrap();
   return { centre: { lat, lng }, zoom: map.getZoom() };
+}
+
+function sayWhenBusy(map: Libre) {
+  const say = (busy: boolean) => () => map.getCanvas().setAttribute('aria-busy', String(busy));
+  say(true)();
+  map.on('dataloading', say(true));
+  map.on('idle', say(false));
+  // Only a frame can end in `idle`, and a tile that fails asks for none.
+  map.on('error', () => map.triggerRepaint());
 }
 
 export function LibreMap({
@@ -32,9 +43,10 @@ export function LibreMap({
   const [map, setMap] = useState<Libre>();
   const [unreachable, setUnreachable] = useState(false);
   const streets = unreachable || basemap?.kind === 'none' ? undefined : basemap;
+  const fence = useFence(map);
   const style = useMemo(
-    () => mapStyle(colors, { basemap: streets, markers, rings, areas, places }),
-    [colors, streets, markers, rings, areas, places],
+    () => mapStyle(colors, { basemap: streets, markers, rings, areas, places, fence }),
+    [colors, streets, markers, rings, areas, places, fence],
   );
 
   const settle = useEffectEvent((moved: Camera) => looksTheSame(camera, moved) || onMove?.(moved));
@@ -59,7 +71,10 @@ export function LibreMap({
     const created = create();
     created.touchZoomRotate.disableRotation();
     created.keyboard.disableRotation();
+    created.setMissingStyleImageResolver((name) => drawSpot(created, name));
     ignoreClickAfterDrag(created);
+    leaveArrowsToMarkers(created);
+    sayWhenBusy(created);
     created.on('style.load', () => setMap(created));
     created.on('moveend', () => settle(cameraOf(created)));
     created.on('click', ({ lngLat }) => press(lngLat.lat, lngLat.wrap().lng));

@@ -19,6 +19,13 @@ export function ignoreClickAfterDrag(map: Libre) {
   container.addEventListener('click', swallow, { capture: true });
 }
 
+/** On a marker, the arrow keys lead to the next marker. They move the map only from the map itself. */
+export function leaveArrowsToMarkers(map: Libre) {
+  const choose = ({ target }: Event) =>
+    map.keyboard[target === map.getCanvas() ? 'enable' : 'disable']();
+  map.getContainer().addEventListener('keydown', choose, { capture: true });
+}
+
 export function LibreMarker({ map, marker }: { map: Libre; marker: MapMarker }) {
   const [pin] = useState(() => {
     const element = document.createElement('div');
@@ -33,8 +40,9 @@ export function LibreMarker({ map, marker }: { map: Libre; marker: MapMarker }) 
   useEffect(() => void pin.setLngLat(marker.point), [pin, marker.point]);
 
   function revealToKeyboard({ target }: FocusEvent) {
-    if (target.matches(':focus-visible') && !map.getBounds().contains(marker.point))
-      map.panTo(marker.point);
+    const { x, y, width, height } = target.getBoundingClientRect();
+    const inSight = target.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+    if (target.matches(':focus-visible') && !inSight) map.panTo(marker.point);
   }
   return createPortal(
     <div onFocus={revealToKeyboard}>

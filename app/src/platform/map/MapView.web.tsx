@@ -1,4 +1,5 @@
 import { lazy, Suspense } from 'react';
+import { useTheme } from '@/ui/theme';
 import { PlainMap } from './PlainMap';
 import type { MapProps } from './types';
 
@@ -11,10 +12,14 @@ const Engine = lazy(async () => {
 });
 
 export function MapView(props: MapProps) {
+  const { colors } = useTheme();
   const { lat, lng } = props.camera.centre;
   return (
-    <div data-centre={`${lat},${lng}`} style={{ position: 'absolute', inset: 0 }}>
-      <Suspense>
+    <div
+      data-centre={`${lat},${lng}`}
+      style={{ position: 'absolute', inset: 0, background: colors.land }}
+    >
+      <Suspense fallback={<div aria-busy style={{ height: '100%' }} />}>
         <Engine {...props} />
       </Suspense>
     </div>

@@ -11,6 +11,7 @@ import type { MapProps } from './types';
 const { fontFamily, fontSize } = font(600, 12, 16);
 const lettering = { fontFamily, fontSize, textAnchor: 'middle' } as const;
 const NAME_ROOM = { x: 130, y: 24 };
+const LETTER_WIDTH = 7;
 
 /**
  * Rings, names and markers with no map engine under them: for Android without a Google Maps key,
@@ -40,14 +41,20 @@ export function PlainMap({
     else onMove?.({ ...camera, centre: point });
   }
 
+  const isInside = ({ x, y }: Spot, margin = { x: 0, y: 0 }) =>
+    Math.min(x, width - x) >= margin.x && Math.min(y, height - y) >= margin.y;
+
   const names: (Spot & { name: string })[] = [];
   for (const place of places ?? []) {
     const { x, y } = spotOf(place);
     const fits = names.every(
       (other) => Math.abs(other.x - x) > NAME_ROOM.x || Math.abs(other.y - y) > NAME_ROOM.y,
     );
-    if (fits) names.push({ x, y, name: place.name });
+    const margin = { x: (place.name.length * LETTER_WIDTH) / 2, y: NAME_ROOM.y };
+    if (fits && isInside({ x, y }, margin)) names.push({ x, y, name: place.name });
   }
+
+  const inSight = markers?.filter(({ point }) => isInside(spotOf(point)));
 
   return (
     <View
@@ -100,9 +107,8 @@ export function PlainMap({
         onStartShouldSetResponder={() => !!onMove}
         onResponderRelease={press}
       />
-      {markers?.map((marker) => {
+      {inSight?.map((marker) => {
         const { x, y } = spotOf(marker.point);
-        if (x < 0 || x > width || y < 0 || y > height) return null;
         return (
           <View
             key={marker.id}

@@ -2,13 +2,19 @@ import type { Feature, Geometry } from 'geojson';
 import type { LayerSpecification, SourceSpecification, StyleSpecification } from 'maplibre-gl';
 import { offset, wrapLongitude, type Point } from '#core/geo.ts';
 import type { Theme } from '@/ui/theme';
-import { FONT, lettering, placeLayers, streetLayers, streetNameLayers } from './street-layers';
+import { spot } from './spots';
+import { FONT, lettering, placeLayer, streetLayers, streetNameLayers } from './street-layers';
 import type { MapProps, Ring } from './types';
 
 type Colors = Theme['colors'];
-type Content = Pick<MapProps, 'basemap' | 'markers' | 'rings' | 'areas' | 'places'>;
+type Content = Pick<MapProps, 'basemap' | 'markers' | 'rings' | 'areas' | 'places'> & {
+  fence: Point[];
+};
 
 const RING_STEPS = 128;
+// prettier-ignore
+const WORLD: Geometry =
+  { type: 'Polygon', coordinates: [[[-180, -85], [180, -85], [180, 85], [-180, 85], [-180, -85]]] };
 
 const dot = ({ lng, lat }: Point): Geometry => ({ type: 'Point', coordinates: [lng, lat] });
 
@@ -45,7 +51,7 @@ function streetSource(basemap: Content['basemap']): SourceSpecification | undefi
   return { type: 'vector', tiles: [location.origin + tiles], minzoom: minZoom, maxzoom: maxZoom };
 }
 
-/** With no streets, the ground lightens towards the member and each park is a patch of green. */
+/** With no streets, the ground is dotted paper that lightens towards the member, with patches of green. */
 const bareGround = (colors: Colors): LayerSpecification[] => [
   {
     id: 'ring-tints',
@@ -63,6 +69,12 @@ const bareGround = (colors: Colors): LayerSpecification[] => [
       'circle-color': colors.park,
       'circle-radius': ['interpolate', ['exponential', 2], ['zoom'], 9, 1, 18, 512],
     },
+  },
+  {
+    id: 'paper',
+    source: 'world',
+    type: 'fill',
+    paint: { 'fill-pattern': spot(16, 0.8, colors.outline), 'fill-opacity': 0.3 },
   },
 ];
 
@@ -90,7 +102,7 @@ const shading = (colors: Colors): LayerSpecification[] => [
 
 /** Of two labels that would collide, the later layer's stays. */
 const names = (colors: Colors): LayerSpecification[] => [
-  ...placeLayers(colors, { id: 'places', source: 'places', minzoom: 12 }),
+  placeLayer(colors, { id: 'places', source: 'places', minzoom: 12 }),
   {
     id: 'ring-names',
     source: 'ringNames',
@@ -112,28 +124,35 @@ const names = (colors: Colors): LayerSpecification[] => [
     layout: {
       'text-field': 'W',
       'text-font': FONT.strong,
-      'text-size': ['case', ['get', 'standing'], 34, 20],
+      'text-size': ['case', ['get', 'standing'], 40, 30],
       'text-anchor': ['case', ['get', 'standing'], 'bottom', 'center'],
       'text-allow-overlap': true,
     },
     paint: { 'text-opacity': 0 },
   },
+  {
+    id: 'fence',
+    source: 'fence',
+    type: 'symbol',
+    layout: { 'icon-image': spot(4, 0, colors.land), 'icon-allow-overlap': true },
+  },
 ];
 
 export function mapStyle(
   colors: Colors,
-  { basemap, markers, rings, areas, places }: Content,
+  { basemap, markers, rings, areas, places, fence }: Content,
 ): StyleSpecification {
   const streets = streetSource(basemap);
   return {
     version: 8,
     sources: {
-      ...(streets && { streets }),
+      ...(streets ? { streets } : { world: { type: 'geojson', data: WORLD } }),
       rings: source(rings, (ring) => [outline(circle(ring)), ring]),
       ringNames: source(rings, (ring) => [dot(offset(ring.centre, -ring.radiusM, 0)), ring]),
       areas: source(areas, (area) => [outline(area.outline), { color: colors[area.color] }]),
       places: source(places, (place) => [dot(place), place]),
       markers: source(markers, ({ point, standing = false }) => [dot(point), { standing }]),
+      fence: source(fence, (post) => [dot(post)]),
     },
     layers: [
       { id: 'land', type: 'background', paint: { 'background-color': colors.land } },

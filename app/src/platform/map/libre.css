@@ -3,6 +3,7 @@
   position: absolute;
   inset: 0;
   overflow: clip;
+  isolation: isolate;
   -webkit-tap-highlight-color: transparent;
 }
 
@@ -21,6 +22,11 @@
   display: flex;
   pointer-events: none;
   will-change: transform;
+}
+
+/* Pins stand in front of dots. */
+.maplibregl-marker-anchor-bottom {
+  z-index: 1;
 }
 
 .maplibregl-interactive {

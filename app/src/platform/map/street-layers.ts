@@ -1,9 +1,10 @@
 import type {
-  CircleLayerSpecification,
   ExpressionSpecification,
   LayerSpecification,
+  SymbolLayerSpecification,
 } from 'maplibre-gl';
 import type { Theme } from '@/ui/theme';
+import { spot } from './spots';
 
 type Colors = Theme['colors'];
 
@@ -70,36 +71,27 @@ export const streetLayers = (colors: Colors): LayerSpecification[] => [
 ];
 
 type Selection = Pick<
-  CircleLayerSpecification,
+  SymbolLayerSpecification,
   'id' | 'source' | 'source-layer' | 'minzoom' | 'filter'
 >;
 
-export const placeLayers = (
-  colors: Colors,
-  { id, ...selection }: Selection,
-): LayerSpecification[] => [
-  {
-    ...selection,
-    id: `${id}-dots`,
-    type: 'circle',
-    paint: { 'circle-color': colors.outline, 'circle-radius': 2.5 },
+/** A place's dot and name show together, or not at all. */
+export const placeLayer = (colors: Colors, selection: Selection): LayerSpecification => ({
+  ...selection,
+  type: 'symbol',
+  layout: {
+    'icon-image': spot(6, 2.5, colors.outline),
+    'icon-padding': 0,
+    'text-field': ['get', 'name'],
+    'text-font': FONT.strong,
+    'text-size': 12,
+    'text-max-width': 8,
+    'text-variable-anchor': ['top', 'left', 'right', 'bottom'],
+    'text-radial-offset': 0.55,
+    'text-justify': 'auto',
   },
-  {
-    ...selection,
-    id: `${id}-names`,
-    type: 'symbol',
-    layout: {
-      'text-field': ['get', 'name'],
-      'text-font': FONT.strong,
-      'text-size': 12,
-      'text-max-width': 9,
-      'text-variable-anchor': ['top', 'left', 'right', 'bottom'],
-      'text-radial-offset': 0.55,
-      'text-justify': 'auto',
-    },
-    paint: lettering(colors, colors.muted),
-  },
-];
+  paint: lettering(colors, colors.muted),
+});
 
 export const streetNameLayers = (colors: Colors): LayerSpecification[] => [
   {
@@ -129,15 +121,15 @@ export const streetNameLayers = (colors: Colors): LayerSpecification[] => [
     },
     paint: lettering(colors, colors.muted),
   },
-  ...placeLayers(colors, {
+  placeLayer(colors, {
     ...from('venues', 'poi'),
     minzoom: 16,
     filter: isClass('bar', 'beer', 'restaurant', 'gym'),
   }),
-  ...placeLayers(colors, {
+  placeLayer(colors, {
     ...from('cafes', 'poi'),
     minzoom: 15,
     filter: isClass('cafe', 'museum'),
   }),
-  ...placeLayers(colors, { ...from('parks', 'poi'), minzoom: 14, filter: isClass('park') }),
+  placeLayer(colors, { ...from('parks', 'poi'), minzoom: 14, filter: isClass('park') }),
 ];

@@ -3,7 +3,6 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { RouteOutput } from '#core/contract/types.ts';
 import type { Point } from '#core/geo.ts';
 import type { Dot } from '#core/presence/contract.ts';
 import { useRead } from '@/data/read';
@@ -15,8 +14,7 @@ import { Empty } from '@/ui/Empty';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
-
-export type Nearby = RouteOutput<'GET /map'>;
+import { isQuiet, type Nearby } from './nearby';
 
 const ROWS = { first: 4, more: 10 };
 
@@ -65,10 +63,10 @@ interface Props {
 }
 
 /** What the map shows, as rows. */
-export function NearbyList({ nearby: { people, moments }, from, untitled }: Props) {
+export function MapList({ nearby, from, untitled }: Props) {
   const { t } = useTranslation();
-  if (people.length + moments.length === 0) {
-    const action = { label: t('map.quiet.host'), href: '/moments/new' };
+  if (isQuiet(nearby)) {
+    const action = { label: t('map.quiet.ideas'), href: '/moments' };
     return (
       <Empty
         icon={Sun}
@@ -84,14 +82,14 @@ export function NearbyList({ nearby: { people, moments }, from, untitled }: Prop
       <Rows
         title={untitled ? undefined : t('map.list.moments')}
         more={t('map.list.moreMoments')}
-        rows={moments.map((moment) => (
+        rows={nearby.moments.map((moment) => (
           <MomentRow key={moment.id} moment={moment} />
         ))}
       />
       <Rows
         title={untitled ? undefined : t('map.list.people')}
         more={t('map.list.morePeople')}
-        rows={people.map((dot) => (
+        rows={nearby.people.map((dot) => (
           <DotRow key={dot.id} dot={dot} from={from} />
         ))}
       />
