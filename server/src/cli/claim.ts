@@ -2,7 +2,8 @@ import { existsSync, readFileSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Database } from '#server/db/database.ts';
-import { keysOf, recordedSecret, WRONG_SECRET } from '#server/keyring.ts';
+import { hashAddress } from '#server/features/auth/address.ts';
+import { deriveKeys, keysOf, recordedSecret, WRONG_SECRET } from '#server/keyring.ts';
 import { OperatorError } from '#server/operator-error.ts';
 import { migrationsNamed } from '#server/ops/backup/schema.ts';
 import { appliedMigrations, hasTable } from '#server/ops/stored-schema.ts';
@@ -24,6 +25,19 @@ function checkPurpose(purpose: Purpose, marked: string | undefined, what: string
   );
 }
 
+/** A town of release 0.1.0 has no record of its secret. Only a hash that it made can tell. */
+async function couldBeItsSecret({ read }: Database, secret: string | undefined) {
+  if (!secret) return false;
+  const latest = await read
+    .selectFrom('reports')
+    .innerJoin('members', 'members.key', 'targetKey')
+    .select(['address', 'targetHash'])
+    .orderBy('reports.key', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return !latest || latest.targetHash === hashAddress({ keys: deriveKeys(secret) }, latest.address);
+}
+
 /** Refuses the data of the other command, of a later release or of another secret. Changes none. */
 export async function checkData(settings: Settings, purpose: Purpose) {
   checkPurpose(purpose, readMark(markOf(settings)), `The folder ${settings.DATA_DIR}`, 'DATA_DIR');
@@ -37,8 +51,9 @@ export async function checkData(settings: Settings, purpose: Purpose) {
 
     const secret = findSecret(settings);
     const recorded = (await hasTable(db, 'secret')) && (await recordedSecret(db.read));
-    // A town of release 0.1.0 has a secret, but no record of which.
-    const fits = recorded ? await keysOf(db.read, secret) : !claimed || secret;
+    const fits = recorded
+      ? await keysOf(db.read, secret)
+      : !claimed || (await couldBeItsSecret(db, secret));
     if (!fits) throw new OperatorError(WRONG_SECRET);
   });
 }

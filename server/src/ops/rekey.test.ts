@@ -1,5 +1,6 @@
 import { HOUR } from '#core/time.ts';
 import { startWorld } from '#dev/testing/world.ts';
+import { checkData, claimData } from '#server/cli/claim.ts';
 import { transact } from '#server/events/change.ts';
 import { deleteAccount } from '#server/features/account/deletion.ts';
 import { openKeyring } from '#server/keyring.ts';
@@ -50,6 +51,18 @@ test("a secret that is not the town's opens nothing", async () => {
   const { db, settings, keys } = world.ctx;
   expect(await openKeyring(db, settings)).toEqual(keys);
   await expect(openKeyring(db, { ...settings, SECRET: newSecret() })).rejects.toThrow('Set SECRET');
+});
+
+test('a town with no record of its secret tells a wrong one by its reports', async () => {
+  const { db, settings } = world.ctx;
+  using _lock = await claimData(settings, 'serve');
+  await db.write((sql) => sql.deleteFrom('secret').execute());
+
+  await checkData(settings, 'serve');
+  await expect(checkData({ ...settings, SECRET: newSecret() }, 'serve')).rejects.toThrow(
+    'Set SECRET',
+  );
+  await openKeyring(db, settings);
 });
 
 test('each change of secret ends every sign-in and keeps every suspension', async () => {
