@@ -81,7 +81,7 @@ test('init writes private settings that doctor accepts, and never overwrites the
   await machine.run([
     'init',
     '--url',
-    'http://localhost',
+    'http://localhost/',
     '--smtp',
     machine.mail.url,
     '--from',
@@ -89,6 +89,7 @@ test('init writes private settings that doctor accepts, and never overwrites the
   ]);
   const written = await readFile(file, 'utf8');
   expect(written).toMatch(/^SECRET=[\w-]{43}$/m);
+  expect(written).toContain('PUBLIC_URL=http://localhost\n');
   expect((await stat(file)).mode & 0o777).toBe(0o600);
 
   expect(await machine.run(['doctor', '--mail-to', 'ana@example.org'])).toMatchObject({ code: 0 });

@@ -59,9 +59,10 @@ export async function init(given: Answers) {
       process.env[name] ??
       (terminal && (await ask(terminal, name, question))) ??
       '';
-    readSettings({ [name]: value });
+    // Caddy reads this file too, and after a final slash it would serve that one path.
+    const { PUBLIC_URL: origin } = readSettings({ [name]: value });
     if (!value) skipped.push(name);
-    sections.push(`# ${question}\n${line(name, value)}`);
+    sections.push(`# ${question}\n${line(name, origin ?? value)}`);
   }
   sections.push(
     '# The reverse proxy that adds HTTPS. Only it may say which address a request came from.\nTRUST_PROXY=loopback',
