@@ -84,6 +84,7 @@ test('the next member to use a device is told, too, what hosting reveals', async
   await button(sheet(page), 'Sign out').click();
 
   const { address } = await (await member('Ana')).call('GET /me');
+  await world.advance(MINUTE);
   await (await askForCode(page, address)).fill(world.outbox.codeSentTo(address));
   await tab(page, 'Moments').click();
   await hostLunch();

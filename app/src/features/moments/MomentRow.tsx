@@ -42,18 +42,18 @@ export function MomentRow({ moment, underDay, ...row }: Props) {
   );
   return (
     <Row title={title} leading={picture} href={`/moments/${moment.id}`} trailing={false} {...row}>
-      <Stack row wrap gap="sm" style={styles.when}>
-        <Text variant="label" color={over ? 'muted' : 'amber'} style={styles.start}>
-          {start}
-        </Text>
-        <StatusTag moment={moment} />
-      </Stack>
+      <Text variant="label" color={over ? 'muted' : 'amber'}>
+        {start}
+      </Text>
       {!!placeName && (
         <Text variant="small" color="muted">
           {placeName}
         </Text>
       )}
-      {!over && <Seats moment={moment} />}
+      <Stack row wrap gap="sm" style={styles.state}>
+        {!over && <Seats moment={moment} />}
+        <StatusTag moment={moment} />
+      </Stack>
     </Row>
   );
 }
@@ -68,6 +68,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.paper,
     borderRadius: radius.round,
   },
-  when: { rowGap: 2 },
-  start: { flexShrink: 1 },
+  state: { marginTop: 2 },
 }));

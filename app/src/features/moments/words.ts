@@ -4,8 +4,6 @@ import { HOUR } from '#core/time.ts';
 import { useNow } from '@/data/now';
 import { capitalize, clockTime, when } from '@/i18n/times';
 
-export const titleOf = ({ title }: Moment) => title;
-
 /** "19:00–21:00". */
 export const hoursOf = ({ startsAt, endsAt, timeZone }: Moment) =>
   `${clockTime(startsAt, timeZone)}–${clockTime(endsAt, timeZone)}`;

@@ -96,7 +96,7 @@ export const moments = {
     descriptionExample: 'We meet at the north gate. Bring water.',
     descriptionHints: {
       public:
-        'Anyone with the link can read it. If you dropped a pin, only the guests you accept or invite can, so that it doesn’t give the spot away.',
+        'Anyone who sees the Moment or its link can read it. If you dropped a pin, only the guests you accept or invite can, so that it doesn’t give the spot away.',
       invite: 'Only the Connections you invite can read it.',
     },
     place: 'Place',

@@ -101,7 +101,7 @@ export const moments: Translation<typeof english> = {
     descriptionExample: 'Rendez-vous à l’entrée nord. Prévoyez de l’eau.',
     descriptionHints: {
       public:
-        'Toute personne qui a le lien peut la lire. Si vous avez placé un repère, elle est réservée aux personnes acceptées ou invitées, pour ne pas dévoiler le lieu.',
+        'Toute personne qui voit le Moment ou son lien peut la lire. Si vous avez placé un repère, elle est réservée aux personnes acceptées ou invitées, pour ne pas dévoiler le lieu.',
       invite: 'Seuls les contacts que vous invitez peuvent la lire.',
     },
     place: 'Lieu',

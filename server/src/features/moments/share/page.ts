@@ -89,8 +89,9 @@ function nextStep(moment: Shared, language: Language) {
 export function momentPage(moment: Shared, language: Language, site: Site) {
   const { title, description, activity, startsAt, endsAt, timeZone, town } = moment;
   const [start, end] = [toWallTime(startsAt, timeZone), toWallTime(endsAt, timeZone)];
+  const over = ending(moment, language);
   const day = new Date(startsAt).toLocaleString(LOCALES[language], { dateStyle: 'full', timeZone });
-  const body = html`<div class="poster ${ending(moment, language) && 'over'}">
+  const body = html`<div class="poster ${over && 'over'}">
       ${posterSvg(activity, skyAt(start.time))}
     </div>
     <div class="moment">
@@ -102,7 +103,10 @@ export function momentPage(moment: Shared, language: Language, site: Site) {
       </p>
       <p class="fact">
         <span class="tile pin"></span>
-        <span><strong>${town}</strong> <span class="soft">${TEXTS[language].place}</span></span>
+        <span
+          ><strong>${town}</strong>
+          <span class="soft">${!over && TEXTS[language].place}</span></span
+        >
       </p>
       ${description && html`<p class="description" dir="auto">${description}</p>`}
       ${nextStep(moment, language)}
