@@ -1,45 +1,82 @@
 import { MINUTE } from '#core/time.ts';
+import { say } from '#dev/testing/acts.ts';
+import { accessFaults } from './gallery/faults.ts';
 import { button, heading, link, radio, sheet, shown } from './harness/locators.ts';
 import { expect, test } from './harness/test.ts';
 
-test('a report offers to block, a moderator suspends, and the block can be undone', async ({
+test('someone who writes and then blocks is reported, suspended, told why and reinstated', async ({
   world,
   member,
   open,
 }) => {
   const [ana, ben, mia] = [
     await member('Ana'),
-    await member('Ben', { bio: 'Buy my coins' }),
+    await member('Ben'),
     await member('Mia', { moderator: true }),
   ];
-  await world.connect(ana, ben);
+  const { threadId } = await world.connect(ana, ben);
+  await say(ana, threadId, 'No, thank you');
+  await say(ben, threadId, 'You will regret this');
+  await ben.call('PUT /people/:id/block', { params: { id: ana.id } });
 
-  const page = await open(ana, `/people/${ben.id}`);
+  const page = await open(ana, `/chats/${threadId}`);
   await button(page, 'Block or report').click();
   await button(sheet(page), 'Report').click();
   await button(page, 'Send report').click();
   await expect(shown(page, 'Choose a reason.')).toBeVisible();
-  await radio(page, 'Fake profile').click();
-  await page.getByLabel('Anything to add?').fill('He only sells things');
+  await radio(page, 'Harassment').click();
+  await page.getByLabel('Anything to add?').fill('He scares me');
   await button(page, 'Send report').click();
   await button(sheet(page), 'Block').click();
-  await expect(shown(page, 'You blocked Ben')).toBeVisible();
+  await expect(shown(page, 'You blocked this member').first()).toBeVisible();
 
   await page.goto('/settings/blocked');
-  await button(page, 'Unblock').click();
+  await expect(button(page, 'Report B.')).toBeVisible();
+  await button(page, 'Unblock B.').click();
   await button(sheet(page), 'Unblock').click();
   await expect(heading(page, 'You have blocked nobody')).toBeVisible();
 
-  const bens = await open(ben, '/settings');
+  const bens = await open(ben, '/report');
+  await expect(button(bens, 'A.')).toBeVisible();
   const desk = await open(mia, '/moderation');
-  await link(desk, /Fake profile/).click();
-  await expect(shown(desk, 'Buy my coins')).toBeVisible();
-  await expect(shown(desk, 'He only sells things')).toBeVisible();
+  await link(desk, /Harassment.*He scares me/).click();
+  await expect(shown(desk, 'No, thank you')).toBeVisible();
+  await expect(shown(desk, 'You will regret this')).toBeVisible();
   await button(desk, 'Suspend').click();
-  await desk.getByLabel('Reason, which the member will read').fill('Advertising');
+  await desk.getByLabel('Reason, which the member will read').fill('Threats');
   await button(sheet(desk), 'Suspend').click();
-  await expect(button(desk, 'Reinstate')).toBeVisible();
-  await expect(button(bens, 'Get a code')).toBeVisible();
+  await expect(bens.getByRole('alert').filter({ hasText: /suspended.*Threats/ })).toBeVisible();
+
+  await button(desk, 'Back').click();
+  await button(desk, 'Find a member').click();
+  await desk.getByLabel('Address, number or link').fill(ben.email);
+  await desk.getByLabel('Why, for the log').fill('He appealed');
+  await button(desk, 'Find').click();
+  await button(desk, 'Reinstate').click();
+  await desk.getByLabel('Reason, which the member will read').fill('A last chance');
+  await button(sheet(desk), 'Reinstate').click();
+  await expect(button(desk, 'Suspend')).toBeVisible();
+});
+
+test('the public pages pass axe and fit a small dark screen, in French', async ({
+  world,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await page.emulateMedia({ colorScheme: 'dark' });
+  async function expectSound() {
+    expect(await accessFaults(page)).toEqual([]);
+    expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
+  }
+  await page.goto(`${world.url}/legal/privacy?lang=fr`);
+  await expectSound();
+  await link(page, 'Supprimer un compte').click();
+  await page.getByRole('textbox').fill('ana@example.org');
+  await button(page, 'Recevoir un code').click();
+  await page.getByLabel('Le code envoyé').fill('1');
+  await button(page, /Supprimer/).click();
+  await expect(page.getByRole('alert')).toHaveText(/Ce n’est pas le code/);
+  await expectSound();
 });
 
 test('a member sees themselves as others do, ends a sign-in, takes their data and leaves', async ({

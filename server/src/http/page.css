@@ -135,15 +135,6 @@ input[aria-invalid='true'] {
 .button.danger {
   background: var(--danger);
 }
-.tag {
-  display: inline-block;
-  margin-bottom: 12px;
-  padding: 4px 12px;
-  border-radius: 16px;
-  background: #f2a33a;
-  color: #1f2430;
-  font-weight: 700;
-}
 .soft {
   color: var(--soft);
 }

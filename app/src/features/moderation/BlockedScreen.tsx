@@ -45,7 +45,13 @@ function BlockedRow({ block, onReport }: { block: Blocked; onReport: () => void 
             label={t('moderation.report.title.person', { name })}
             onPress={onReport}
           />
-          <Button small kind="secondary" label={label} onPress={unblock} />
+          <Button
+            small
+            kind="secondary"
+            label={label}
+            spokenLabel={`${label} ${name}`}
+            onPress={unblock}
+          />
         </>
       }
     >

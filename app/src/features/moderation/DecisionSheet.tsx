@@ -1,12 +1,11 @@
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ModeratorAction } from '#core/moderation/reports.ts';
 import { act } from '@/data/act';
-import { readKept, useDraft } from '@/data/kept';
 import { Button } from '@/ui/Button';
 import { TextField } from '@/ui/form';
 import { Sheet } from '@/ui/Sheet';
 import { toast } from '@/ui/toast';
+import { useDraftForm } from '@/ui/use-draft-form';
 import { useSubmit } from '@/ui/use-submit';
 
 export interface Decision {
@@ -25,15 +24,15 @@ const isSanction = (action: ModeratorAction) => action !== 'dismiss' && action !
 
 export function DecisionSheet({ reportId: id, action, photoId, name, onClose }: Props) {
   const { t } = useTranslation();
-  const draftKey = `decision:${id}:${action}`;
-  const form = useForm({ defaultValues: readKept<{ reason: string }>(draftKey) ?? { reason: '' } });
-  const draft = useDraft(draftKey, form);
+  const { form, discard } = useDraftForm(`decision:${id}:${action}`, {
+    defaultValues: { reason: '' },
+  });
   const { submit, busy } = useSubmit(form, async ({ reason }) => {
     await act('POST /moderation/reports/:id/actions', {
       params: { id },
       body: { action, photoId, reason },
     });
-    draft.discard();
+    discard();
     onClose();
     toast(t(`moderation.actions.${action}.done`));
   });

@@ -1,23 +1,18 @@
 import { router } from 'expo-router';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { act } from '@/data/act';
-import { readKept, useDraft } from '@/data/kept';
 import { Button } from '@/ui/Button';
 import { TextField } from '@/ui/form';
 import { Sheet } from '@/ui/Sheet';
+import { useDraftForm } from '@/ui/use-draft-form';
 import { useSubmit } from '@/ui/use-submit';
-
-const DRAFT = 'look-up';
-const BLANK = { who: '', note: '' };
 
 export function LookUpSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const form = useForm({ defaultValues: readKept<typeof BLANK>(DRAFT) ?? BLANK });
-  const draft = useDraft(DRAFT, form);
+  const { form, discard } = useDraftForm('look-up', { defaultValues: { who: '', note: '' } });
   const { submit, busy } = useSubmit(form, async (body) => {
     const { id } = await act('POST /moderation/reports', { body });
-    draft.discard();
+    discard();
     onClose();
     router.push(`/moderation/${id}`);
   });

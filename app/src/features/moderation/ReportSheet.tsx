@@ -1,11 +1,11 @@
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { QUOTED_MESSAGES, REPORT_REASONS, type ReportReason } from '#core/moderation/reports.ts';
-import { readKept, useDraft } from '@/data/kept';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { ChoiceField, TextField } from '@/ui/form';
 import { Sheet } from '@/ui/Sheet';
+import { useDraftForm } from '@/ui/use-draft-form';
 import { useSubmit } from '@/ui/use-submit';
 import { report, type Reportable } from './subject';
 
@@ -23,15 +23,15 @@ interface Values {
 export function ReportSheet({ subject, onSent, onClose }: Props) {
   const { t } = useTranslation();
   const about = subject.kind === 'message' || subject.kind === 'moment' ? subject.kind : 'person';
-  const draftKey = `report:${subject.id}`;
-  const form = useForm({ defaultValues: readKept<Values>(draftKey) ?? { reason: null, note: '' } });
+  const { form, discard } = useDraftForm<Values>(`report:${subject.id}`, {
+    defaultValues: { reason: null, note: '' },
+  });
   const { control } = form;
-  const draft = useDraft(draftKey, form);
   const chosen = useWatch({ control, name: 'reason' });
   const { submit, busy } = useSubmit(form, async ({ reason, note }) => {
     if (!reason) return form.setError('reason', { message: 'choose_reason' });
     await report(subject, { reason, note });
-    draft.discard();
+    discard();
     onSent();
   });
 

@@ -16,23 +16,8 @@ import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
+import { underHeadings } from '@/ui/under-headings';
 import { SafetySheet } from './SafetySheet';
-
-function AcquaintanceRow({ who, onPress }: { who: Acquaintance; onPress: () => void }) {
-  const { t } = useTranslation();
-  const now = useNow();
-  const { name, photoUrl, moment, day } = who;
-  const title = moment && (moment.title ?? t(`moments.activities.${moment.activity}`));
-  return (
-    <Row
-      leading={<Avatar url={photoUrl} initial={initialOf(name)} size={44} />}
-      title={name}
-      subtitle={title ? `${title} · ${dayName(day, now)}` : t('moderation.someone.direct')}
-      trailing={<Icon icon={Flag} color="muted" />}
-      onPress={onPress}
-    />
-  );
-}
 
 /** Everyone the member has dealt with, or those of one Moment, whether or not they are in sight. */
 export function ReportSomeoneScreen() {
@@ -40,11 +25,17 @@ export function ReportSomeoneScreen() {
   const { moment: momentId } = useLocalSearchParams<{ moment?: string }>();
   const pages = usePages('GET /acquaintances', { query: { momentId } }, { staleTime: 0 });
   const contact = useRead('GET /server').data?.contact;
+  const now = useNow();
   const [chosen, choose] = useState<Acquaintance>();
   const elsewhere = [
     t('moderation.someone.elsewhere'),
     contact && t('moderation.someone.write', { contact }),
   ].join(' ');
+
+  function whereMet({ moment, day }: Acquaintance) {
+    if (!moment) return t('moderation.someone.direct');
+    return `${moment.title ?? t(`moments.activities.${moment.activity}`)} · ${dayName(day, now)}`;
+  }
 
   return (
     <Screen
@@ -55,7 +46,14 @@ export function ReportSomeoneScreen() {
       <List
         pages={pages}
         keyOf={({ id }) => id}
-        renderItem={(who) => <AcquaintanceRow who={who} onPress={() => choose(who)} />}
+        renderItem={underHeadings(pages.items, whereMet, (who) => (
+          <Row
+            leading={<Avatar url={who.photoUrl} initial={initialOf(who.name)} size={40} />}
+            title={who.name}
+            trailing={<Icon icon={Flag} color="muted" />}
+            onPress={() => choose(who)}
+          />
+        ))}
         header={<Text color="muted">{t('moderation.someone.how')}</Text>}
         footer={
           <Text variant="small" color="muted" selectable style={{ padding: space.lg }}>

@@ -59,16 +59,12 @@ function Steps({ subject, onClose, onBlocked, children }: Props) {
           <Row
             icon={Flag}
             title={t('moderation.report.action')}
-            subtitle={t('moderation.report.hint')}
-            spokenLabel={t('moderation.report.action')}
             onPress={() => setStep('report')}
           />
           <Row
             icon={Ban}
             tone="danger"
             title={t('moderation.block.action')}
-            subtitle={t('moderation.block.hint', { name })}
-            spokenLabel={t('moderation.block.action')}
             onPress={() => setStep('block')}
           />
         </Card>

@@ -10,7 +10,6 @@ export const moderation = {
   },
   report: {
     action: 'Report',
-    hint: 'Tell the moderators, in confidence.',
     title: {
       person: 'Report {{name}}',
       message: 'Report this message',
@@ -35,7 +34,6 @@ export const moderation = {
   block: {
     action: 'Block',
     title: 'Block {{name}}?',
-    hint: 'You and {{name}} no longer see each other.',
     also: 'Block {{name}} as well?',
     what: 'You will no longer see each other anywhere. Any Connection or chat between you ends, and each of you leaves the other’s coming Moments. They are not told.',
     done: 'You blocked {{name}}',
@@ -46,7 +44,7 @@ export const moderation = {
   },
   someone: {
     title: 'Report someone',
-    how: 'You can report or block anyone you shared a chat or a Moment with, even if they have left. Those you no longer see show as an initial.',
+    how: 'You can report or block anyone you shared a chat or a Moment with, even if they have left. Someone you can no longer see is listed by their initial.',
     direct: 'Direct chat',
     none: 'Nobody here yet',
     elsewhere: 'For anyone else, use the flag on their profile.',

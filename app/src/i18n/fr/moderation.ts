@@ -13,7 +13,6 @@ export const moderation: Translation<typeof english> = {
   },
   report: {
     action: 'Signaler',
-    hint: 'Prévenez la modération, en toute discrétion.',
     title: {
       person: 'Signaler {{name}}',
       message: 'Signaler ce message',
@@ -38,7 +37,6 @@ export const moderation: Translation<typeof english> = {
   block: {
     action: 'Bloquer',
     title: 'Bloquer {{name}}\u00a0?',
-    hint: 'Vous et {{name}} ne vous verrez plus.',
     also: 'Bloquer aussi {{name}}\u00a0?',
     what: 'Vous ne vous verrez plus nulle part. Tout contact ou toute discussion entre vous prendra fin, et chacun quittera les prochains Moments de l’autre. Cette personne n’en sera pas avertie.',
     done: 'Vous avez bloqué {{name}}',

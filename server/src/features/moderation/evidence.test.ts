@@ -1,10 +1,11 @@
+import { offset } from '#core/geo.ts';
 import { SECOND } from '#core/time.ts';
 import { say } from '#dev/testing/acts.ts';
 import { directChat, groupChat } from '#dev/testing/chats.ts';
 import { hostMoment } from '#dev/testing/moments.ts';
-import { block } from '#dev/testing/privacy/relationships.ts';
+import { beFree, block } from '#dev/testing/privacy/relationships.ts';
 import { deskOf } from '#dev/testing/reports.ts';
-import { useWorld } from '#dev/testing/world.ts';
+import { PARIS, useWorld } from '#dev/testing/world.ts';
 
 const world = useWorld();
 let moderator;
@@ -132,6 +133,18 @@ test('a host who blocks a guest stays listed, without the title of the Moment th
   expect(await moments()).toMatchObject(Array(2).fill({ title: 'Coffee by the river' }));
   await block(host, ann);
   expect(await moments()).toEqual(Array(2).fill({ id, activity: 'coffee' }));
+});
+
+test('whoever sends a "Meet now" and then blocks can be reported', async () => {
+  const [ann, bob] = [await world.member(), await world.member({ firstName: 'Bob' })];
+  for (const member of [ann, bob]) {
+    await member.ping(offset(PARIS, member === ann ? 0 : 400, 0));
+    await beFree(member);
+  }
+  await bob.call('POST /free/:id/meet', { params: { id: ann.id }, body: {} });
+  await block(bob, ann);
+  const [{ id }] = await acquaintancesOf(ann);
+  expect((await moderator.report(ann, 'acquaintances', id)).evidence).toEqual({ name: 'B.' });
 });
 
 test('neither the list nor blocking back tells a blocked member where the blocker has gone since', async () => {
