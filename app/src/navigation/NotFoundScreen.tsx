@@ -5,7 +5,7 @@ import { Gone } from '@/ui/Unloaded';
 export function NotFoundScreen() {
   const { t } = useTranslation();
   return (
-    <Screen title={t('common.appName')}>
+    <Screen title={t('common.notFound')} back="/">
       <Gone />
     </Screen>
   );

@@ -56,7 +56,7 @@ export function CrossingsScreen() {
       title={t('common.tabs.crossings')}
       actions={
         <>
-          <IconButton icon={BookOpen} label={t('settings.rows.history')} href="/history" />
+          <IconButton icon={BookOpen} label={t('history.title')} href="/history" />
           <InboxButton />
         </>
       }

@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,7 @@ import { useRead } from '@/data/read';
 import { YesOrNo } from '@/features/requests/YesOrNo';
 import { when } from '@/i18n/times';
 import { Button } from '@/ui/Button';
+import { openScreen } from '@/ui/open-screen';
 import { Row } from '@/ui/Row';
 
 type Props = NonNullable<FreeMember['meeting']> & { name: string };
@@ -26,7 +27,7 @@ export function Meeting({ momentId, state, name }: Props) {
   useEffect(() => {
     if (!chat || !unanswered.current) return;
     unanswered.current = false;
-    if (focused) router.push(chat);
+    if (focused) openScreen(chat);
   }, [chat, focused]);
 
   if (!moment) return null;

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Hand from 'lucide-react-native/icons/hand';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
@@ -26,11 +25,7 @@ export function PersonAction({ person }: { person: PersonDetail }) {
 
   if (person.connected) {
     return (
-      <Button
-        icon={MessageCircle}
-        label={t('people.message')}
-        onPress={() => router.push(`/chats/${person.threadId}`)}
-      />
+      <Button icon={MessageCircle} label={t('people.message')} href={`/chats/${person.threadId}`} />
     );
   }
   if (requestId) {

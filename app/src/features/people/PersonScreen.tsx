@@ -62,7 +62,8 @@ export function PersonScreen() {
   return (
     <Screen
       refreshable
-      title={t('people.title')}
+      title={read.data ? nameOf(read.data) : t('people.title')}
+      heading={read.data && null}
       back="/crossings"
       actions={
         other && (
@@ -73,7 +74,12 @@ export function PersonScreen() {
     >
       <Loaded read={read}>
         {(person) => (
-          <ProfileView person={person} viewerInterests={other && me.interests} occasion={occasion}>
+          <ProfileView
+            person={person}
+            viewerInterests={other && me.interests}
+            occasion={occasion}
+            nameLevel={1}
+          >
             {other &&
               (other.connected ? (
                 <RemoveConnection person={other} />

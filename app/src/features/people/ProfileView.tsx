@@ -15,6 +15,7 @@ import { Portrait } from './Portrait';
 import { ageOf } from './words';
 
 interface Props extends ComponentProps<typeof AboutSections> {
+  nameLevel?: 1 | 2;
   /** A reveal to celebrate. */
   occasion?: string;
   /** What follows the fields. In a wide window, both then stand beside the photo. */
@@ -22,7 +23,7 @@ interface Props extends ComponentProps<typeof AboutSections> {
 }
 
 /** Shows whichever fields the server revealed. */
-export function ProfileView({ person, viewerInterests, occasion, children }: Props) {
+export function ProfileView({ person, viewerInterests, nameLevel = 2, occasion, children }: Props) {
   const { t } = useTranslation();
   const beside = useWide() && !!children;
   const { connected, crossings } = person;
@@ -32,7 +33,7 @@ export function ProfileView({ person, viewerInterests, occasion, children }: Pro
       <Stack style={beside && styles.side}>
         <Portrait person={person} occasion={occasion} />
         <View>
-          <Text variant="display" level={2} center>
+          <Text variant="display" level={nameLevel} center>
             {nameOf(person)}
           </Text>
           <Text color="muted" center>

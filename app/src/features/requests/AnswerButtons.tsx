@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { nameOf } from '#core/people/names.ts';
 import type { IncomingRequest } from '#core/requests/contract.ts';
 import { act } from '@/data/act';
 import { useFirstTime } from '@/features/moments/use-first-time';
+import { openScreen } from '@/ui/open-screen';
 import { toast } from '@/ui/toast';
 import { YesOrNo } from './YesOrNo';
 
@@ -22,9 +22,9 @@ export function AnswerButtons({
     const { threadId } = await act('POST /requests/:id/accept', input);
     const chat = {
       label: t('moments.actions.chat'),
-      onPress: () => router.push(`/chats/${threadId}`),
+      onPress: () => openScreen(`/chats/${threadId}`),
     };
-    if (kind === 'unlock') router.push(`/people/${person.id}`);
+    if (kind === 'unlock') openScreen(`/people/${person.id}`);
     else if (threadId && moment?.meetNow) chat.onPress();
     else toast(t(`requests.accepted.${kind}`, { name }), { action: threadId ? chat : undefined });
   }

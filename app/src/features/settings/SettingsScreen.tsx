@@ -39,9 +39,9 @@ const GROUPS = [
   {
     name: 'activity',
     rows: [
-      { title: 'settings.rows.history', icon: BookOpen, href: '/history' },
-      { title: 'settings.rows.notifications', icon: Bell, href: '/settings/notifications' },
-      { title: 'settings.rows.alerts', icon: Radar, href: '/settings/alerts' },
+      { title: 'history.title', icon: BookOpen, href: '/history' },
+      { title: 'notifications.settings', icon: Bell, href: '/settings/notifications' },
+      { title: 'moments.alerts.title', icon: Radar, href: '/settings/alerts' },
     ],
   },
   {

@@ -9,6 +9,7 @@ export const common = {
   save: 'Save',
   skipList: 'Skip the list',
   loading: 'Loading',
+  notFound: 'Page not found',
   notLoaded: 'This didn’t load',
   offlineNotice: 'You’re offline. Showing what was saved.',
   increase: '{{label}}: more',

@@ -5,11 +5,6 @@ export const settings = {
     activity: 'Activity',
     account: 'Account',
   },
-  rows: {
-    history: 'History',
-    notifications: 'Notification settings',
-    alerts: 'Moments near me',
-  },
   legal: {
     terms: 'Terms',
     privacy: 'Privacy policy',

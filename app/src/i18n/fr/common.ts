@@ -12,6 +12,7 @@ export const common: Translation<typeof english> = {
   save: 'Enregistrer',
   skipList: 'Passer la liste',
   loading: 'Chargement',
+  notFound: 'Page introuvable',
   notLoaded: 'Le chargement a échoué',
   offlineNotice: 'Hors ligne. Ces données peuvent dater.',
   increase: '{{label}}\u00a0: plus',

@@ -8,11 +8,6 @@ export const settings: Translation<typeof english> = {
     activity: 'Activité',
     account: 'Compte',
   },
-  rows: {
-    history: 'Historique',
-    notifications: 'Réglages des notifications',
-    alerts: 'Moments près de moi',
-  },
   legal: {
     terms: 'Conditions',
     privacy: 'Confidentialité',
