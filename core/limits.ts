@@ -11,16 +11,8 @@ export const LIMITS = {
   pageSize: 30,
   photo: { bytes: 25 * MIB, pixels: 70_000_000, perMember: 6 },
   age: { min: 18, max: 120 },
-  /** In characters as people count them. */
-  text: {
-    firstName: 40,
-    bio: 300,
-    title: 60,
-    description: 500,
-    placeName: 80,
-    message: 1000,
-    note: 1000,
-  },
+  /** In characters as people count them. A profile's limits are in `profile/about.ts`. */
+  text: { title: 60, description: 500, placeName: 80, message: 1000, note: 1000 },
   socket: { frameBytes: 16 * KIB, perMember: 10, heartbeatMs: 25 * SECOND, backlogBytes: MIB },
 } as const;
 

@@ -4,6 +4,7 @@ import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 import { offset } from '#core/geo.ts';
 import { LIMITS, RATES } from '#core/limits.ts';
+import { ABOUT } from '#core/profile/about.ts';
 import { HOUR, toInstant } from '#core/time.ts';
 import { host, say } from '#dev/testing/acts.ts';
 import { startMachine } from '#dev/testing/machine.ts';
@@ -91,9 +92,8 @@ test('a text or a list past its limit is refused by name, and nothing is stored'
   const edit = (body) => member.call('PATCH /moments/:id', { params: moment, body });
   const reporter = await server.member();
   const writers = {
-    firstName: (firstName) => profile({ firstName }),
-    bio: (bio) => profile({ bio }),
     title: (title) => edit({ title }),
+    description: (description) => edit({ description }),
     placeName: (placeName) => edit({ placeName }),
     message: (body) => say(member, moment.threadId, body),
     note: (note) =>
@@ -102,13 +102,19 @@ test('a text or a list past its limit is refused by name, and nothing is stored'
         body: { reason: 'other', note },
       }),
   };
-  for (const [name, most] of Object.entries(LIMITS.text)) {
+  const limits = { ...LIMITS.text };
+  for (const [name, { kind, most }] of Object.entries(ABOUT)) {
+    if (kind !== 'name' && kind !== 'text') continue;
+    limits[name] = most;
+    writers[name] = (text) => profile({ [name]: text });
+  }
+  for (const [name, most] of Object.entries(limits)) {
     await writers[name](family.repeat(most));
     for (const text of [family.repeat(most + 1), `e${'\u0301'.repeat(20_000)}`]) {
       expect(Object.values((await refusalOf(writers[name](text))).fields)).toEqual(['too_long']);
     }
   }
-  expect(await member.call('GET /me')).toMatchObject({ bio: family.repeat(LIMITS.text.bio) });
+  expect(await member.call('GET /me')).toMatchObject({ bio: family.repeat(ABOUT.bio.most) });
 
   const pings = Array(LIMITS.pingBatch + 1).fill({ ...PARIS, recordedAt: toInstant(Date.now()) });
   expect(await refusalOf(member.call('POST /pings', { body: { pings } }))).toMatchObject({
