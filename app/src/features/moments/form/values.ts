@@ -5,7 +5,7 @@ import { ACTIVITIES } from '#core/moments/activities.ts';
 import { ACCEPTANCES, AUDIENCES, SPOTS } from '#core/moments/capacity.ts';
 import type { Moment, MomentDraft, Venue } from '#core/moments/contract.ts';
 import { startProblem, TIMING, type Span } from '#core/moments/timing.ts';
-import { fromWallTime, toWallTime, type WallTime } from '#core/moments/wall-time.ts';
+import { fromWallTime, type WallTime } from '#core/moments/wall-time.ts';
 import { fitsLength } from '#core/text.ts';
 import { MINUTE, toInstant } from '#core/time.ts';
 import type { PickedPlace } from '@/features/places/PinDrop';
