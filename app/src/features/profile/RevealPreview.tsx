@@ -29,9 +29,7 @@ export function RevealPreview() {
                 {nameOf(person)}
               </Text>
               <Text variant="caption" color="muted" center>
-                {person.connected
-                  ? t('people.connected')
-                  : t('crossings.count', { count: person.crossings })}
+                {t('crossings.count', { count: person.crossings })}
               </Text>
             </Stack>
           ))}
