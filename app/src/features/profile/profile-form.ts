@@ -2,21 +2,16 @@ import { array, boolean, mixed, object, string, type Schema } from 'yup';
 import { byField, EMPTY_ABOUT, type About, type Field } from '#core/profile/about.ts';
 import { birthDateProblem } from '#core/profile/age.ts';
 import type { HomeCity, Me } from '#core/profile/contract.ts';
-import { fitsLength, showsSomething } from '#core/text.ts';
+import { showsSomething } from '#core/text.ts';
 import { services } from '@/data/services';
-
-const text = (most: number) =>
-  string()
-    .trim()
-    .defined()
-    .test('length', 'too_long', (value) => fitsLength(value, most));
+import { textRule } from '@/ui/text-rule';
 
 function ruleOf(field: Field): Schema {
   switch (field.kind) {
     case 'name':
-      return text(field.most).test('shown', 'required', showsSomething);
+      return textRule(field.most).test('shown', 'required', showsSomething);
     case 'text':
-      return text(field.most);
+      return textRule(field.most);
     case 'flag':
       return boolean().defined();
     case 'choices':

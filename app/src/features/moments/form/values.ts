@@ -6,9 +6,9 @@ import { ACCEPTANCES, AUDIENCES, SPOTS } from '#core/moments/capacity.ts';
 import type { Moment, MomentDraft, Venue } from '#core/moments/contract.ts';
 import { startProblem, TIMING, type Span } from '#core/moments/timing.ts';
 import { fromWallTime, type WallTime } from '#core/moments/wall-time.ts';
-import { fitsLength } from '#core/text.ts';
 import { MINUTE, toInstant } from '#core/time.ts';
 import type { PickedPlace } from '@/features/places/PinDrop';
+import { textRule } from '@/ui/text-rule';
 import { deviceZone } from '../days';
 
 const HALF_HOUR = 30 * MINUTE;
@@ -28,18 +28,12 @@ export interface MomentValues extends Required<Omit<MomentDraft, keyof Venue | k
   personIds: string[];
 }
 
-const text = (most: number) =>
-  string()
-    .trim()
-    .defined()
-    .test('length', 'too_long', (value) => fitsLength(value, most));
-
 export const momentSchema = (now: () => number): ObjectSchema<MomentValues> =>
   object({
     activity: string().oneOf(ACTIVITIES).required(),
     /** Left empty, the activity's own is used. */
-    title: text(LIMITS.text.title),
-    description: text(LIMITS.text.description),
+    title: textRule(LIMITS.text.title),
+    description: textRule(LIMITS.text.description),
     place: mixed<PickedPlace>().defined().nullable().test('chosen', 'place_required', Boolean),
     start: mixed<WallTime>()
       .defined()
