@@ -13,8 +13,6 @@ import {
 } from './harness/steps.ts';
 import { expect, test } from './harness/test.ts';
 
-test.use({ plainMap: true });
-
 test('check 6: the last spot of an auto Moment is taken, and the next member sees "Full"', async ({
   world,
   member,

@@ -19,8 +19,6 @@ import {
 } from './harness/steps.ts';
 import { expect } from './harness/test.ts';
 
-test.use({ plainMap: true });
-
 async function publishAtNearestCafe(page) {
   await button(page, /^Place,/).click();
   await button(sheet(page), /^Café/).first().click();

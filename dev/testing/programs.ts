@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { existsSync, globSync } from 'node:fs';
+import { existsSync, globSync, readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { fromCondaForge } from '../../bin/cache.js';
 import { findOnPath } from '../../bin/paths.js';
@@ -7,13 +7,23 @@ import { task } from '../../bin/task.js';
 
 export const isRoot = process.getuid?.() === 0;
 
-const hasDebian = () => isRoot && findOnPath('apt-get') !== undefined;
+const hasApt = () => isRoot && findOnPath('apt-get') !== undefined;
+
+/** Ubuntu has apt too, but its Chromium is a snap. */
+const isDebian = () => hasApt() && /^ID=debian$/m.test(readFileSync('/etc/os-release', 'utf8'));
+
+/** A machine that has just started may be installing its own updates, hence the wait. */
+const apt = (label: string, ...words: string[]) =>
+  task(label, ['apt-get', '--yes', '--option', 'DPkg::Lock::Timeout=300', ...words], {
+    env: { ...process.env, DEBIAN_FRONTEND: 'noninteractive' },
+  });
+
+let listRead: Promise<void> | undefined;
 
 async function fromDebian(...packages: string[]) {
-  const env = { ...process.env, DEBIAN_FRONTEND: 'noninteractive' };
-  await task("Reading Debian's package list", ['apt-get', 'update'], { env });
-  const install = ['apt-get', 'install', '--yes', '--no-install-recommends', ...packages];
-  await task(`Getting ${packages.join(', ')} from Debian`, install, { env });
+  await (listRead ??= apt("Reading Debian's package list", 'update'));
+  const label = `Getting ${packages.join(', ')} from Debian`;
+  await apt(label, 'install', '--no-install-recommends', ...packages);
 }
 
 /** A program's path, after installing it if need be. Undefined where neither source is at hand. */
@@ -21,7 +31,7 @@ async function obtain(program: string, from: { debian?: string; condaForge: stri
   // Debian keeps PostgreSQL's programs off the PATH.
   const installed = () =>
     findOnPath(program) ?? globSync(`/usr/lib/postgresql/*/bin/${program}`)[0];
-  if (!installed() && from.debian && hasDebian()) await fromDebian(from.debian);
+  if (!installed() && from.debian && hasApt()) await fromDebian(from.debian);
   if (installed() || !findOnPath('micromamba')) return installed();
   return join(await fromCondaForge(from.condaForge), program);
 }
@@ -47,7 +57,7 @@ export const canMount = () =>
 /** Chromium, installed if need be. */
 export async function findChromium(): Promise<string> {
   const installed = () => process.env.CHROMIUM_PATH ?? findOnPath('chromium');
-  if (!installed() && hasDebian()) await fromDebian('chromium', 'fonts-noto-color-emoji');
+  if (!installed() && isDebian()) await fromDebian('chromium', 'fonts-noto-color-emoji');
   const found = installed();
   if (found) return found;
 
@@ -56,4 +66,12 @@ export async function findChromium(): Promise<string> {
     await task('Getting Chromium', ['npm', 'exec', 'playwright', 'install', 'chromium']);
   }
   return playwrights;
+}
+
+/** Chromium with no window of its own, which opens a page for a third less. Failing that, Chromium. */
+export async function findHeadlessShell(): Promise<string> {
+  const name = 'chromium-headless-shell';
+  const installed = () => process.env.CHROMIUM_PATH ?? findOnPath(name);
+  if (!installed() && isDebian()) await fromDebian(name);
+  return installed() ?? findChromium();
 }

@@ -16,8 +16,8 @@ const UNWANTED_FEATURES = [
   'PaintHolding',
 ];
 
-export const launchOptions = async (): Promise<LaunchOptions> => ({
-  executablePath: await findChromium(),
+export const launchOptions = async (find = findChromium): Promise<LaunchOptions> => ({
+  executablePath: await find(),
   args: [
     // No name resolves, so no page can reach an outside host.
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',

@@ -17,7 +17,7 @@ import {
 
 interface Fixtures {
   worldOptions: WorldOptions;
-  /** Hides WebGL, so that the app draws its plain map: the same markers at a fraction of the cost. */
+  /** By default WebGL is hidden, and the app draws its plain map: the same markers, far cheaper. */
   plainMap: boolean;
   /** A real server for this test alone. Its clock stands at 10:00 in Paris on Monday 1 March 2027. */
   world: World;
@@ -31,7 +31,7 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures>({
   worldOptions: [{}, { option: true }],
-  plainMap: [false, { option: true }],
+  plainMap: [true, { option: true }],
 
   async world({ worldOptions }, use) {
     const env = { MAP_TILES_URL: 'none', ...worldOptions.env };
