@@ -1,7 +1,7 @@
 import { globSync } from 'node:fs';
 import { rm, stat, statfs } from 'node:fs/promises';
 import { join } from 'node:path';
-import { toInstant } from '#core/time.ts';
+import { toDay } from '#core/time.ts';
 import { OperatorError } from '#server/operator-error.ts';
 
 const NAME = 'daily-????-??-??.backup';
@@ -35,7 +35,7 @@ export async function keepDaily(
   { folder, days, now }: { folder: string; days: number; now: number },
   save: (file: string) => Promise<unknown>,
 ) {
-  const file = join(folder, `daily-${toInstant(now).slice(0, 10)}.backup`);
+  const file = join(folder, `daily-${toDay(now)}.backup`);
   const earlier = filesIn(folder, NAME);
   if (earlier.includes(file)) return undefined;
 
