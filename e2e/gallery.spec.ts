@@ -5,116 +5,131 @@ import { MINUTE } from '#core/time.ts';
 import { PARIS } from '#dev/testing/world.ts';
 import * as en from '../app/src/i18n/en/index.ts';
 import * as fr from '../app/src/i18n/fr/index.ts';
-import { accessFaults, clippedText, settler } from './gallery/faults.ts';
+import { watchDrawing } from './gallery/drawn.ts';
+import { accessFaults, clippedText } from './gallery/faults.ts';
+import { largeText, LOOKS, PHONE } from './gallery/looks.ts';
+import { filesOf, photographWhole } from './gallery/pictures.ts';
 import { STATES } from './gallery/states.ts';
 import { seedTown } from './gallery/town.ts';
+import { shown } from './harness/locators.ts';
 import { expect, test } from './harness/test.ts';
+
+test.use({ plainMap: false });
 
 const { SCREENSHOTS } = process.env;
 
 const LANGUAGES = { en: { texts: en, locale: 'en-GB' }, fr: { texts: fr, locale: 'fr-FR' } };
-const PHONE = { width: 390, height: 844 };
-const WINDOWS = [PHONE, { width: 320, height: 640 }, { width: 1280, height: 800 }];
-const LOOKS = ['light', 'dark'].flatMap((colorScheme) =>
-  WINDOWS.flatMap((viewport) =>
-    Object.keys(LANGUAGES).map((language) => ({ language, colorScheme, viewport })),
-  ),
-);
+
+/** No app runs here. It is on the app's site, so that the browser keeps the code it has compiled. */
+const RESTING_PLACE = '/healthz';
 
 const allStates = Object.values(STATES).flatMap(Object.values);
 
-const isAskedFor = ({ language, colorScheme, viewport }) =>
-  ['all', `${language}-${colorScheme}-${viewport.width}`].includes(SCREENSHOTS);
-
 const looksOf = (state) =>
-  SCREENSHOTS ? LOOKS.filter(isAskedFor) : [LOOKS[allStates.indexOf(state) % LOOKS.length]];
+  SCREENSHOTS
+    ? LOOKS.filter(({ name }) => ['all', name].includes(SCREENSHOTS))
+    : [LOOKS[allStates.indexOf(state) % LOOKS.length]];
 
-/** One page serves many states, since a new one costs as much as the checks. */
-async function reset(page, { onboardingStep }) {
-  await Promise.all([page.unrouteAll(), page.context().setOffline(false)]);
-  await page.goto('/healthz');
-  await page.evaluate((step) => {
+/** One tab serves many states, since a new one costs more than the checks. */
+async function openTab(context) {
+  const page = await context.newPage();
+  const drawing = await watchDrawing(page);
+  await page.goto(RESTING_PLACE);
+  return { page, ...drawing };
+}
+
+const reset = (page, { onboardingStep }) =>
+  page.evaluate((step) => {
     for (const key of Object.keys(localStorage))
       if (!['session', 'recording'].includes(key)) localStorage.removeItem(key);
     localStorage.setItem('kept', JSON.stringify({ 'onboarding-step': step }));
   }, onboardingStep);
+
+async function leave(page) {
+  await page.context().setOffline(false);
+  await page.goto(RESTING_PLACE);
+  await page.unrouteAll();
 }
 
 const wear = (page, { colorScheme, viewport }) =>
   Promise.all([page.emulateMedia({ colorScheme }), page.setViewportSize(viewport)]);
 
-async function reach(page, state, ids, texts) {
+async function reach({ page, drawn, ignore }, state, ids, texts) {
   const say = (key) => key.split('.').reduce((within, name) => within[name], texts);
-  const isHeldBack = (url) => state.network === 'slow' && url.endsWith('/api/crossings');
-  const settle = settler(page, (url) => isHeldBack(url) || !/\/(api|_expo)\//.test(url));
 
-  if (state.network === 'slow') await page.route('**/api/crossings', () => {});
+  if (state.network === 'slow')
+    await page.route('**/api/crossings', (route) => ignore(route.request()));
   if (state.network === 'cut') await page.route('**/api/crossings', (route) => route.abort());
   await page.goto(state.path.replace(/:(\w+)/, (_, name) => ids[name]));
   await page.getByRole('main').waitFor();
-  await settle();
+  await drawn();
   if (state.network === 'offline') {
     await page.context().setOffline(true);
-    await page.getByText(say('common.offlineNotice')).waitFor();
+    await shown(page, say('common.offlineNotice')).waitFor();
   }
-  if (state.network === 'cut') await page.getByText(say('common.notLoaded')).waitFor();
+  if (state.network === 'cut') await shown(page, say('common.notLoaded')).waitFor();
   for (const step of state.steps ?? []) {
     const [key, typed] = [step].flat();
     const labelled = page.getByLabel(say(key), { exact: true });
     if (typed) await labelled.fill(typed);
     else
       await labelled
-        .or(page.getByText(say(key), { exact: true }))
+        .or(shown(page, say(key)))
         .last()
         .click();
-    await settle();
+    await drawn();
   }
-  return settle;
+}
+
+/** Photographs the open screen in looks of one language, then with large text. Gives its faults. */
+async function inspect({ page, drawn }, name, looks) {
+  const faults = [];
+  async function check(look, ...finders) {
+    await drawn();
+    for (const find of finders)
+      faults.push(...(await find(page)).map((fault) => `${name}.${look} ${fault}`));
+    const files = filesOf(name, look);
+    await page.screenshot({ path: files.window });
+    if (SCREENSHOTS) await photographWhole(page, drawn, files.whole);
+  }
+
+  for (const look of looks) {
+    await wear(page, look);
+    await check(look.name, clippedText, accessFaults);
+  }
+  await page.setViewportSize(PHONE);
+  await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
+  await check(largeText(looks[0].language), clippedText);
+  return faults;
 }
 
 for (const [group, states] of Object.entries(STATES)) {
   test(`the screens for ${group} are accessible and unclipped`, async ({ world, browse }) => {
-    test.setTimeout((SCREENSHOTS ? 20 : 5) * MINUTE);
+    test.setTimeout((SCREENSHOTS ? 20 : 8) * MINUTE);
     const { viewers, ids } = await seedTown(world);
-    const pages = {};
+    const tabs = {};
     const faults = [];
 
     for (const [name, state] of Object.entries(states)) {
       for (const [language, looks] of Map.groupBy(looksOf(state), (look) => look.language)) {
         const { texts, locale } = LANGUAGES[language];
         const { as = 'member', locationDenied } = state;
-        const device = [as, language, locationDenied].join();
-        const at = locationDenied ? undefined : PARIS;
-        const page = (pages[device] ??= await (
-          await browse(world.url, viewers[as], { locale, at })
-        ).newPage());
+        const device = { locale, at: locationDenied ? undefined : PARIS };
+        const tab = (tabs[[as, language, locationDenied].join()] ??= await openTab(
+          await browse(world.url, viewers[as], device),
+        ));
         // An address gets one code every 30 seconds.
         if (as === 'visitor') await world.advance(MINUTE);
-        await reset(page, state);
-        await wear(page, looks[0]);
-        const settle = await reach(page, state, ids, texts);
-
-        async function inspect(look, ...checks) {
-          await settle();
-          await page.screenshot({ path: `screenshots/${name}.${language}-${look}.png` });
-          for (const check of checks) {
-            faults.push(
-              ...(await check(page)).map((fault) => `${name}.${language}-${look} ${fault}`),
-            );
-          }
-        }
-
-        for (const { colorScheme, viewport } of looks) {
-          await wear(page, { colorScheme, viewport });
-          await inspect(`${colorScheme}-${viewport.width}`, clippedText, accessFaults);
-        }
-        await page.setViewportSize(PHONE);
-        await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
-        await inspect('large-text', clippedText);
-        await page.goto('about:blank');
+        await test.step(`${name} (${language})`, async () => {
+          await reset(tab.page, state);
+          await wear(tab.page, looks[0]);
+          await reach(tab, state, ids, texts);
+          faults.push(...(await inspect(tab, name, looks)));
+          await leave(tab.page);
+        });
       }
     }
-    expect(pages, 'pages opened').not.toEqual({});
+    expect(tabs, 'tabs opened').not.toEqual({});
     expect(faults).toEqual([]);
   });
 }
