@@ -13,10 +13,10 @@ const NOBODY = { uid: 65_534, gid: 65_534 };
 const FOR_TESTS = ['fsync=off', 'full_page_writes=off', 'max_connections=300'];
 
 /** A PostgreSQL of its own, on loopback, in a temporary folder. */
-export async function startPostgres(settings = FOR_TESTS) {
+export async function startPostgres(settings = FOR_TESTS, within = tmpdir()) {
   const programs = await findPostgres();
   if (!programs) throw new Error('PostgreSQL is not installed.');
-  const folder = await mkdtemp(join(tmpdir(), 'proximity-postgres-'));
+  const folder = await mkdtemp(join(within, 'proximity-postgres-'));
   if (isRoot) await chown(folder, NOBODY.uid, NOBODY.gid);
   const run = (program: string, ...args: string[]) =>
     promisify(execFile)(join(programs, program), ['--pgdata', folder, ...args], {
@@ -29,7 +29,9 @@ export async function startPostgres(settings = FOR_TESTS) {
   const start = () => run('pg_ctl', 'start', '--log', 'log', '--options', options);
   const stop = () => run('pg_ctl', 'stop', '--mode', 'fast');
 
-  await run('initdb', '--username=postgres', '--auth=trust', '--encoding=UTF8', '--no-sync');
+  // A bare machine may name a locale that it has not installed.
+  const text = ['--encoding=UTF8', '--no-locale'];
+  await run('initdb', '--username=postgres', '--auth=trust', '--no-sync', ...text);
   await start();
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,

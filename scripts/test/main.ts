@@ -3,7 +3,14 @@ import { availableParallelism } from 'node:os';
 import { delimiter, resolve } from 'node:path';
 import { Argument, program } from 'commander';
 import { startPostgres } from '#dev/testing/postgres-server.ts';
-import { canMount, findChromium, findPostgres, findSeaweed } from '#dev/testing/programs.ts';
+import {
+  canMount,
+  findChromium,
+  findHeadlessShell,
+  findPostgres,
+  findSeaweed,
+} from '#dev/testing/programs.ts';
+import { memoryFolder } from './memory-folder.ts';
 import { runStep, type Count } from './run-step.ts';
 import { STEPS, type Need, type Step } from './steps.ts';
 
@@ -40,8 +47,8 @@ await mkdir(folder, { recursive: true });
 const interruption = new AbortController();
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => interruption.abort());
 
-const CHROMIUM_PATH = needed('chromium') ? await findChromium() : undefined;
-await using postgres = needed('postgres') ? await startPostgres() : undefined;
+await using memory = await memoryFolder();
+await using postgres = needed('postgres') ? await startPostgres(undefined, memory.path) : undefined;
 const total: Count = { passed: 0, failed: 0 };
 
 async function run(step: Step) {
@@ -51,8 +58,9 @@ async function run(step: Step) {
     interrupted: interruption.signal,
     env: {
       ...process.env,
+      ...step.env,
+      ...(step.inMemory && { TMPDIR: memory.path }),
       PATH: resolve('node_modules/.bin') + delimiter + process.env.PATH,
-      CHROMIUM_PATH,
       TEST_DATABASE_URL: step.needs?.includes('postgres') ? postgres?.url : undefined,
     },
   });
@@ -70,21 +78,34 @@ const waiting = STEPS.filter(
 );
 console.log(`Running ${namesOf(waiting)}. Logs are in .cache/test.`);
 
-const needsWeb = ({ needs }: Step) => needs?.includes('web') === true;
-let webBuild: Promise<unknown> | undefined;
-let webBuilt = false;
+/** On a new machine, other steps run while the web app is built and the browsers are fetched. */
+const underWay = new Set<Promise<void>>();
+const unmet = new Set<Need>();
+
+function prepare(need: Need, work: Promise<boolean>) {
+  unmet.add(need);
+  const done = work
+    .then((ok) => void (ok && unmet.delete(need)), console.error)
+    .finally(() => underWay.delete(done));
+  underWay.add(done);
+  return done;
+}
 
 async function workThrough() {
   while (!interruption.signal.aborted) {
-    if (waiting.every(needsWeb)) await webBuild;
-    const step = waiting.find((next) => webBuilt || !needsWeb(next));
-    if (!step) return;
-    waiting.splice(waiting.indexOf(step), 1);
-    if (step.name === 'web') await (webBuild = run(step).then((ok) => (webBuilt = ok)));
-    else await run(step);
+    const step = waiting.find(({ needs }) => !needs?.some((need) => unmet.has(need)));
+    if (step) {
+      waiting.splice(waiting.indexOf(step), 1);
+      await (step.name === 'web' ? prepare('web', run(step)) : run(step));
+    } else if (underWay.size > 0) await Promise.race(underWay);
+    else return;
   }
 }
-await Promise.all(Array.from({ length: availableParallelism() }, workThrough));
+
+if (needed('chromium'))
+  void prepare('chromium', findChromium().then(findHeadlessShell).then(Boolean));
+// One more than there are cores, since every step waits for something now and then.
+await Promise.all(Array.from({ length: availableParallelism() + 1 }, workThrough));
 
 if (waiting.length > 0) console.log(`Not run: ${namesOf(waiting)}.`);
 console.log(`${total.passed} passed, ${total.failed} failed`);

@@ -8,6 +8,9 @@ export interface Step {
   /** Tells how to read its report. Any other step counts as one check. */
   runner?: 'jest' | 'playwright';
   needs?: Need[];
+  /** Keeps its temporary files in memory: a sync to disk at each commit is half of a server test. */
+  inMemory?: true;
+  env?: NodeJS.ProcessEnv;
 }
 
 const jest = (projects: string, paths = '.') => ({
@@ -15,33 +18,37 @@ const jest = (projects: string, paths = '.') => ({
   command: `jest "${paths}" --runInBand --selectProjects ${projects}`,
 });
 
-const browsers = Math.ceil(availableParallelism() / 2);
+const playwright = (projects: string): Omit<Step, 'name'> => ({
+  runner: 'playwright',
+  command: `playwright test --project ${projects} --workers=${Math.ceil(availableParallelism() / 3)}`,
+  needs: ['web', 'chromium'],
+  inMemory: true,
+});
 
-/** Each takes about one core. They start in this order, the long ones first. */
+/** Compilers make short-lived objects by the million, and Node's default has little room for them. */
+const COMPILER = { env: { NODE_OPTIONS: '--min-semi-space-size=64 --max-semi-space-size=128' } };
+
+/** Each takes up to one core. They start in this order, the long ones first. */
 export const STEPS: Step[] = [
-  { name: 'web', command: 'node scripts/test/web.ts' },
-  { name: 'postgres', ...jest('server', 'server/src/'), needs: ['postgres'] },
-  {
-    name: 'browser',
-    runner: 'playwright',
-    command: `playwright test --workers=${browsers}`,
-    needs: ['web', 'chromium'],
-  },
+  { name: 'web', command: 'node scripts/test/web.ts', ...COMPILER },
+  { name: 'browser', ...playwright('screens web-app') },
+  { name: 'gallery', ...playwright('gallery') },
+  { name: 'postgres', ...jest('server', 'server/src/'), needs: ['postgres'], inMemory: true },
+  { name: 'native', command: 'node scripts/native/check.ts', ...COMPILER },
   { name: 'install', ...jest('system', 'install.system'), needs: ['web'] },
   {
     name: 'system',
     ...jest('system', '(?<!install|s3-photos|full-disk).system.test'),
     needs: ['postgres'],
   },
-  { name: 'native', command: 'node scripts/native/check.ts' },
-  { name: 'sqlite', ...jest('server') },
-  { name: 'lint', command: 'eslint --max-warnings 0' },
-  { name: 'app', ...jest('ios android') },
-  { name: 'types', command: 'tsc -p tsconfig.node.json && tsc -p tsconfig.json' },
+  { name: 'sqlite', ...jest('server'), inMemory: true },
+  { name: 'app', ...jest('ios android'), ...COMPILER },
+  { name: 'lint', command: 'eslint --max-warnings 0', ...COMPILER },
+  { name: 'types', command: 'tsc -p tsconfig.node.json && tsc -p tsconfig.json', ...COMPILER },
   { name: 's3', ...jest('system', 's3-photos.system'), needs: ['postgres', 'seaweed'] },
-  { name: 'full-disk', ...jest('system', 'full-disk.system'), needs: ['mounts'] },
-  { name: 'rules', ...jest('rules') },
-  { name: 'format', command: 'prettier --check .' },
+  { name: 'format', command: 'prettier --check .', ...COMPILER },
   { name: 'imports', command: 'depcruise app bench bin client core dev e2e scripts server' },
+  { name: 'rules', ...jest('rules') },
+  { name: 'full-disk', ...jest('system', 'full-disk.system'), needs: ['mounts'] },
   { name: 'unused', command: 'knip' },
 ];

@@ -4,6 +4,8 @@ import { pingAt } from '#dev/testing/pings.ts';
 import { seedMembers, tokenOfSeeded } from '#dev/testing/seeded-members.ts';
 import { readTrace } from '#dev/testing/traces.ts';
 import { startWorld } from '#dev/testing/world.ts';
+import { purgePresence } from '#server/features/presence/purge.ts';
+import { findCrossings } from './job.ts';
 
 let world;
 afterEach(() => world.close());
@@ -19,6 +21,14 @@ async function acceptedOf([memberKey, pings]) {
   return pings.filter((_, index) => !refused.includes(index));
 }
 
+/** A trace has thousands of steps, and the jobs that read no ping would take most of each. */
+const putOffOtherJobs = (sql) =>
+  sql
+    .updateTable('jobs')
+    .set({ dueAt: Number.MAX_SAFE_INTEGER })
+    .where('name', 'not in', [findCrossings.name, purgePresence.name])
+    .execute();
+
 test.each([
   ['porto-taxis', 427, 5 * MINUTE],
   ['gowalla-new-york', 241, HOUR],
@@ -31,6 +41,7 @@ test.each([
     const start = pings[0].recordedAt;
     world = await startWorld({ startsAt: toInstant(start) });
     await seedMembers(world.ctx.db, members, start);
+    await world.ctx.db.write(putOffOtherJobs);
 
     // Every third member's phone is on a bad network, and uploads 50 minutes late.
     const sentAt = ({ memberKey, recordedAt }) =>
