@@ -9,15 +9,17 @@ import { Section } from '@/ui/Section';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { radius } from '@/ui/tokens';
+import type { Decision } from './DecisionSheet';
 import { Transcript } from './Transcript';
 
 interface Props {
   report: ReportDetail;
-  offerRemoval: (photoId: string) => ReactElement;
+  /** Draws the button for a decision about one piece of it. */
+  offer: (decision: Decision) => ReactElement;
 }
 
 /** What the reporter could see: a conversation, and a profile or a Moment. */
-export function Evidence({ report: { evidence, conversation, photos }, offerRemoval }: Props) {
+export function Evidence({ report: { evidence, conversation, photos, actions }, offer }: Props) {
   const { t } = useTranslation();
   const { name = t('moderation.console.unnamed'), message, moment } = evidence;
   const texts = [
@@ -47,11 +49,12 @@ export function Evidence({ report: { evidence, conversation, photos }, offerRemo
               <Text variant="strong">{name}</Text>
               {!!words && <Text selectable>{words}</Text>}
             </Stack>
+            {moment && actions.includes('remove_moment') && offer({ action: 'remove_moment' })}
             <Stack row wrap align="flex-start">
               {photos.map(({ id, url, removable }) => (
                 <Stack key={id} gap="xs" style={styles.photoColumn}>
                   <Photo url={url} label={t('moderation.console.photo')} style={styles.photo} />
-                  {removable && offerRemoval(id)}
+                  {removable && offer({ action: 'remove_photo', photoId: id })}
                 </Stack>
               ))}
             </Stack>

@@ -60,13 +60,14 @@ export function ReportScreen() {
     <Button
       key={offered.action}
       kind={KINDS[offered.action]}
-      small={offered.action === 'remove_photo'}
+      small={KINDS[offered.action] === 'quietDanger'}
       label={t(`moderation.actions.${offered.action}.label`)}
       style={{ flexGrow: 1 }}
       onPress={() => setDecision(offered)}
     />
   );
-  const actions = read.data?.actions.filter((action) => action !== 'remove_photo') ?? [];
+  const besideEvidence = ['remove_photo', read.data?.evidence.moment && 'remove_moment'];
+  const actions = read.data?.actions.filter((action) => !besideEvidence.includes(action)) ?? [];
 
   return (
     <Screen
@@ -92,10 +93,7 @@ export function ReportScreen() {
                 <Text selectable>{report.note}</Text>
               </Section>
             )}
-            <Evidence
-              report={report}
-              offerRemoval={(photoId) => offer({ action: 'remove_photo', photoId })}
-            />
+            <Evidence report={report} offer={offer} />
             <Past report={report} />
           </>
         )}

@@ -100,7 +100,7 @@ export const moderation: Translation<typeof english> = {
   },
   lookUp: {
     title: 'Retrouver un membre',
-    how: 'Pour une plainte ou un recours reçu hors de l’application. Vous verrez son initiale et ses signalements, et votre recherche figurera au journal.',
+    how: 'Pour une plainte ou un recours reçu hors de l’application. Vous verrez son initiale et les signalements qui le visent, et votre recherche figurera au journal.',
     who: 'Adresse, numéro ou lien',
     whoHint: 'Son identifiant complet, ou un lien vers son profil ou son Moment.',
     why: 'Motif, pour le journal',
@@ -109,7 +109,7 @@ export const moderation: Translation<typeof english> = {
   actions: {
     look_up: { done: 'Recherche d’un membre' },
     dismiss: {
-      label: 'Classer sans suite',
+      label: 'Classer',
       what: 'Le signalement est clos. Son auteur l’apprend, sans voir votre note. Le membre signalé n’en sait rien.',
       done: 'Signalement classé',
     },

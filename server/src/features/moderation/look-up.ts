@@ -48,8 +48,8 @@ async function byLink(ctx: Context, link: string): Promise<Target | undefined> {
 }
 
 /**
- * Opens a report that no member filed, and resolves to its id. There is no search by name, and it
- * shows only an initial, so a moderator can neither browse members nor unmask a crossing.
+ * Opens a report that no member filed, and resolves to its id. There is no search by name, so a
+ * moderator cannot browse members, and of the profile it copies only the initial.
  */
 export async function lookUp(
   ctx: Context,
