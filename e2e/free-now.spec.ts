@@ -5,8 +5,6 @@ import { button, heading, link, radio, row, sheet, shown } from './harness/locat
 import { bubble, sendMessage } from './harness/steps.ts';
 import { expect, test } from './harness/test.ts';
 
-test.use({ plainMap: true });
-
 const beFree = (who) => who.call('PUT /me/free', { body: { activity: 'walk', minutes: 60 } });
 
 test('two strangers go from the map to a chat and an agreed place in six taps', async ({
