@@ -11,8 +11,6 @@ import {
 } from './harness/steps.ts';
 import { expect, test } from './harness/test.ts';
 
-test.use({ plainMap: true });
-
 test('Nearby filters by activity, day and language, here in French', async ({
   world,
   member,

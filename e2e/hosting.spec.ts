@@ -4,8 +4,6 @@ import { button, heading, link, radio, row, sheet, shown } from './harness/locat
 import { agreeToReveal, choosePlace } from './harness/steps.ts';
 import { expect, test } from './harness/test.ts';
 
-test.use({ plainMap: true });
-
 const title = (page) => page.getByRole('textbox', { name: 'Title' });
 const hosted = async (host) => (await host.call('GET /moments/mine')).items;
 

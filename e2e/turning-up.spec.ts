@@ -5,8 +5,6 @@ import { button, link, shown } from './harness/locators.ts';
 import { agreeToReveal } from './harness/steps.ts';
 import { expect, test } from './harness/test.ts';
 
-test.use({ plainMap: true });
-
 test('"Still coming?" frees a spot in one tap, and the waitlist fills it', async ({
   world,
   member,
