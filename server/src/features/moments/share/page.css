@@ -16,7 +16,7 @@ main:has(.poster) {
 }
 .moment h1 {
   margin-bottom: 20px;
-  font-size: 1.875rem;
+  font-size: min(1.875rem, 13vw);
   font-weight: 800;
   letter-spacing: -0.02em;
 }
