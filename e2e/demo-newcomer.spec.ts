@@ -22,8 +22,14 @@ test('a newcomer signs up, crosses a resident, unlocks, gets a reply and joins a
 
   await goToTab(page, 'Crossings');
   await expect(row(page, '1 crossing').first()).toBeVisible();
-  await pressInBar(page, '+3 h');
-  await pressInBar(page, '+3 h');
+  await goToTab(page, 'Chats');
+  for (const advice of [/^Press \+3\sh twice/, /^Once more/]) {
+    await expect(shown(page, advice)).toBeVisible();
+    await pressInBar(page, '+3 h');
+  }
+  await expect(shown(page, /^Now open Crossings/)).toBeVisible();
+  await goToTab(page, 'Crossings');
+  await expect(shown(page, /^Now open Crossings/)).toBeHidden();
   await row(page, '3 crossings').first().click();
   await expect(page.getByRole('img', { name: 'Photo of' })).toBeVisible();
 

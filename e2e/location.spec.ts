@@ -1,9 +1,13 @@
 import { offset } from '#core/geo.ts';
+import { cellOf } from '#core/presence/grid.ts';
+import { MINUTE } from '#core/time.ts';
 import { PARIS } from '#dev/testing/world.ts';
-import { button, link, shown } from './harness/locators.ts';
+import { button, link, sheet, shown } from './harness/locators.ts';
+import { askForCode, goToTab } from './harness/steps.ts';
 import { expect, test } from './harness/test.ts';
 
 test('a new browser asks for home first, sends nothing from there, and pings elsewhere', async ({
+  world,
   member,
   open,
 }) => {
@@ -12,11 +16,25 @@ test('a new browser asks for home first, sends nothing from there, and pings els
   const page = await open(ana, '/legal/terms', { at: PARIS });
   await page.evaluate(() => localStorage.removeItem('recording'));
   await page.goto('/crossings');
-  const pings = async () => (await ana.call('GET /me/privacy')).pings;
+  const pings = async () => (await (await page.request.get('/api/me/privacy')).json()).pings;
 
   for (const name of ['Set up', 'This is home']) await button(page, name).click();
   await page.reload();
   await expect(link(page, 'Private zone: nothing is recorded here')).toBeVisible();
+
+  await test.step('her zone is unreadable once she signs out, and back when she returns', async () => {
+    const stored = () => page.evaluate(() => JSON.stringify(localStorage));
+    expect(await stored()).toContain(String(cellOf(PARIS)));
+    await goToTab(page, 'Settings');
+    await button(page, 'Sign out').click();
+    await button(sheet(page), 'Sign out').click();
+    await expect.poll(stored).not.toContain(String(cellOf(PARIS)));
+    await world.advance(MINUTE);
+    const field = await askForCode(page, ana.email);
+    await field.fill(world.outbox.codeSentTo(ana.email));
+    await goToTab(page, 'Crossings');
+    await expect(link(page, 'Private zone: nothing is recorded here')).toBeVisible();
+  });
   expect(await pings()).toBe(0);
 
   const latitude = offset(PARIS, 2000, 0).lat;

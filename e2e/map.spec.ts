@@ -1,8 +1,10 @@
 import { distance, offset } from '#core/geo.ts';
 import { hostMoment } from '#dev/testing/moments.ts';
 import { PARIS } from '#dev/testing/world.ts';
-import { button, heading, link, sheet } from './harness/locators.ts';
+import { button, heading, link, sheet, shown, tab } from './harness/locators.ts';
 import { expect, test } from './harness/test.ts';
+
+test.use({ plainMap: false });
 
 async function metresFromHome(page) {
   const [lat, lng] = (await page.locator('[data-centre]').getAttribute('data-centre'))
@@ -27,6 +29,15 @@ test('every dot in one cell and every Moment at one place can be opened', async 
   const page = await open(ana, '/', { at: PARIS });
   await button(page, 'Zoom out').click();
 
+  await test.step('the markers are one stop of the Tab key, and arrows lead between them', async () => {
+    await page.getByRole('region', { name: /^Map of/ }).press('Tab');
+    await expect(button(page, '2 Moments')).toBeFocused();
+    await page.keyboard.press('Tab');
+    await expect(tab(page, 'Map')).toBeFocused();
+    await button(page, '2 Moments').press('ArrowRight');
+    await expect(button(page, '3 people')).toBeFocused();
+  });
+
   await button(page, '3 people').click();
   await expect(sheet(page).getByRole('link')).toHaveCount(3);
   await link(sheet(page), /^D\./).click();
@@ -48,6 +59,7 @@ test('the map is a list too, which a wide window shows beside it', async ({
   await hostMoment(world, ben, offset(PARIS, 0, 200));
   const page = await open(ana, '/', { at: PARIS });
 
+  await expect(shown(page, '1 Moment · 1 person')).toBeVisible();
   await button(page, 'Show as a list').click();
   await expect(link(sheet(page), /^B\. About 2\skm away/)).toBeVisible();
   await page.keyboard.press('Escape');

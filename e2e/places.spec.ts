@@ -37,7 +37,7 @@ async function streetPixels(page) {
 }
 
 test.describe('with OpenFreeMap as the default, and out of reach', () => {
-  test.use({ worldOptions: { env: { MAP_TILES_URL: undefined } } });
+  test.use({ plainMap: false, worldOptions: { env: { MAP_TILES_URL: undefined } } });
 
   for (const { town, file, typed, cafe } of TOWNS) {
     test(`${town} shows its streets under the pins, and search finds its cafés`, async ({
@@ -46,10 +46,11 @@ test.describe('with OpenFreeMap as the default, and out of reach', () => {
       browse,
     }) => {
       const { centre } = await importPlaces(world.ctx.db, file);
-      const ana = await member('Ana');
+      // With no position and no city, her map can only be there because the town is.
+      const ana = await member('Ana', { homeCity: null });
       await hostMoment(world, ana, offset(centre, -50, 100));
       const page = await (
-        await browse(world.url, ana, { at: centre, colorScheme: 'dark' })
+        await browse(world.url, ana, { permissions: [], colorScheme: 'dark' })
       ).newPage();
       const origins = new Set();
       page.on('request', (request) => origins.add(new URL(request.url()).origin));
