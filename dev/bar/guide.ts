@@ -8,9 +8,7 @@ const STEPS = [
   { say: 'openCrossings', until: '/crossings' },
 ] as const;
 
-const hasResidents = !!document.querySelector('meta[name="demo-residents"]');
-
-export const progress = tabValue<number>('guide', hasResidents ? 0 : STEPS.length);
+export const progress = tabValue('guide', 0);
 
 export function advice() {
   const step = STEPS[progress.get()];

@@ -1,5 +1,6 @@
 import type { Point } from '#core/geo.ts';
-import { callDemo } from './dev-api.ts';
+import { askDemo, callDemo } from './dev-api.ts';
+import { endGuide } from './guide.ts';
 import { tabValue } from './tab-value.ts';
 import { language } from './texts.ts';
 
@@ -20,9 +21,6 @@ export async function moveTo(point: Point) {
   await callDemo('jobs', {});
 }
 
-const pointInPage = (name: string) =>
-  readPoint(document.querySelector<HTMLMetaElement>(`meta[name="demo-${name}"]`)?.content);
-
 const askBrowser = () =>
   new Promise<Point | null>((resolve) => {
     navigator.geolocation.getCurrentPosition(
@@ -32,12 +30,19 @@ const askBrowser = () =>
     );
   });
 
+interface Start {
+  imported?: Point;
+  fallback: Point;
+  hasResidents: boolean;
+}
+
 /** Starts where the tab was, else in the imported town, else where the browser says, else in Paris. */
 export async function arrive() {
-  const known = position.get() ?? pointInPage('town');
+  const { imported, fallback, hasResidents } = await askDemo<Start>('start');
+  if (!hasResidents) await endGuide();
+  const known = position.get() ?? imported;
   if (known) return moveTo(known);
 
-  const fallback = pointInPage('fallback')!;
   const impatience = setTimeout(() => void moveTo(fallback), PATIENCE_MS);
   const told = await askBrowser();
   clearTimeout(impatience);

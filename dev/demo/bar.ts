@@ -2,22 +2,12 @@ import { readdir, readFile } from 'node:fs/promises';
 import { stripTypeScriptTypes } from 'node:module';
 import { join } from 'node:path';
 import type { FastifyInstance } from 'fastify';
-import type { Point } from '#core/geo.ts';
-import { PARIS } from '#core/places/paris.ts';
 
 const FOLDER = join(import.meta.dirname, '../bar');
 
-const pointTag = (name: string, { lat, lng }: Point) =>
-  `<meta name="demo-${name}" content="${lat},${lng}">`;
-
 /** What the demo adds to the app's page. A module in the head runs before the app's own script. */
-export const barMarkup = ({ town, empty }: { town?: Point; empty?: boolean }) =>
-  [
-    town ? pointTag('town', town) : pointTag('fallback', PARIS),
-    empty ? '' : '<meta name="demo-residents">',
-    '<link rel="stylesheet" href="/demo/bar.css">',
-    '<script type="module" src="/demo/index.ts"></script>',
-  ].join('');
+export const BAR_MARKUP =
+  '<link rel="stylesheet" href="/demo/bar.css"><script type="module" src="/demo/index.ts"></script>';
 
 /** The bar's modules import only each other, so a browser runs them once their types are gone. */
 export async function serveBar(app: FastifyInstance) {

@@ -2,14 +2,16 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { refusal } from '#core/contract/errors.ts';
 import { id, lat, lng } from '#core/contract/fields.ts';
-import { offset } from '#core/geo.ts';
+import { offset, type Point } from '#core/geo.ts';
 import { inTurn } from '#core/in-turn.ts';
 import { LANGUAGES } from '#core/languages.ts';
+import { PARIS } from '#core/places/paris.ts';
 import { DAY, MINUTE, toInstant } from '#core/time.ts';
 import type { MovableClock } from '#dev/clock.ts';
 import type { Town } from '#dev/town/index.ts';
 import { newcomer } from '#dev/town/newcomer.ts';
 import { addModerator } from '#server/features/moderation/moderators.ts';
+import { describeBasemap } from '#server/features/places/tiles.ts';
 import type { Server } from '#server/server.ts';
 import { assertDemoKey } from './key.ts';
 import { signUpNewcomer } from './new-member.ts';
@@ -22,6 +24,7 @@ const point = z.object({ lat, lng });
 
 interface Demo {
   key: string;
+  centre?: Point;
   clock: MovableClock;
   outbox: DemoOutbox;
   /** Routes are added before the server listens, and the town needs it listening. */
@@ -29,7 +32,7 @@ interface Demo {
 }
 
 /** What only the demo serves, under `/api/dev`. */
-export function addDemoRoutes(api: FastifyInstance, { key, clock, outbox, running }: Demo) {
+export function addDemoRoutes(api: FastifyInstance, { key, centre, clock, outbox, running }: Demo) {
   const skipInTurn = inTurn();
   const time = () => ({ now: toInstant(clock.now()) });
   let newcomers = 0;
@@ -55,6 +58,14 @@ export function addDemoRoutes(api: FastifyInstance, { key, clock, outbox, runnin
 
   api.get('/clock', time);
   api.get('/outbox', outbox.sent);
+
+  api.get('/start', async () => {
+    const { server, town } = await running;
+    // Streets that an earlier start imported are the only ones that the map has.
+    const basemap = await describeBasemap(server.ctx);
+    const imported = centre ?? (basemap.kind === 'own' ? basemap.town : undefined);
+    return { imported, fallback: PARIS, hasResidents: !!town };
+  });
 
   post(
     '/clock',

@@ -8,7 +8,7 @@ import { diskPhotoStore } from '#server/adapters/disk-photos.ts';
 import { addPlaces } from '#server/features/places/import/store.ts';
 import { startServer, type Server } from '#server/server.ts';
 import type { Settings } from '#server/settings.ts';
-import { barMarkup, serveBar } from './bar.ts';
+import { BAR_MARKUP, serveBar } from './bar.ts';
 import { keptClock } from './clock.ts';
 import { demoOutbox } from './outbox.ts';
 import { addDemoRoutes } from './routes.ts';
@@ -48,14 +48,17 @@ export async function startDemo({
     { ...outbox.ports, clock, photos: diskPhotoStore(join(dataDir, 'photos')) },
     {
       webRoot,
-      head: barMarkup({ town: centre, empty }),
+      head: BAR_MARKUP,
       async mount(app) {
         if (!empty)
           followPings(app, async (at, member) => (await running).town?.visitorAt(at, member));
         await serveBar(app);
-        await app.register(async (api) => addDemoRoutes(api, { key, clock, outbox, running }), {
-          prefix: '/api/dev',
-        });
+        await app.register(
+          async (api) => addDemoRoutes(api, { key, centre, clock, outbox, running }),
+          {
+            prefix: '/api/dev',
+          },
+        );
       },
     },
   );
