@@ -34,8 +34,10 @@ export async function list(words: string[]) {
       console.log(`${ref}  ${name}${removed ? ' (removed)' : ''}\n  ${facts.join(', ')}`);
     }
   } else {
-    for (const [source, brought] of Map.groupBy(places, ({ source }) => source))
-      console.log(`${source}  ${named(brought.filter(({ removed }) => !removed))}`);
+    for (const [source, brought] of Map.groupBy(places, ({ source }) => source)) {
+      const count = brought.filter(({ removed }) => !removed).length;
+      console.log(`${source.padEnd(30)}${String(count).padStart(7)}`);
+    }
   }
 }
 
