@@ -38,6 +38,22 @@ test('a read sees a write only once it is committed', async () => {
   expect(await stored('early')).toEqual(['early']);
 });
 
+test('a write goes through though a member whom it has read is deleted meanwhile', async () => {
+  const { db } = world.ctx;
+  const { key } = await world.member({ onboarded: false });
+  let deleting;
+  await db.write(async (sql) => {
+    const found = await sql.selectFrom('members').select('key').where('key', '=', key).execute();
+    deleting ??= db.write((other) => other.deleteFrom('members').where('key', '=', key).execute());
+    // SQLite has one writer, so there the deletion waits its turn.
+    if (db.engine === 'postgres') await deleting;
+    if (found.length > 0) await sql.insertInto('friendAlerts').values({ memberKey: key }).execute();
+    await add(sql, 'survivor');
+  });
+  await deleting;
+  expect(await stored('survivor')).toEqual(['survivor']);
+});
+
 test('every writer waits for the disk', async () => {
   const { engine, write, writeCrossings } = world.ctx.db;
   const [question, durable] =
