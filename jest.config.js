@@ -18,6 +18,36 @@ const onNode = (displayName, testMatch, alsoSkipped = []) => ({
 const UNCOMPILED =
   '@?react-native|@?expo|@react-navigation|standard-navigation|ky/|immer/|@shopify/flash-list|@formatjs|supercluster|kdbush';
 
+const SYNTAXES = {
+  '\\.tsx$': { syntax: 'typescript', tsx: true },
+  '\\.ts$': { syntax: 'typescript' },
+  '/@?react-native/.*\\.js$': {
+    syntax: 'flow',
+    jsx: true,
+    all: true,
+    components: true,
+    enums: true,
+    patternMatching: true,
+  },
+  '\\.jsx?$': { syntax: 'ecmascript', jsx: true },
+};
+
+/** The preset's Babel takes a minute per phone on a new checkout. The `native` step still runs it. */
+function compiledFor(platform) {
+  const globals = { envs: { EXPO_OS: JSON.stringify(platform) } };
+  const transform = {
+    react: { runtime: 'automatic' },
+    useDefineForClassFields: false,
+    optimizer: { simplify: false, globals },
+  };
+  return Object.fromEntries(
+    Object.entries(SYNTAXES).map(([files, parser]) => [
+      files,
+      ['@swc/jest', { jsc: { parser, transform } }],
+    ]),
+  );
+}
+
 const onPhone = (platform, extensions) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -25,6 +55,7 @@ const onPhone = (platform, extensions) => ({
   testMatch: [`<rootDir>/{app,dev/local}/**/*.test.${extensions}`],
   testPathIgnorePatterns: [...skipped, SYSTEM],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/phone-setup.ts'],
+  transform: compiledFor(platform),
   transformIgnorePatterns: [
     `/node_modules/(?!${UNCOMPILED})`,
     '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
