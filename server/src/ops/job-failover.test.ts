@@ -26,6 +26,9 @@ test('three nodes run a job once a period between them', async () => {
 });
 
 test("a job stays with its node until that node's lease runs out, and then fails over", async () => {
+  // Leases run on the machine's own time, which must not end one while a busy machine stalls.
+  let machineTime = Date.now();
+  using _held = jest.spyOn(Date, 'now').mockImplementation(() => machineTime);
   const stuck = Promise.withResolvers();
   const [first, second] = [jest.fn(() => stuck.promise), jest.fn(async () => {})];
   await using a = await node('stuck', first);
@@ -37,14 +40,9 @@ test("a job stays with its node until that node's lease runs out, and then fails
   await b.runDue();
   expect(second).not.toHaveBeenCalled();
 
-  // A dead node renews nothing. Leases run on real time, so here they are aged instead.
-  const age = (sql) =>
-    sql
-      .updateTable('jobs')
-      .set((eb) => ({ leaseUntil: eb('leaseUntil', '-', MINUTE) }))
-      .execute();
+  // The first node is not really dead, and may renew its lease at that very moment.
   await eventually(async () => {
-    await world.ctx.db.write(age);
+    machineTime += MINUTE;
     await b.runDue();
     expect(second).toHaveBeenCalledTimes(1);
   });
