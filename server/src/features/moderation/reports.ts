@@ -6,7 +6,7 @@ import type { Context } from '#server/context.ts';
 import { spend } from '#server/db/rate-limits.ts';
 import type { Change } from '#server/events/change.ts';
 import { hashAddress, isEmail } from '#server/features/auth/address.ts';
-import { queueMail } from '#server/features/notifications/notify.ts';
+import { queueMail } from '#server/features/notifications/send-mail.ts';
 import { lockMember } from '#server/features/profile/members.ts';
 import { photoFile } from '#server/features/profile/photo-files.ts';
 import { photosOf } from '#server/features/profile/queries.ts';
