@@ -115,7 +115,7 @@ test('check 9: two who tick each other are connected, and History lists it', asy
   await expect(heading(ana, 'Today')).toBeVisible();
   await expect(row(ana, 'Coffee and a chat')).toBeVisible();
   await link(ana, /^Ben.*New Connection/).click();
-  await expect(button(ana, 'Message')).toBeVisible();
+  await expect(link(ana, 'Message')).toBeVisible();
 });
 
 test('check 12: cancelling sends each participant a push and locks the chat', async ({

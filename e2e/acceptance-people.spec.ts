@@ -1,7 +1,7 @@
 import { offset } from '#core/geo.ts';
 import { HOUR, MINUTE } from '#core/time.ts';
 import { PARIS } from '#dev/testing/world.ts';
-import { button, heading, radio, row, shown } from './harness/locators.ts';
+import { button, heading, link, radio, row, shown } from './harness/locators.ts';
 import {
   askForCode,
   bubble,
@@ -134,7 +134,7 @@ test('check 5: two requests make a Connection, with full profiles and a chat', a
   await expect(shown(ben, 'Maps and marmalade.')).toBeVisible();
   await expect(shown(ben, '37 years old')).toBeVisible();
 
-  await button(ana, 'Message').click();
+  await link(ana, 'Message').click();
   await sendMessage(ana, 'Hello at last');
   await goToTab(ben, 'Chats');
   await row(ben, '1 unread message').click();

@@ -106,9 +106,9 @@ test('the twelve acceptance checks can be clicked through in the demo', async ({
     await button(robin, 'Send request').click();
     await openFromTab(alex, 'Crossings', 'Robin');
     await button(alex, 'Accept request').click();
-    await button(robin, 'Message').click();
+    await link(robin, 'Message').click();
     await sendMessage(robin, 'Hello Alex');
-    await button(alex, 'Message').click();
+    await link(alex, 'Message').click();
     await expect(bubble(alex, 'Hello Alex')).toBeVisible();
   });
 
