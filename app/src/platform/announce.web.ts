@@ -1,4 +1,5 @@
 import { SECOND } from '#core/time.ts';
+import { topSheet } from './top-sheet';
 
 /** A screen reader drops news when the focus moves, and misses any in a region that has just come. */
 const SETTLE_MS = 150;
@@ -16,7 +17,7 @@ function say(text: string) {
 
 /** Nothing outside an open sheet is read. */
 function moveIntoReach() {
-  const host = [...document.querySelectorAll('[aria-modal]')].at(-1) ?? document.body;
+  const host = topSheet() ?? document.body;
   if (region.parentElement === host) return;
   region.replaceChildren();
   host.append(region);

@@ -1,9 +1,11 @@
 import type { KeyboardEvent } from 'react';
 
-const GROUPS = '[role=radiogroup], [role=tablist]';
+// `data-centre` is the map, whose markers are a group too.
+const GROUPS = '[role=radiogroup], [role=tablist], [data-centre]';
+const CHOICES = '[role=radio], [role=tab], [data-centre] :is(a, button)[tabindex]';
 
 const choicesOf = (group: Element) => [
-  ...group.querySelectorAll<HTMLElement>(':is([role=radio], [role=tab]):not([aria-disabled=true])'),
+  ...group.querySelectorAll<HTMLElement>(`:is(${CHOICES}):not([aria-disabled=true])`),
 ];
 
 /** A group is one stop of the Tab key: its chosen one, unless the focus is in it already. */

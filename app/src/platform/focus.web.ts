@@ -1,3 +1,6 @@
+import { announce } from './announce';
+import { topSheet } from './top-sheet';
+
 const lastFocused = new WeakMap<Element, HTMLElement>();
 let shown: HTMLElement | undefined;
 
@@ -6,8 +9,6 @@ addEventListener('focusin', ({ target }) => {
   if (screen) lastFocused.set(screen, target as HTMLElement);
 });
 
-const topSheet = () => [...document.querySelectorAll('[aria-modal]')].at(-1);
-
 function focusHeading(screen: HTMLElement) {
   const heading = screen.querySelector('h1');
   heading?.setAttribute('tabindex', '-1');
@@ -15,29 +16,19 @@ function focusHeading(screen: HTMLElement) {
 }
 
 function resume(screen: HTMLElement) {
-  if (topSheet() || screen.contains(document.activeElement)) return;
+  if (topSheet()) return;
   lastFocused.get(screen)?.focus({ preventScroll: true });
   if (!screen.contains(document.activeElement)) focusHeading(screen);
 }
 
-/**
- * Starts the keyboard and screen readers at a screen's heading or, on the way back, where they had
- * left it. Returns what to call when the screen is left.
- */
-export function focusScreen(screen: HTMLElement | null) {
+/** Starts the keyboard and screen readers at a screen's heading or, on the way back, where they were. */
+export function focusScreen(screen: HTMLElement | null, title: string) {
   if (!screen) return;
   shown = screen;
   if (document.activeElement?.role === 'tab') lastFocused.delete(screen);
-  resume(screen);
-
-  // The heading may come, or be replaced, only when the screen's data does.
-  const changes = new MutationObserver(() => {
-    const last = lastFocused.get(screen);
-    if (last && !last.matches('h1')) changes.disconnect();
-    else if (!last?.isConnected) resume(screen);
-  });
-  changes.observe(screen, { childList: true, subtree: true });
-  return () => changes.disconnect();
+  // A field has taken the focus, or the title has come with the screen's data.
+  if (screen.contains(document.activeElement)) announce(title);
+  else resume(screen);
 }
 
 /** After a sheet. A modal does this itself, unless it opened with a field or its opener has gone. */

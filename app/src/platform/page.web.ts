@@ -12,6 +12,9 @@ export function setPageLanguage(language: string) {
 /** Unlike `display: none`, this keeps a tab's layout and scroll position for its return. */
 export const outOfReach = { contentVisibility: 'hidden' };
 
+/** For text in a box that hugs it, where the page's evened-out lines would leave a gap. */
+export const fullLines = { textWrapStyle: 'auto' };
+
 export const setPageColors: typeof native.setPageColors = ({ paper, teal }) => {
   document.documentElement.style.setProperty('--paper', paper);
   document.documentElement.style.setProperty('--teal', teal);

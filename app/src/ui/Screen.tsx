@@ -12,6 +12,7 @@ import {
 } from '@/platform/keyboard';
 import { setPageTitle } from '@/platform/page';
 import { OfflineNotice } from './OfflineNotice';
+import { noteScreenShown } from './open-screen';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { Text } from './Text';
 import { makeStyles } from './theme';
@@ -47,7 +48,8 @@ export function Screen(props: Props) {
   const pageTitle = t('common.pageTitle', { title: header.title });
   useFocusEffect(useCallback(() => setPageTitle(pageTitle), [pageTitle]));
   const main = useRef<ComponentRef<typeof View>>(null);
-  useFocusEffect(useCallback(() => focusScreen(main.current), []));
+  useFocusEffect(useCallback(() => focusScreen(main.current, header.title), [header.title]));
+  useFocusEffect(noteScreenShown);
 
   const column = [styles.column, narrow && styles.narrow];
   const bar = !!footer && <View style={[column, styles.footer]}>{footer}</View>;

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import type { GestureResponderEvent, PressableProps, ViewProps } from 'react-native';
 import { browserProps, claimLink, isSecondTap } from '@/platform/press';
+import { openScreen } from './open-screen';
 import { dismissToast } from './toast';
 import { useAction } from './use-action';
 
@@ -39,7 +39,7 @@ export function Touch(props: Props) {
     if (!href) return;
     dismissToast();
     if (open) open();
-    else router.push(href);
+    else openScreen(href);
   }
 
   return (

@@ -60,9 +60,9 @@ export function Field({ label, hideLabel, hint, error, tally, children }: Props)
       )}
       {typeof children === 'function' ? children(described) : children}
       {error ? (
-        <Stack row gap="xs">
+        <Stack row gap="xs" role="alert" id={noteId}>
           <Icon icon={CircleAlert} color="danger" size={16} />
-          <Text role="alert" id={noteId} variant="small" color="danger" style={{ flex: 1 }}>
+          <Text variant="small" color="danger" style={{ flex: 1 }}>
             {error}
           </Text>
         </Stack>

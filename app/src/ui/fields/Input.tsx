@@ -1,6 +1,7 @@
 import type { ComponentRef, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { countCharacters } from '#core/text.ts';
+import { withText } from '@/platform/typeface';
 import { textStyles } from '../Text';
 import { useTheme } from '../theme';
 import { Field, useBoxStyles, type ValueProps } from './Field';
@@ -30,7 +31,7 @@ export function Input({ label, hideLabel, hint, error, limit, onChange, ...input
             textStyles.body,
             styles.box,
             { color: colors.ink },
-            input.multiline && { minHeight: 112, verticalAlign: 'top' },
+            input.multiline && { minHeight: withText(112), verticalAlign: 'top' },
             !!error && styles.invalid,
             input.style,
           ]}

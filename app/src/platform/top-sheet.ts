@@ -1,0 +1,2 @@
+/** In a browser, the sheet that is open above all others. */
+export const topSheet = () => [...document.querySelectorAll('[aria-modal]')].at(-1);
