@@ -15,7 +15,10 @@ export type Draft = z.infer<typeof draft>;
 const message = draft.extend({
   id,
   threadId: id,
-  /** `null` once the sender has deleted their account. */
+  /**
+   * `null` once the sender has deleted their account. A guest who left before the reader joined
+   * goes by the message's own id.
+   */
   senderId: id.nullable(),
   body: z.string(),
   /** Strictly increases within a thread. */

@@ -1,5 +1,4 @@
-import { useCallback, useEffect } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useCallback } from 'react';
 import { create } from 'zustand';
 import { inTurn } from '#core/in-turn.ts';
 import { readJson } from '#core/stored-json.ts';
@@ -39,20 +38,4 @@ export function useKept<Value>(key: string, initial: Value) {
   const value = useKeptValues((values) => values[key] as Value | undefined);
   const set = useCallback((next: Value | undefined) => keep(key, next), [key]);
   return [value ?? initial, set] as const;
-}
-
-/** Keeps a form's values as they are typed. Start the form from `readKept(key)`. */
-export function useDraft<Form extends FieldValues>(
-  key: string,
-  { subscribe }: UseFormReturn<Form>,
-) {
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ name, values }) => name && keep(key, values),
-      }),
-    [key, subscribe],
-  );
-  return { discard: () => keep(key, undefined) };
 }

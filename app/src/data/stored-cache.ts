@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { InfiniteData } from '@tanstack/react-query';
+import type { InfiniteData, Query } from '@tanstack/react-query';
 import {
   persistQueryClient,
   removeOldestQuery,
@@ -14,6 +14,13 @@ import { services } from './services';
 
 const KEY = 'cache';
 const MOST = { queries: 80, pages: FIRST_PAGES };
+
+function isWorthStoring({ queryKey: [route], state }: Query) {
+  // Reports quote other members' conversations, which must not stay on a moderator's device.
+  if (String(route).startsWith('GET /moderation')) return false;
+  // An answer that could not be refreshed offline is still the best there is.
+  return state.data !== undefined && !isGone(state.error);
+}
 
 function firstPages(data: unknown) {
   const { pages, pageParams } = (data ?? {}) as Partial<InfiniteData<unknown>>;
@@ -65,10 +72,7 @@ export async function openStoredCache(memberId: string) {
     // Another build's answers may lack fields that this one reads.
     buster: `${buildId} ${memberId}`,
     maxAge: KEPT_FOR_MS,
-    dehydrateOptions: {
-      // An answer that could not be refreshed offline is still the best there is.
-      shouldDehydrateQuery: ({ state }) => state.data !== undefined && !isGone(state.error),
-    },
+    dehydrateOptions: { shouldDehydrateQuery: isWorthStoring },
   });
   // An unreadable copy is discarded, and the server has everything.
   await restored.catch(() => {});

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { isEmojiOnly } from '#core/chat/emoji.ts';
 import { splitLinks } from '#core/chat/links.ts';
+import { fullLines } from '@/platform/page';
 import { hasMouse } from '@/platform/press';
 import { font } from '@/platform/typeface';
 import { Icon } from '@/ui/Icon';
@@ -112,6 +113,6 @@ const useStyles = makeStyles(({ colors }) => ({
   failed: { backgroundColor: colors.dangerSoft },
   emoji: { paddingHorizontal: 0, paddingVertical: 0 },
   large: font(400, 40, 50),
-  text: { flexShrink: 1, minWidth: 0 },
+  text: { flexShrink: 1, minWidth: 0, ...fullLines },
   link: { textDecorationLine: 'underline' },
 }));

@@ -3,6 +3,7 @@ import { memo, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ThreadDetail } from '#core/chat/contract.ts';
+import { faceOf } from '@/features/people/PersonAvatar';
 import { clockTime } from '@/i18n/times';
 import { Avatar } from '@/ui/Avatar';
 import { Icon } from '@/ui/Icon';
@@ -54,11 +55,7 @@ export const MessageRow = memo(function MessageRow(props: Props) {
           style={[styles.line, own && styles.ownLine]}
         >
           {withFace && (
-            <View style={styles.face}>
-              {last && (
-                <Avatar url={sender?.photos[0]?.url} initial={sender?.initial} size={FACE} />
-              )}
-            </View>
+            <View style={styles.face}>{last && <Avatar {...faceOf(sender)} size={FACE} />}</View>
           )}
           <Bubble
             entry={entry}

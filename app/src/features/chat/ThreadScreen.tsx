@@ -3,6 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Thread } from '#core/chat/contract.ts';
+import { ChatSafety } from '@/features/moderation/ChatSafety';
 import { Banner } from '@/ui/Banner';
 import { Loaded } from '@/ui/Loaded';
 import { Screen } from '@/ui/Screen';
@@ -34,6 +35,7 @@ function OpenThread({ id }: { id: string }) {
       back="/chats"
       title={thread ? t('chat.title', { name: titleOf(t, thread) }) : t('common.tabs.chats')}
       heading={thread && <ThreadHeading thread={thread} />}
+      actions={thread && <ChatSafety thread={thread} />}
       footer={thread && <Footer thread={thread} />}
     >
       <Loaded read={read}>{(loaded) => <Messages thread={loaded} />}</Loaded>
