@@ -83,6 +83,7 @@ export async function hatchCanary(world: World, area: Point) {
     ...words,
     id: member.id,
     token: member.token,
+    zoneKey: (await member.call('GET /me')).zoneKey,
     code: new RegExp(`(?<![\\w.-])${code}(?![\\w-])`),
     birthDate: '1949-11-17',
     age: /"age": ?77/,

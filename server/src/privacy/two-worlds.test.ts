@@ -165,6 +165,9 @@ const SECRETS = {
   },
 };
 
+/** The watcher's own zone key is made from their random id. */
+const RANDOM = new RegExp(`${UUIDS.source}|(?<="zoneKey":")\\w+`, 'g');
+
 /** All that the watcher learns, with each random id named by the order in which it first came. */
 async function play(story, secret) {
   const world = await startWorld({ env: { PUBLIC_URL: 'https://town.example.org' } });
@@ -189,8 +192,8 @@ async function play(story, secret) {
     await story({ world, watcher, other, secret, ask, look });
     await look();
     lines.push(JSON.stringify(await watcher.received()));
-    const ids = [...new Set(lines.join().match(UUIDS))];
-    return lines.map((line) => line.replace(UUIDS, (id) => `#${ids.indexOf(id)}`));
+    const ids = [...new Set(lines.join().match(RANDOM))];
+    return lines.map((line) => line.replace(RANDOM, (id) => `#${ids.indexOf(id)}`));
   } finally {
     await world.close();
   }
