@@ -25,10 +25,12 @@ const RESTING_PLACE = '/healthz';
 
 const allStates = Object.values(STATES).flatMap(Object.values);
 
-const looksOf = (state) =>
-  SCREENSHOTS
-    ? LOOKS.filter(({ name }) => ['all', name].includes(SCREENSHOTS))
-    : [LOOKS[allStates.indexOf(state) % LOOKS.length]];
+function looksOf(state) {
+  const looks = LOOKS.filter(({ viewport }) => !state.phoneOnly || viewport.width <= PHONE.width);
+  return SCREENSHOTS
+    ? looks.filter(({ name }) => ['all', name].includes(SCREENSHOTS))
+    : [looks[allStates.indexOf(state) % looks.length]];
+}
 
 /** One tab serves many states, since a new one costs more than the checks. */
 async function openTab(context) {

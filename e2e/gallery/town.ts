@@ -61,7 +61,12 @@ export async function seedTown(world: World) {
   const ended = await plan(
     host,
     0,
-    { activity: 'walk', title: 'A walk by the canal', placeName: 'Canal Saint-Martin' },
+    {
+      activity: 'walk',
+      title: 'A walk by the canal',
+      placeName: 'Canal Saint-Martin',
+      description: 'We meet by the footbridge. An hour and a half at an easy pace: bring water.',
+    },
     member,
     friend,
   );
@@ -106,13 +111,30 @@ export async function seedTown(world: World) {
   await say(friend, joined.threadId, 'I’ll be under the clock, in a yellow scarf.');
   await say(host, joined.threadId, 'See you there!');
 
+  const fresh = await plan(member, 1500, { activity: 'walk', title: 'The weekly walk' });
+  const cancelled = await plan(member, 60, { activity: 'sport', title: 'Frisbee' }, friend, host);
+  await member.call('POST /moments/:id/cancel', { params: { id: cancelled.id } });
+  const invited = await plan(friend, 2880, {
+    activity: 'brunch',
+    title: 'Brunch on my balcony',
+    audience: 'invite',
+  });
+  await friend.call('POST /moments/:id/invitations', {
+    params: { id: invited.id },
+    body: { personIds: [member.id] },
+  });
+
   const params = { id: nuisance.id };
   await member.call('POST /people/:id/report', {
     params,
     body: { reason: 'unsafe', note: 'Followed me home.' },
   });
   await member.call('PUT /people/:id/block', { params });
-  const [report] = (await member.call('GET /moderation/reports')).items;
+  await member.call('POST /people/:id/report', {
+    params: { id: friend.id },
+    body: { reason: 'other', note: '' },
+  });
+  const [report, chatReport] = (await member.call('GET /moderation/reports')).items;
 
   for (const [index, someone] of [free, known, stranger].entries()) {
     await someone.call('PUT /me/free', { body: { activity: 'coffee', minutes: 60 } });
@@ -120,7 +142,21 @@ export async function seedTown(world: World) {
   }
   await world.advance();
 
-  const named = { known, friend, stranger, ended, open, hosted, full, joined, report };
+  const named = {
+    known,
+    friend,
+    stranger,
+    ended,
+    open,
+    hosted,
+    full,
+    joined,
+    fresh,
+    cancelled,
+    invited,
+    report,
+    chatReport,
+  };
   return {
     viewers: {
       member,
@@ -133,6 +169,8 @@ export async function seedTown(world: World) {
       ...Object.fromEntries(Object.entries(named).map(([name, thing]) => [name, thing?.id])),
       direct: threadId,
       group: joined.threadId,
+      quiet: hosted.threadId,
+      closed: cancelled.threadId,
     },
   };
 }
