@@ -9,6 +9,7 @@ import { usePages } from '@/data/pages';
 import { fullDate } from '@/i18n/times';
 import { Avatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
 import { confirm } from '@/ui/confirm';
 import { Empty } from '@/ui/Empty';
 import { IconButton } from '@/ui/IconButton';
@@ -17,6 +18,7 @@ import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { toast } from '@/ui/toast';
+import { space } from '@/ui/tokens';
 import { ReportSheet } from './ReportSheet';
 
 function BlockedRow({ block, onReport }: { block: Blocked; onReport: () => void }) {
@@ -34,33 +36,35 @@ function BlockedRow({ block, onReport }: { block: Blocked; onReport: () => void 
   }
 
   return (
-    <Row
-      leading={<Avatar initial={initialOf(name)} size={44} />}
-      title={name}
-      subtitle={t('moderation.blocked.since', { date: fullDate(day) })}
-      actions={
-        <>
-          <IconButton
-            icon={Flag}
-            label={t('moderation.report.title.person', { name })}
-            onPress={onReport}
-          />
-          <Button
-            small
-            kind="secondary"
-            label={label}
-            spokenLabel={`${label} ${name}`}
-            onPress={unblock}
-          />
-        </>
-      }
-    >
-      {sharedMoments.map((moment) => (
-        <Text key={moment.id} variant="small" color="danger">
-          {t('moderation.blocked.alsoAt', { title: moment.title })}
-        </Text>
-      ))}
-    </Row>
+    <Card flush style={{ marginHorizontal: space.lg, marginBottom: space.md }}>
+      <Row
+        leading={<Avatar initial={initialOf(name)} size={44} />}
+        title={name}
+        subtitle={t('moderation.blocked.since', { date: fullDate(day) })}
+        actions={
+          <>
+            <IconButton
+              icon={Flag}
+              label={t('moderation.report.title.person', { name })}
+              onPress={onReport}
+            />
+            <Button
+              small
+              kind="secondary"
+              label={label}
+              spokenLabel={`${label} ${name}`}
+              onPress={unblock}
+            />
+          </>
+        }
+      >
+        {sharedMoments.map((moment) => (
+          <Text key={moment.id} variant="small" color="danger">
+            {t('moderation.blocked.alsoAt', { title: moment.title })}
+          </Text>
+        ))}
+      </Row>
+    </Card>
   );
 }
 

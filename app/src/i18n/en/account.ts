@@ -48,5 +48,4 @@ export const account = {
     neverShown: 'Never shown to other members',
     all: 'Download or delete everything',
   },
-  errors: {},
 } as const;

@@ -8,7 +8,7 @@ export const account: Translation<typeof english> = {
   export: {
     title: 'Vos données',
     what: 'Une archive zip avec votre profil, vos photos, vos positions, vos croisements, vos Moments et vos messages.',
-    action: 'Télécharger mes données',
+    action: 'Tout télécharger',
   },
   delete: {
     title: 'Quitter Proximity',
@@ -51,5 +51,4 @@ export const account: Translation<typeof english> = {
     neverShown: 'Ce qu’aucun autre membre ne voit',
     all: 'Tout télécharger ou tout supprimer',
   },
-  errors: {},
 };

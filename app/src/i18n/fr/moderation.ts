@@ -20,9 +20,9 @@ export const moderation: Translation<typeof english> = {
     },
     how: {
       person:
-        'La modération reçoit ce que vous voyez de son profil et, s’il y en a un, son dernier message avec les {{quoted}}\u00a0précédents. Le membre ne saura pas qui l’a signalé.',
+        'La modération reçoit son profil tel que vous le voyez et, le cas échéant, son dernier message et les {{quoted}}\u00a0précédents. Cette personne ne saura pas qui l’a signalée.',
       message:
-        'La modération reçoit ce message et les {{quoted}}\u00a0précédents, y compris les vôtres. Le membre ne saura pas qui l’a signalé.',
+        'La modération reçoit ce message et les {{quoted}}\u00a0précédents, y compris les vôtres. Cette personne ne saura pas qui l’a signalée.',
       moment:
         'La modération reçoit une copie de ce que vous voyez. La personne qui organise ne saura pas qui l’a signalée.',
     },

@@ -47,7 +47,7 @@ export const moments: Translation<typeof english> = {
     accepted: 'Vous y allez',
     requested: 'En attente',
     waitlisted: 'Sur liste d’attente',
-    invited: 'Invitation',
+    invited: 'À confirmer',
   },
   notices: {
     cancelled: 'Ce Moment a été annulé, et sa discussion est fermée.',
@@ -56,7 +56,7 @@ export const moments: Translation<typeof english> = {
     requested: 'L’hôte a reçu votre demande. Nous vous préviendrons de sa réponse.',
     waitlisted:
       'Vous êtes numéro {{position}} sur la liste. Nous vous préviendrons si une place se libère.',
-    invited: 'On vous invite. Aucune place ne vous est gardée tant que vous n’acceptez pas.',
+    invited: 'Vous avez reçu une invitation. Acceptez-la pour réserver votre place.',
   },
   filters: {
     label: 'Filtres',
@@ -70,7 +70,7 @@ export const moments: Translation<typeof english> = {
   },
   nearby: {
     title: 'À proximité',
-    empty: 'Encore rien à moins de 5\u00a0km',
+    empty: 'Rien pour l’instant à moins de 5\u00a0km',
     noMatch: 'Rien de tel à proximité',
     emptyText: 'Lancez quelque chose\u00a0: les gens autour de vous le verront.',
     nowhere: 'Où êtes-vous\u00a0?',
@@ -125,8 +125,8 @@ export const moments: Translation<typeof english> = {
     offline: 'Il faut une connexion pour enregistrer un Moment. Votre brouillon est conservé.',
     restored: 'Voici votre brouillon.',
     startOver: 'Recommencer',
-    problems_one: 'Un champ est à revoir plus haut.',
-    problems_other: '{{count}} champs sont à revoir plus haut.',
+    problems_one: 'Un champ est à corriger.',
+    problems_other: '{{count}} champs sont à corriger.',
   },
   firstTime: {
     reveals: 'Ce que les autres verront',
@@ -190,7 +190,7 @@ export const moments: Translation<typeof english> = {
     friend: 'Prévenir un proche',
     friendText: 'Envoyez le lieu et l’heure à une personne de confiance.',
     friendMessage:
-      'Je retrouve des gens par Proximity\u00a0: «\u00a0{{title}}\u00a0», le {{date}} de {{from}} à {{to}}. Lieu\u00a0: {{place}}.',
+      'Je retrouve des gens via Proximity\u00a0: «\u00a0{{title}}\u00a0», le {{date}} de {{from}} à {{to}}. Lieu\u00a0: {{place}}.',
   },
   gather: {
     title: 'Qui sera là\u00a0?',
@@ -230,20 +230,19 @@ export const moments: Translation<typeof english> = {
   stayInTouch: {
     title: 'Garder le contact',
     prompt: 'Qui aimeriez-vous revoir\u00a0?',
-    secret:
-      'Personne n’apprend votre choix, sauf s’il est réciproque. Les choix se ferment {{until}}.',
+    secret: 'Votre choix reste secret, sauf s’il est réciproque. Fin des choix\u00a0: {{until}}.',
     already: 'Déjà dans vos contacts',
-    keep_one: 'Garder {{count}} personne',
-    keep_other: 'Garder {{count}} personnes',
+    keep_one: 'Choisir cette personne',
+    keep_other: 'Choisir ces {{count}} personnes',
     nobody: 'Personne de plus cette fois',
     saved: 'C’est noté. Si c’est réciproque, une discussion s’ouvre.',
-    closed: 'Le choix est fermé',
+    closed: 'Ce n’est pas le moment de choisir',
   },
   alerts: {
     title: 'Alertes',
     nearby: 'Me prévenir quand un Moment se lance près de moi',
     nearbyHint: 'Choisissez les activités. Au plus {{most}} alertes par jour.',
-    elsewhere: 'Vos alertes ne visent pas l’endroit où vous êtes.',
+    elsewhere: 'Vos alertes sont réglées sur un autre quartier.',
     useHere: 'Choisir ce quartier',
     friends: 'Me prévenir quand un contact est libre',
     friendsHint: 'Quand un de vos contacts à proximité se dit libre.',
@@ -251,7 +250,7 @@ export const moments: Translation<typeof english> = {
   errors: {
     place_required: 'Choisissez un lieu ou placez un repère.',
     in_the_past: 'Cette heure est déjà passée.',
-    too_far_ahead: 'Un Moment commence dans les 14 jours.',
+    too_far_ahead: 'Choisissez une date dans les 14\u00a0prochains jours.',
     bad_length: 'Un Moment dure de 30 minutes à 8 heures.',
     host_only: 'Cette action est réservée à l’hôte.',
     participants_only: 'Cette action est réservée aux participants.',
@@ -263,7 +262,7 @@ export const moments: Translation<typeof english> = {
     moment_over: 'Ce Moment est terminé ou a été annulé.',
     moment_not_started: 'Ce Moment n’a pas encore commencé.',
     too_many_waiting: 'Trop de personnes attendent déjà pour ce Moment.',
-    spots_taken: 'Il y a déjà plus de participants que cela.',
+    spots_taken: 'Il faut au moins autant de places que de participants.',
     host_cannot_leave: 'Passez la main ou annulez le Moment.',
     meet_now_private: 'Une rencontre improvisée reste entre vous deux.',
     stay_in_touch_closed:
