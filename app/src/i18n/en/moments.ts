@@ -120,8 +120,8 @@ export const moments = {
     offline: 'You need a connection to save a Moment. Your draft is kept.',
     restored: 'This is your draft from earlier.',
     startOver: 'Start over',
-    problems_one: 'One field above needs a look.',
-    problems_other: '{{count}} fields above need a look.',
+    problems_one: 'One field needs a look.',
+    problems_other: '{{count}} fields need a look.',
   },
   firstTime: {
     reveals: 'What others will see',

@@ -236,7 +236,7 @@ export const moments: Translation<typeof english> = {
     keep_other: 'Choisir ces {{count}} personnes',
     nobody: 'Personne de plus cette fois',
     saved: 'C’est noté. Si c’est réciproque, une discussion s’ouvre.',
-    closed: 'Ce n’est pas le moment de choisir',
+    closed: 'Trop tôt ou trop tard',
   },
   alerts: {
     title: 'Alertes',
