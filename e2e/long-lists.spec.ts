@@ -67,10 +67,27 @@ test('a change reads only part of a long list again, and the rest before it is s
   await expect(page.locator(`a[href="${blocked}"]`)).toHaveCount(0);
 });
 
-test('a list keeps its place under another tab and under a profile', async ({ world, open }) => {
+test('a long list can be walked or skipped with Tab, and keeps its place', async ({
+  world,
+  open,
+}) => {
   const viewer = await firstOf(world, 80);
   await seedCrossings(world, 79);
   const page = await open(viewer, '/crossings');
+  await button(page, 'Skip the list').first().press('Enter');
+  await page.keyboard.press('Tab');
+  await expect(tab(page, 'Crossings')).toBeFocused();
+
+  const rows = page.locator('a[href^="/people/"]');
+  await rows.first().focus();
+  const reached = new Set();
+  for (let presses = 0; presses < 35; presses++) {
+    await expect(rows.last()).not.toBeFocused();
+    await page.keyboard.press('Tab');
+    reached.add(await rows.and(page.locator(':focus')).getAttribute('href'));
+  }
+  expect(reached.size).toBe(35);
+
   await wheelTo(page, 10_000, 80);
   await tab(page, 'Settings').click();
   await tab(page, 'Crossings').click();

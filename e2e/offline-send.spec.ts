@@ -20,6 +20,7 @@ test('11. a message sent offline fails after 30 s, and a retry delivers it', asy
   await expect(message(page, 'Coffee at ten?')).toContainText('Sending…');
   await page.clock.fastForward(30 * SECOND);
   await expect(message(page, 'Coffee at ten?')).toContainText('Failed to send');
+  await expect(page.locator('#announcements > *', { hasText: 'wasn’t sent' })).toHaveCount(1);
 
   await setOnline(true);
   await expect(shown(page, /You’re offline/)).toBeHidden();

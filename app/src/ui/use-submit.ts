@@ -15,7 +15,7 @@ export function useSubmit<Form extends FieldValues>(
 ) {
   const { run, busy } = useAction(() =>
     form
-      .handleSubmit(save, focusFirstError)()
+      .handleSubmit(save)()
       .catch((error: unknown) => {
         const refused = Object.entries((error instanceof ApiError && error.body.fields) || {})
           .map(([name, code]) => [fieldFor[name] ?? (name as Path<Form>), code] as const)
@@ -24,8 +24,8 @@ export function useSubmit<Form extends FieldValues>(
         for (const [name, message] of refused) {
           form.setError(name, { message }, { shouldFocus: true });
         }
-        focusFirstError();
-      }),
+      })
+      .finally(focusFirstError),
   );
   return { submit: run, busy };
 }
