@@ -34,7 +34,7 @@ test('a newcomer signs up, crosses a resident, unlocks, gets a reply and joins a
   await expect(page.getByRole('img', { name: 'Photo of' })).toBeVisible();
 
   await button(page, /^(Send|Accept) request$/).click();
-  await button(page, 'Message').click();
+  await link(page, 'Message').click();
   await sendMessage(page, 'Hello, I am new here');
   await expect(bubble(page, 'Hello, I am new here')).toBeVisible();
   await expect(

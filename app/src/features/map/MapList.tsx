@@ -3,25 +3,23 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Point } from '#core/geo.ts';
 import type { Dot } from '#core/presence/contract.ts';
 import { useRead } from '@/data/read';
 import { MomentRow } from '@/features/moments/MomentRow';
 import { PersonRow } from '@/features/people/PersonRow';
-import { dotDistanceText } from '@/features/places/distances';
 import { Button } from '@/ui/Button';
 import { Empty } from '@/ui/Empty';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
-import { isQuiet, type Nearby } from './nearby';
+import { dotDistanceText, isQuiet, type Nearby, type Origin } from './nearby';
 
 const ROWS = { first: 4, more: 10 };
 
-function DotRow({ dot, from }: { dot: Dot; from: Point | null }) {
+function DotRow({ dot, from }: { dot: Dot; from: Origin }) {
   const { t } = useTranslation();
   const { data: person } = useRead('GET /people/:id', { params: { id: dot.id } });
-  const subtitle = from ? dotDistanceText(from, dot) : undefined;
+  const subtitle = dotDistanceText(from, dot);
   return person ? (
     <PersonRow person={person} subtitle={subtitle} />
   ) : (
@@ -56,8 +54,7 @@ function Rows({ title, more, rows }: { title?: string; more: string; rows: React
 
 interface Props {
   nearby: Nearby;
-  /** The member's own position, if it is known. */
-  from: Point | null;
+  from: Origin;
   /** For a list of one kind, which its sheet's title names. */
   untitled?: boolean;
 }

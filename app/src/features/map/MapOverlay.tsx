@@ -11,7 +11,7 @@ import { size, space } from '@/ui/tokens';
 import type { useCamera } from './use-camera';
 
 /** Who can see the member now, and anything that needs their attention. */
-export function MapNotices({ children }: { children: ReactNode }) {
+export function MapNotices({ brief, children }: { brief: boolean; children: ReactNode }) {
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -19,13 +19,18 @@ export function MapNotices({ children }: { children: ReactNode }) {
       contentContainerStyle={styles.notices}
     >
       <VisibilityPill />
-      <RecordingNotice except={['invisible']} />
+      <RecordingNotice brief={brief} except={['invisible']} />
       {children}
     </ScrollView>
   );
 }
 
-export function MapControls({ view }: { view: ReturnType<typeof useCamera> }) {
+interface ControlsProps {
+  view: ReturnType<typeof useCamera>;
+  located: boolean;
+}
+
+export function MapControls({ view, located }: ControlsProps) {
   const { t } = useTranslation();
   return (
     <View style={styles.bottom}>
@@ -37,7 +42,7 @@ export function MapControls({ view }: { view: ReturnType<typeof useCamera> }) {
         <IconButton
           kind="floating"
           icon={LocateFixed}
-          label={t('map.recentre')}
+          label={located ? t('map.recentre') : t('map.recentreOnCity')}
           onPress={view.recentre}
         />
       </View>
@@ -52,7 +57,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 440,
     flexGrow: 0,
-    maxHeight: '55%',
+    maxHeight: '64%',
   },
   notices: { gap: space.sm, padding: space.md, paddingBottom: space.xs },
   // The strip below is for the map's credit.

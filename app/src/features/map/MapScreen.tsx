@@ -39,7 +39,9 @@ export function MapScreen() {
   const focused = useIsFocused();
   const { point, source } = usePosition();
   const home = point ?? PARIS;
-  const own = source === 'device' ? point : null;
+  const located = source === 'device';
+  const own = located ? point : null;
+  const origin = { point: home, located };
   const view = useCamera(home);
   const { camera } = view;
   const around = useBrowsePoint(view.around) ?? view.around;
@@ -65,11 +67,11 @@ export function MapScreen() {
       setSheet({ title: t(`map.${kind}`, { count }), group: { ...NOTHING, [kind]: group.items } });
   };
   const markers = [
-    ...dots.map((group) => dotMarker(group, own, opener('people', group))),
     ...pins.map((group) => pinMarker(group, now, opener('moments', group))),
+    ...dots.map((group) => dotMarker(group, origin, opener('people', group))),
     ...(own ? [ownMarker(own)] : []),
   ];
-  const list = <Loaded read={read}>{(nearby) => <MapList nearby={nearby} from={own} />}</Loaded>;
+  const list = <Loaded read={read}>{(nearby) => <MapList nearby={nearby} from={origin} />}</Loaded>;
 
   return (
     <Screen layout="bare" title={t('common.tabs.map')}>
@@ -85,16 +87,16 @@ export function MapScreen() {
           <ListBar nearby={read.data} onOpen={() => setSheet({ title: t('map.list.title') })} />
         )}
         <View style={styles.map}>
-          <MapNotices>
+          <MapNotices brief={view.exploring}>
             <MapStatus read={read} />
           </MapNotices>
-          <MapControls view={view} />
+          <MapControls view={view} located={located} />
           <TownMap
             label={t('map.label')}
             camera={camera}
             onMove={view.move}
             markers={markers}
-            rings={ringsAround(home, own ? 'walk' : 'distance')}
+            rings={ringsAround(home, located ? 'walk' : 'distance')}
             namesAround={around}
           />
         </View>
@@ -102,7 +104,7 @@ export function MapScreen() {
       {sheet && (
         <Sheet title={sheet.title} onClose={() => setSheet(undefined)}>
           <View style={styles.edgeToEdge}>
-            {sheet.group ? <MapList untitled nearby={sheet.group} from={own} /> : list}
+            {sheet.group ? <MapList untitled nearby={sheet.group} from={origin} /> : list}
           </View>
         </Sheet>
       )}

@@ -47,7 +47,7 @@ const useStyles = makeStyles(({ colors }) => ({
     width: 24,
     height: 24,
     backgroundColor: colors.card,
-    boxShadow: `0 0 0 8px ${colors.ink}24, ${shadow.floating}`,
+    boxShadow: `0 0 0 8px ${colors.ink}14, ${shadow.floating}`,
   },
   core: { width: 16, height: 16, backgroundColor: colors.ink },
 }));

@@ -2,7 +2,6 @@ import type { Point } from '#core/geo.ts';
 import type { Moment } from '#core/moments/contract.ts';
 import type { Dot } from '#core/presence/contract.ts';
 import { ACTIVITY_ICONS } from '@/features/moments/activities';
-import { dotDistanceText } from '@/features/places/distances';
 import { Pin } from '@/features/places/Pin';
 import { i18n } from '@/i18n/i18n';
 import { dayAndTime } from '@/i18n/times';
@@ -11,6 +10,7 @@ import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import type { Group } from './arrange';
 import { OwnMark, PeopleMark } from './Marks';
+import { dotDistanceText, type Origin } from './nearby';
 
 export const ownMarker = (point: Point): MapMarker => ({
   id: 'own',
@@ -21,16 +21,14 @@ export const ownMarker = (point: Point): MapMarker => ({
 
 export function dotMarker(
   { point, items }: Group<Dot>,
-  from: Point | null,
+  from: Origin,
   openGroup: () => void,
 ): MapMarker {
   const dot = items[0]!;
   const { id } = dot;
   const count = items.length;
   const marker = { id, point, view: <PeopleMark count={count} /> };
-  const label = [i18n.t('map.someone'), from && dotDistanceText(from, dot)]
-    .filter(Boolean)
-    .join('. ');
+  const label = `${i18n.t('map.someone')}. ${dotDistanceText(from, dot)}`;
   return count === 1
     ? { ...marker, testID: 'dot', label, href: `/people/${id}` }
     : { ...marker, testID: 'group', label: i18n.t('map.people', { count }), onPress: openGroup };

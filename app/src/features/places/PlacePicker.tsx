@@ -20,8 +20,6 @@ import { PickerField } from './PickerField';
 import { PinDrop, type PickedPlace } from './PinDrop';
 import { Search } from './Search';
 
-export type { PickedPlace };
-
 interface Props extends FieldProps {
   value: PickedPlace | null;
   onChange: (place: PickedPlace) => unknown;

@@ -12,6 +12,9 @@ import { PIN, Pin } from './Pin';
 import { TownMap } from './TownMap';
 import { ZoomButtons } from './ZoomButtons';
 
+/** Close enough for side streets to have their names. */
+const SIDE_STREETS_ZOOM = 15;
+
 interface Props extends ValueProps<Point> {
   areas?: Point[][];
 }
@@ -20,7 +23,7 @@ interface Props extends ValueProps<Point> {
 export function PointPicker({ value, onChange, areas, ...field }: Props) {
   const { t } = useTranslation();
   const { point: own, source } = usePosition();
-  const [zoom, setZoom] = useState(14.5);
+  const [zoom, setZoom] = useState(SIDE_STREETS_ZOOM);
   const camera = { centre: value, zoom };
 
   function move(moved: Camera) {

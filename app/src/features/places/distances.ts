@@ -1,6 +1,5 @@
-import { distance, type Point } from '#core/geo.ts';
+import type { Point } from '#core/geo.ts';
 import { NEARBY } from '#core/moments/nearby.ts';
-import { CELL_M } from '#core/presence/grid.ts';
 import { i18n } from '@/i18n/i18n';
 import type { Ring } from '@/platform/map/types';
 
@@ -12,14 +11,6 @@ export function distanceText(metres: number, stepM = 10): string {
   if (rounded < 1000) return `${rounded}\u00a0m`;
   const maximumFractionDigits = rounded < 10_000 ? 1 : 0;
   return `${(rounded / 1000).toLocaleString(i18n.language, { maximumFractionDigits })}\u00a0km`;
-}
-
-/** How far a dot is, no more exactly than its cell tells. */
-export function dotDistanceText(from: Point, dot: Point): string {
-  const metres = distance(from, dot);
-  return metres < CELL_M
-    ? i18n.t('map.list.close')
-    : i18n.t('map.list.about', { distance: distanceText(metres, CELL_M) });
 }
 
 /** Only rings around the member can say how long they would walk. */

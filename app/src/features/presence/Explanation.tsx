@@ -14,11 +14,13 @@ interface Props {
   decline: ButtonProps;
   /** It holds the screen's main heading, as opposed to lying in a sheet. */
   wholeScreen?: boolean;
+  /** Its sheet shows the title. */
+  untitled?: boolean;
 }
 
 /** Something that the app asks for: why, and a yes and a no. */
 export function Explanation(props: Props) {
-  const { title, text, points = [], children, accept, decline, wholeScreen } = props;
+  const { title, text, points = [], children, accept, decline, wholeScreen, untitled } = props;
   return (
     <Stack gap="xl" justify="space-between" style={{ flexGrow: 1 }}>
       <Stack gap="lg">
@@ -26,9 +28,11 @@ export function Explanation(props: Props) {
           <Intro title={title} text={text} />
         ) : (
           <Stack gap="sm">
-            <Text variant="heading" level={3}>
-              {title}
-            </Text>
+            {!untitled && (
+              <Text variant="heading" level={3}>
+                {title}
+              </Text>
+            )}
             <Text color="muted">{text}</Text>
           </Stack>
         )}

@@ -5,21 +5,18 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { useNow } from '@/data/now';
 import { openSettingsAction } from '@/features/settings/open-settings';
 import { Banner } from '@/ui/Banner';
 import type { ButtonProps } from '@/ui/Button';
-import { Icon, type Glyph } from '@/ui/Icon';
+import type { Glyph } from '@/ui/Icon';
 import { Sheet } from '@/ui/Sheet';
-import { Text } from '@/ui/Text';
-import { makeStyles } from '@/ui/theme';
-import { radius, size, space } from '@/ui/tokens';
-import { Touch } from '@/ui/Touch';
 import { allowWhileOpen } from './access';
 import { chooseVisibility } from './choose-visibility';
 import { useDevice } from './device';
 import { hindrance, type Hindrance } from './hindrance';
+import { LocationChip } from './LocationChip';
 import { LocationSteps } from './LocationSteps';
 import { useVisibility } from './use-visibility';
 
@@ -30,8 +27,14 @@ const ICONS: Partial<Record<Hindrance, Glyph>> = {
   onlyWhileOpen: Info,
 };
 
+interface Props {
+  except?: Hindrance[];
+  /** A chip in place of a banner, to leave the map in sight. */
+  brief?: boolean;
+}
+
 /** Says why crossings are not being recorded, and offers the way to fix it. */
-export function RecordingNotice({ except = [] }: { except?: Hindrance[] }) {
+export function RecordingNotice({ except = [], brief }: Props) {
   const { t } = useTranslation();
   const [settingUp, setSettingUp] = useState(false);
   const reason = hindrance(useDevice(), useVisibility().mode === 'invisible', useNow());
@@ -39,7 +42,7 @@ export function RecordingNotice({ except = [] }: { except?: Hindrance[] }) {
   return (
     <>
       {reason && !except.includes(reason) && (
-        <Notice reason={reason} onSetUp={() => setSettingUp(true)} />
+        <Notice reason={reason} brief={brief} onSetUp={() => setSettingUp(true)} />
       )}
       <Sheet open={settingUp} title={t('presence.title')} onClose={close}>
         <LocationSteps wholeScreen={false} onDone={close} />
@@ -48,26 +51,21 @@ export function RecordingNotice({ except = [] }: { except?: Hindrance[] }) {
   );
 }
 
-function Notice({ reason, onSetUp }: { reason: Hindrance; onSetUp: () => void }) {
+interface NoticeProps extends Pick<Props, 'brief'> {
+  reason: Hindrance;
+  onSetUp: () => void;
+}
+
+function Notice({ reason, brief, onSetUp }: NoticeProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const homeAsked = useDevice(({ recording }) => recording?.homeAsked);
   const inBrowser = Platform.OS === 'web';
   const text = t(`presence.why.${reason === 'denied' && inBrowser ? 'deniedInBrowser' : reason}`);
   const icon = ICONS[reason] ?? MapPinOff;
 
-  if (reason === 'privateZone' || reason === 'onlyWhileOpen') {
-    return (
-      <Touch href="/settings/location" style={styles.target}>
-        <View style={[styles.chip, reason === 'privateZone' && styles.inZone]}>
-          <Icon icon={icon} color={reason === 'privateZone' ? 'teal' : 'muted'} size={16} />
-          <Text variant="caption" style={styles.words}>
-            {text}
-          </Text>
-        </View>
-      </Touch>
-    );
-  }
+  if (reason === 'privateZone') return <LocationChip inZone icon={icon} text={text} />;
+  if (reason === 'onlyWhileOpen') return <LocationChip icon={icon} text={text} />;
+  if (brief) return <LocationChip icon={icon} text={t('presence.notRecording')} />;
 
   const settings = openSettingsAction();
   const actions: Partial<Record<Hindrance, ButtonProps>> = {
@@ -80,29 +78,3 @@ function Notice({ reason, onSetUp }: { reason: Hindrance; onSetUp: () => void })
   };
   return <Banner tone="marigold" icon={icon} text={text} action={actions[reason]} />;
 }
-
-const useStyles = makeStyles(({ colors }) => ({
-  // A slim chip, in a target of full height.
-  target: {
-    alignSelf: 'center',
-    maxWidth: '100%',
-    minHeight: size.target,
-    marginVertical: -space.sm,
-    paddingVertical: space.sm,
-    borderRadius: radius.sheet,
-  },
-  chip: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
-    borderRadius: radius.sheet,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
-  },
-  inZone: { borderColor: colors.tealSoft, backgroundColor: colors.tealSoft },
-  words: { flexShrink: 1 },
-}));

@@ -15,6 +15,7 @@ interface Props {
   onAdded: () => void;
   decline: ButtonProps;
   wholeScreen?: boolean;
+  untitled?: boolean;
 }
 
 /** Chooses a private zone on a map that shades the cells it will cover. */
@@ -41,6 +42,7 @@ export function ZoneStep({ kind, onAdded, ...rest }: Props) {
     >
       {point ? (
         <PointPicker
+          hideLabel
           label={t('presence.newZone.map')}
           value={point}
           onChange={setMoved}

@@ -46,8 +46,9 @@ export function Zones({ zones }: { zones: Zone[] }) {
         />
       </Card>
       {adding && (
-        <Sheet title={t('presence.zones.title')} onClose={close}>
+        <Sheet title={t(`presence.newZone.${adding}.title`)} onClose={close}>
           <ZoneStep
+            untitled
             kind={adding}
             onAdded={close}
             decline={{ label: t('common.cancel'), onPress: close }}

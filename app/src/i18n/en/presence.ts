@@ -27,6 +27,7 @@ export const presence = {
     privateZone: 'Private zone: nothing is recorded here',
     onlyWhileOpen: 'Crossings record only while the app is open',
   },
+  notRecording: 'Crossings aren’t being recorded',
   allow: 'Allow location',
   notNow: 'Not now',
   skipHome: 'Continue without a home zone',

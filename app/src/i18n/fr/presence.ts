@@ -17,11 +17,10 @@ export const presence: Translation<typeof english> = {
     lasting: 'Jusqu’à ce que je l’arrête',
   },
   why: {
-    unasked:
-      'Autorisez la localisation pour savoir qui vous croisez et ce qui se passe autour de vous.',
+    unasked: 'Découvrez qui vous croisez et ce qui se passe près de vous.',
     denied: 'Localisation refusée\u00a0: aucun croisement n’est enregistré.',
     deniedInBrowser:
-      'Localisation refusée\u00a0: aucun croisement n’est enregistré. Autorisez-la pour ce site dans les réglages du navigateur.',
+      'Sans localisation, pas de croisements. Autorisez-la dans les réglages du navigateur.',
     off: 'La localisation de ce téléphone est désactivée. Activez-la pour savoir qui vous croisez.',
     approximate: 'Votre position est approximative. Les croisements demandent la position exacte.',
     invisible: 'Vous êtes en mode Invisible\u00a0: aucun croisement n’est enregistré.',
@@ -33,6 +32,7 @@ export const presence: Translation<typeof english> = {
     privateZone: 'Zone privée\u00a0: rien n’est enregistré ici',
     onlyWhileOpen: 'Pas de croisements si l’appli est fermée',
   },
+  notRecording: 'Aucun croisement n’est enregistré',
   allow: 'Autoriser la localisation',
   notNow: 'Plus tard',
   skipHome: 'Continuer sans l’indiquer',

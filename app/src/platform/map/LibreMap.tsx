@@ -64,6 +64,8 @@ export function LibreMap({
         dragRotate: false,
         interactive: !!onMove,
         attributionControl: false,
+        // MapLibre heeds this setting when it moves, but not when names fade.
+        fadeDuration: matchMedia('(prefers-reduced-motion)').matches ? 0 : 200,
       }),
   );
 
