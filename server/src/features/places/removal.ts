@@ -1,3 +1,4 @@
+import { basename } from 'node:path';
 import { foldWords, matchesWords, searchableWords } from '#core/places/words.ts';
 import type { Database, Sql } from '#server/db/database.ts';
 import { OperatorError } from '#server/operator-error.ts';
@@ -22,7 +23,7 @@ async function placesCalled(sql: Sql, id: string) {
   ];
   if (places.length > 0) return places;
   throw new OperatorError(
-    `Nothing has the id "${id}". "proximity places list" shows the imports, and with a name, a place's id.`,
+    `No place has the id "${id}". Find one with "proximity places list NAME". Without a name, that lists the imports.`,
   );
 }
 
@@ -34,7 +35,7 @@ async function deleteImport(sql: Sql, source: string) {
 /** Deletes an import, or marks a place so that no later import brings it back. Gives what went. */
 export const removePlaces = (db: Database, id: string) =>
   db.write(async (sql): Promise<{ name: string }[]> => {
-    const deleted = await deleteImport(sql, id);
+    const deleted = await deleteImport(sql, basename(id));
     await noteChange(sql);
     if (deleted.length > 0) return deleted;
     const places = await placesCalled(sql, id);
