@@ -58,7 +58,8 @@ async function run(step: Step) {
     interrupted: interruption.signal,
     env: {
       ...process.env,
-      ...step.env,
+      // Compilers make short-lived objects by the million, and Node's default has little room for them.
+      NODE_OPTIONS: `--max-semi-space-size=128 ${process.env.NODE_OPTIONS ?? ''}`,
       ...(step.inMemory && { TMPDIR: memory.path }),
       PATH: resolve('node_modules/.bin') + delimiter + process.env.PATH,
       TEST_DATABASE_URL: step.needs?.includes('postgres') ? postgres?.url : undefined,

@@ -1,10 +1,10 @@
 import { readFileSync, statfsSync } from 'node:fs';
-import { chmod, mkdtempDisposable } from 'node:fs/promises';
+import { chmod, mkdir, mkdtempDisposable, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 const MEMORY = '/dev/shm';
-const BYTES_NEEDED = 3e9;
+const BYTES_NEEDED = 4e9;
 
 /** In a container it is often 64 MB, and may hold no program. */
 function isUsable() {
@@ -16,10 +16,14 @@ function isUsable() {
   return bavail * bsize > BYTES_NEEDED;
 }
 
-/** An empty folder, in memory where the machine allows it. */
+/** A temporary folder, in memory where the machine allows it. */
 export async function memoryFolder() {
   const folder = await mkdtempDisposable(join(isUsable() ? MEMORY : tmpdir(), 'test-'));
   // PostgreSQL may run as another user.
   await chmod(folder.path, 0o711);
+  // Metro keeps what it has compiled in the temporary folder, and that must outlast a run.
+  const compiled = join(tmpdir(), 'metro-cache');
+  await mkdir(compiled, { recursive: true });
+  await symlink(compiled, join(folder.path, 'metro-cache'), 'junction');
   return folder;
 }

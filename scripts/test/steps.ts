@@ -10,7 +10,6 @@ export interface Step {
   needs?: Need[];
   /** Keeps its temporary files in memory: a sync to disk at each commit is half of a server test. */
   inMemory?: true;
-  env?: NodeJS.ProcessEnv;
 }
 
 const jest = (projects: string, paths = '.') => ({
@@ -25,28 +24,25 @@ const playwright = (projects: string): Omit<Step, 'name'> => ({
   inMemory: true,
 });
 
-/** Compilers make short-lived objects by the million, and Node's default has little room for them. */
-const COMPILER = { env: { NODE_OPTIONS: '--min-semi-space-size=64 --max-semi-space-size=128' } };
-
 /** Each takes up to one core. They start in this order, the long ones first. */
 export const STEPS: Step[] = [
-  { name: 'web', command: 'node scripts/test/web.ts', ...COMPILER },
+  { name: 'web', command: 'node scripts/test/web.ts' },
   { name: 'browser', ...playwright('screens web-app') },
   { name: 'gallery', ...playwright('gallery') },
   { name: 'postgres', ...jest('server', 'server/src/'), needs: ['postgres'], inMemory: true },
-  { name: 'native', command: 'node scripts/native/check.ts', ...COMPILER },
-  { name: 'install', ...jest('system', 'install.system'), needs: ['web'] },
+  { name: 'native', command: 'node scripts/native/check.ts' },
+  { name: 'install', ...jest('system', 'install.system'), needs: ['web'], inMemory: true },
   {
     name: 'system',
     ...jest('system', '(?<!install|s3-photos|full-disk).system.test'),
     needs: ['postgres'],
   },
   { name: 'sqlite', ...jest('server'), inMemory: true },
-  { name: 'app', ...jest('ios android'), ...COMPILER },
-  { name: 'lint', command: 'eslint --max-warnings 0', ...COMPILER },
-  { name: 'types', command: 'tsc -p tsconfig.node.json && tsc -p tsconfig.json', ...COMPILER },
+  { name: 'app', ...jest('ios android') },
+  { name: 'lint', command: 'eslint --max-warnings 0' },
+  { name: 'types', command: 'tsc -p tsconfig.node.json && tsc -p tsconfig.json' },
   { name: 's3', ...jest('system', 's3-photos.system'), needs: ['postgres', 'seaweed'] },
-  { name: 'format', command: 'prettier --check .', ...COMPILER },
+  { name: 'format', command: 'prettier --check .' },
   { name: 'imports', command: 'depcruise app bench bin client core dev e2e scripts server' },
   { name: 'rules', ...jest('rules') },
   { name: 'full-disk', ...jest('system', 'full-disk.system'), needs: ['mounts'] },
