@@ -158,7 +158,7 @@ describe('removing', () => {
     expect(await search('louvre')).not.toEqual([]);
     await removePlaces(world.ctx.db, 'bundled');
     expect(await search('louvre')).toEqual([]);
-    await expect(removePlaces(world.ctx.db, 'Kiosk')).rejects.toThrow('Nothing has the id');
+    await expect(removePlaces(world.ctx.db, 'Kiosk')).rejects.toThrow('No place has the id');
   });
 
   test('an import takes its places and streets, and leaves the others', async () => {
