@@ -19,7 +19,7 @@ async function readIn(member, moment) {
   return Object.keys(copies).filter((where) => copies[where].includes('Gate 12'));
 }
 
-test("a description is for the host's guests at a dropped pin, and for everyone at a known place", async () => {
+test("a description is for the host's guests alone, unless the Moment is public and at a known place", async () => {
   const [host, ana] = await cast(world, 'Hugo', 'Ana');
   await world.connect(host, ana);
   const moment = await hostMoment(world, host, { description, acceptance: 'manual' }, [ana]);
@@ -37,6 +37,12 @@ test("a description is for the host's guests at a dropped pin, and for everyone 
     .items;
   expect(await edit({ lat, lng })).toMatchObject({ description });
   expect(await readIn(ana, moment)).toEqual(['screen', 'calendar', 'export', 'link']);
+
+  await edit({ audience: 'invite' });
+  await host.call('POST /moments/:id/invitations', { ...moment, body: { personIds: [ana.id] } });
+  const params = { ...moment.params, personId: ana.id };
+  await host.call('DELETE /moments/:id/guests/:personId', { params });
+  expect(await readIn(ana, moment)).toEqual([]);
   expect(await edit({ description: ' ' })).not.toHaveProperty('description');
 });
 

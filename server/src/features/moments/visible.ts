@@ -32,9 +32,9 @@ export function momentVisibleTo(
   )`;
 }
 
-/** A description can give an address away, so at a dropped pin only the host's guests read it. */
+/** It can give an address away, so only guests read that of a private Moment or a dropped pin. */
 export const descriptionFor = (viewer: number | Expression<number>) =>
-  raw<string>`case when moments."droppedPin" = 0 or exists (
+  raw<string>`case when (moments.audience = 'public' and moments."droppedPin" = 0) or exists (
     select 1 from participations own
     where own."momentKey" = moments.key and own."memberKey" = ${viewer}
       and own.state in ('accepted', 'invited')
