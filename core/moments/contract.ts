@@ -52,7 +52,7 @@ export type Said = z.infer<typeof said>;
 export const moment = draft.extend({
   id,
   title: z.string(),
-  /** Never in a list. At a dropped pin, only for those accepted or invited. */
+  /** Never in a list. If invite-only or at a dropped pin, only for those accepted or invited. */
   description: z.string().optional(),
   /** Empty once the host's account is deleted or a moderator has removed the Moment. */
   placeName: z.string(),
@@ -82,7 +82,7 @@ export const moment = draft.extend({
   stayInTouchUntil: instant.optional(),
   /** The guest who is asked to take over as host. Only they and the host see it. */
   offeredTo: id.optional(),
-  /** What "Host again" made of this Moment, for those accepted here who may see it. */
+  /** What "Host again" made of this Moment, unless cancelled. For those accepted who may see it. */
   next: z.object({ id, startsAt: instant }).optional(),
   /** For the host, in the order they came. `id` answers a request under `/requests`. */
   pending: z

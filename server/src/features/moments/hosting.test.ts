@@ -142,7 +142,7 @@ test('a new host does not inherit a guest whom they blocked', async () => {
   await refused(see(ben, moment), 'not_found');
 });
 
-test('"Host again" copies a Moment and invites the guests who are Connections', async () => {
+test('"Host again" copies a Moment, invites the guests who are Connections, and is its next edition unless cancelled', async () => {
   const kept = {
     title: 'Chess',
     description: 'Bring a clock.',
@@ -161,6 +161,9 @@ test('"Host again" copies a Moment and invites the guests who are Connections', 
   expect(next.pending).toMatchObject([{ state: 'invited', person: { id: ana.id } }]);
   expect((await see(ben, moment)).next).toEqual({ id: next.id, startsAt: next.startsAt });
   expect(await see(await world.member(), moment)).not.toHaveProperty('next');
+
+  await host.call('POST /moments/:id/cancel', { params: { id: next.id } });
+  for (const member of [host, ben]) expect(await see(member, moment)).not.toHaveProperty('next');
 });
 
 test('a next edition invites only the Connections who are ticked, and a private one is hidden from the rest', async () => {

@@ -12,7 +12,8 @@ async function loadEditions(ctx: Context, viewerKey: number, rows: FoundMoment[]
   const keys = distinct(rows.map(({ nextKey }) => nextKey));
   const viewing = { viewerKey, keys, now: ctx.clock.now() };
   const editions = keys.length === 0 ? [] : await selectByKeys(ctx.db.read, viewing);
-  return new Map(editions.map((edition) => [edition.key, edition]));
+  const standing = editions.filter(({ cancelledAt }) => cancelledAt === null);
+  return new Map(standing.map((edition) => [edition.key, edition]));
 }
 
 async function loadParts(ctx: Context, viewerKey: number, rows: FoundMoment[]) {
