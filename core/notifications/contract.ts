@@ -10,7 +10,7 @@ const notification = z.object({
   body: z.string(),
   /** As in a push. `id` is a person's, a Moment's or a thread's, or empty when that is gone. */
   data: z.object({ kind: z.enum(KIND_NAMES), id: z.string() }),
-  /** The member whom it names, as clear or blurred as the reader may see them. */
+  /** The member whom it names, as the reader may see them. Blurred only if `data.id` is theirs. */
   photoUrl: z.string().optional(),
   createdAt: instant,
   read: z.boolean(),

@@ -62,6 +62,17 @@ test('a notification names and shows its sender only as far as the reader may se
   expect(pushesTo(bob)).toHaveLength(1);
 });
 
+test('a guest who left keeps no blurred photo, which would match them with a crossing', async () => {
+  const [ada, bob] = [await world.member({ firstName: 'Ada' }), await world.member()];
+  const params = { id: (await host(bob)).id };
+  await ada.call('POST /moments/:id/join', { params });
+  await world.cross(ada, bob);
+  expect((await inboxOf(bob)).items[0]).toHaveProperty('photoUrl');
+  await ada.call('POST /moments/:id/leave', { params });
+  const [{ body, photoUrl }] = (await inboxOf(bob)).items;
+  expect([body, photoUrl]).toEqual(['A. is coming.', undefined]);
+});
+
 test("every kind has its words in each reader's language, with the time at the place", async () => {
   const { ada, bob } = await friends();
   const zoe = await world.member({ language: 'fr' });

@@ -55,11 +55,14 @@ function write(language: Language, facts: Facts, actor: Person | undefined) {
   };
   const { title = facts.title ?? wording.aMoment, body } = wording.kinds[facts.kind](parts);
   const ids = { person: actor?.id, moment: facts.momentId, thread: facts.threadId, account: '' };
+  const { about } = KINDS[facts.kind];
+  const photo = actor?.photos[0];
   return {
     title,
     body: body.trimEnd(),
-    data: { kind: facts.kind, id: ids[KINDS[facts.kind].about] ?? '' },
-    photoUrl: actor?.photos[0]?.url,
+    data: { kind: facts.kind, id: ids[about] ?? '' },
+    // Beside a Moment or a message, a blurred photo would put a name to a crossing or a dot.
+    photoUrl: photo?.blurred && about !== 'person' ? undefined : photo?.url,
   };
 }
 
