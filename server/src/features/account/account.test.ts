@@ -1,4 +1,4 @@
-import { MINUTE } from '#core/time.ts';
+import { MINUTE, toInstant } from '#core/time.ts';
 import { directChat } from '#dev/testing/chats.ts';
 import { unzip } from '#dev/testing/unzip.ts';
 import { PARIS, useWorld } from '#dev/testing/world.ts';
@@ -20,14 +20,16 @@ test('"how others see me" is exactly what they get', async () => {
   expect(pings).toBe(6);
 });
 
-test("an export holds the member's profile, photos and messages, and not others' messages", async () => {
-  const { ann, bob } = await directChat(world);
+test("an export holds the member's profile, photos, chats and messages, and not others' messages", async () => {
+  const { ann, bob, threadId } = await directChat(world);
   await ann.say('Written by Ann');
   await bob.say('Written by Bob');
   await world.advance();
   const files = await unzip(await ann.call('GET /me/export'));
   expect(JSON.parse(files['profile.json'])).toMatchObject({ firstName: 'Ann', address: ann.email });
   expect(files['photos/1.jpg'].toString('hex', 0, 2)).toBe('ffd8');
+  const joinedAt = toInstant(world.clock.now());
+  expect(JSON.parse(files['chats.json'])).toEqual([{ threadId, joinedAt, leftAt: null }]);
   expect(Object.values(files).join()).toContain('Written by Ann');
   expect(Object.values(files).join()).not.toContain('Written by Bob');
 });

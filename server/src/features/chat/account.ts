@@ -1,4 +1,5 @@
 import { sql as raw } from 'kysely';
+import { toInstant } from '#core/time.ts';
 import { reachable } from '#server/access/reachable.ts';
 import type { Viewer } from '#server/access/viewer.ts';
 import type { Context } from '#server/context.ts';
@@ -7,13 +8,28 @@ import { memberThreads } from './membership.ts';
 import { messageRows, toMessage } from './messages.ts';
 import { visibleTo } from './visible.ts';
 
-/** What the member wrote. What others wrote to them is those members' data. */
-export async function exportMessages(ctx: Context, viewer: Viewer) {
+async function spellsOf({ db }: Context, viewer: Viewer) {
+  const spells = await db.read
+    .selectFrom('threadSpells')
+    .innerJoin('threads', 'threads.key', 'threadKey')
+    .select(['threads.id as threadId', 'joinedAt', 'leftAt'])
+    .where('memberKey', '=', viewer.key)
+    .orderBy('threadSpells.key')
+    .execute();
+  return spells.map(({ threadId, joinedAt, leftAt }) => ({
+    threadId,
+    joinedAt: toInstant(joinedAt),
+    leftAt: leftAt && toInstant(leftAt),
+  }));
+}
+
+/** The member's chats and what they wrote. What others wrote to them is those members' data. */
+export async function exportChats(ctx: Context, viewer: Viewer) {
   const rows = await messageRows(ctx.db.read)
     .where('senderKey', '=', viewer.key)
     .orderBy('sentAt')
     .execute();
-  return { 'messages.json': rows.map(toMessage) };
+  return { 'chats.json': await spellsOf(ctx, viewer), 'messages.json': rows.map(toMessage) };
 }
 
 function keepHidden({ sql }: Change, senderKey: number) {
