@@ -26,6 +26,12 @@ export async function forgetDeleted(
     .returning('key')
     .execute();
   for (const { key } of emptied) {
+    // A look-up keeps its note in the log.
+    await change.sql
+      .updateTable('moderationLog')
+      .set({ reason: '' })
+      .where((eb) => eb.and({ reportKey: key, action: 'look_up' }))
+      .execute();
     const copies = await change.sql
       .deleteFrom('reportPhotos')
       .where('reportKey', '=', key)

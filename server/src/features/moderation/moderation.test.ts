@@ -158,7 +158,10 @@ test.each([
   const housemate = await world.member({ email: email.replace('@', '+home@') });
   const found = await lookUp(email);
   await member.call('DELETE /me');
-  await moderator.decide(found, 'suspend');
+  expect((await moderator.decide(found, 'suspend')).log).toMatchObject([
+    { action: 'suspend', reason: 'Threats' },
+    { action: 'look_up', reason: '' },
+  ]);
   await expect(signInAgain({ email: alias })).rejects.toMatchObject({ code: 'suspended' });
   await signInAgain({ email: unrelated });
   expect((await signInAgain(housemate)).id).toBe(housemate.id);
