@@ -57,6 +57,9 @@ function statementsOf({ members, connections, hosted, messagesPerThread }: Year,
         union all select key, "lastSentAt", "memberA" from threads where "momentKey" is null
         union all select key, "lastSentAt", "memberB" from threads where "momentKey" is null
       ) as seated`,
+    raw`insert into "threadSpells" (id, "threadKey", "memberKey", "joinedAt")
+      select ${seededIdSql('other', 'row_number() over ()')}, "threadKey", "memberKey", "activeAt"
+      from "threadMembers"`,
     raw`with recursive ${numbers('turns', messagesPerThread)}
       insert into messages (id, "threadKey", "senderKey", body, "sentAt")
       select ${seededIdSql('message', `threads.key * ${messagesPerThread} + n`)}, threads.key,

@@ -43,6 +43,7 @@ const inTown = useTown({
 test.each([
   'GET /crossings',
   'GET /connections',
+  'GET /acquaintances',
   'GET /moments',
   'GET /moments/mine',
   'GET /threads',

@@ -8,6 +8,8 @@ import { openCursor, PAGE_ROWS, toPage } from '#server/http/paging.ts';
 
 const TOP = { threadKey: Number.MAX_SAFE_INTEGER, memberKey: 0 };
 
+const positionOf = ({ threadKey, memberKey }: typeof TOP) => [threadKey, memberKey];
+
 export async function listAcquaintances(
   ctx: Context,
   viewer: Viewer,
@@ -17,21 +19,23 @@ export async function listAcquaintances(
   const found = await sharedSpells(ctx.db.read, viewer.key)
     .innerJoin('threads', 'threads.key', 'own.threadKey')
     .leftJoin('moments', 'moments.key', 'threads.momentKey')
-    .select(['own.threadKey', 'theirs.memberKey'])
-    .select(({ fn }) => [fn.min('theirs.id').as('id'), fn.min('own.joinedAt').as('joinedAt')])
+    .select(['own.threadKey', 'theirs.memberKey', 'theirs.id', 'own.joinedAt'])
     .select(['moments.id as momentId', 'activity', 'title', 'day'])
     .select(momentVisibleTo(viewer.key, ctx.clock.now()).as('visible'))
     .where((eb) => eb.and({ 'moments.id': momentId }))
     .where(({ eb, refTuple, tuple }) =>
       eb(refTuple('own.threadKey', 'theirs.memberKey'), '<', tuple(from.threadKey, from.memberKey)),
     )
-    // Whoever left and came back has several spells.
-    .groupBy(['own.threadKey', 'theirs.memberKey', 'moments.key'])
     .orderBy('own.threadKey', 'desc')
     .orderBy('theirs.memberKey', 'desc')
+    .orderBy('theirs.key')
+    .orderBy('own.key')
     .limit(PAGE_ROWS)
     .execute();
-  const { rows, next } = toPage(ctx, found, (row) => [row.threadKey, row.memberKey]);
+  const { rows: spells, next } = toPage(ctx, found, positionOf);
+  // Whoever left and came back has several spells. Grouping them in SQL would read every chat.
+  const pairs = Map.groupBy(spells, (spell) => positionOf(spell).join());
+  const rows = [...pairs.values()].map(([first]) => first!);
   const keys = rows.map((row) => row.memberKey);
   const knownAs = await loadKnownAs(ctx, viewer.key, keys);
   const items = rows.map(({ id, momentId, activity, visible, ...row }): Acquaintance => {
