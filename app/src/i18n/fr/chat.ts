@@ -27,8 +27,7 @@ export const chat: Translation<typeof english> = {
   },
   start: {
     direct: '{{name}} et vous êtes en contact. Proposez un café ou une balade.',
-    moment:
-      'Toutes les personnes qui viennent lisent cette discussion. Dites comment vous reconnaître.',
+    moment: 'Cette discussion réunit les participants. Dites-leur comment vous reconnaître.',
   },
   messages: 'Messages',
   news: 'Nouveaux messages',
