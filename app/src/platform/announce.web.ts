@@ -9,9 +9,13 @@ const region = document.body.appendChild(document.createElement('div'));
 region.id = 'announcements';
 region.setAttribute('aria-live', 'polite');
 
+let said = '';
+
 function say(text: string) {
+  // A screen reader takes the same text twice in a row for an echo.
+  said = text === said ? `${text}\u00a0` : text;
   const line = region.appendChild(document.createElement('div'));
-  line.textContent = text;
+  line.textContent = said;
   setTimeout(() => line.remove(), KEPT_MS);
 }
 
