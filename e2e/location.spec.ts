@@ -2,8 +2,8 @@ import { offset } from '#core/geo.ts';
 import { cellOf } from '#core/presence/grid.ts';
 import { MINUTE } from '#core/time.ts';
 import { PARIS } from '#dev/testing/world.ts';
-import { button, link, sheet, shown } from './harness/locators.ts';
-import { askForCode, goToTab } from './harness/steps.ts';
+import { button, link, sheet, shown, tab } from './harness/locators.ts';
+import { askForCode } from './harness/steps.ts';
 import { expect, test } from './harness/test.ts';
 
 test('a new browser asks for home first, sends nothing from there, and pings elsewhere', async ({
@@ -25,14 +25,14 @@ test('a new browser asks for home first, sends nothing from there, and pings els
   await test.step('her zone is unreadable once she signs out, and back when she returns', async () => {
     const stored = () => page.evaluate(() => JSON.stringify(localStorage));
     expect(await stored()).toContain(String(cellOf(PARIS)));
-    await goToTab(page, 'Settings');
+    await tab(page, 'Settings').click();
     await button(page, 'Sign out').click();
     await button(sheet(page), 'Sign out').click();
     await expect.poll(stored).not.toContain(String(cellOf(PARIS)));
     await world.advance(MINUTE);
     const field = await askForCode(page, ana.email);
     await field.fill(world.outbox.codeSentTo(ana.email));
-    await goToTab(page, 'Crossings');
+    await tab(page, 'Crossings').click();
     await expect(link(page, 'Private zone: nothing is recorded here')).toBeVisible();
   });
   expect(await pings()).toBe(0);

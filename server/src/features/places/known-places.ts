@@ -11,7 +11,7 @@ export interface SourcedPlace extends KnownPlace {
 }
 
 /** The source of the places that a new server knows. */
-export const BUNDLED = 'bundled';
+const BUNDLED = 'bundled';
 
 const CHUNK = 2000;
 
