@@ -13,18 +13,18 @@ export default defineConfig({
   timeout: 180 * SECOND,
   expect: { timeout: 20 * SECOND },
   use: {
-    launchOptions: await launchOptions(),
+    launchOptions: await launchOptions(findHeadlessShell),
     actionTimeout: 20 * SECOND,
     screenshot: 'only-on-failure',
   },
   projects: [
-    {
-      name: 'screens',
-      testIgnore: ['web-app.spec.ts', 'gallery.spec.ts'],
-      use: { launchOptions: await launchOptions(findHeadlessShell) },
-    },
+    { name: 'screens', testIgnore: ['web-app.spec.ts', 'gallery.spec.ts'] },
     // The headless shell can neither install an app nor show a notification.
-    { name: 'web-app', testMatch: 'web-app.spec.ts' },
+    {
+      name: 'web-app',
+      testMatch: 'web-app.spec.ts',
+      use: { launchOptions: await launchOptions() },
+    },
     { name: 'gallery', testMatch: 'gallery.spec.ts', outputDir: 'test-results/gallery' },
   ],
 });

@@ -1,8 +1,8 @@
 // Photographs every screen and state into screenshots/, and checks each with axe and for clipped text.
 // The twelve looks take turns. SCREENSHOTS=all gives each state all of them; `fr-dark-320`, that one.
 import { globSync } from 'node:fs';
+import { PARIS } from '#core/places/paris.ts';
 import { MINUTE } from '#core/time.ts';
-import { PARIS } from '#dev/testing/world.ts';
 import * as en from '../app/src/i18n/en/index.ts';
 import * as fr from '../app/src/i18n/fr/index.ts';
 import { watchDrawing } from './gallery/drawn.ts';
@@ -11,6 +11,7 @@ import { largeText, LOOKS, PHONE } from './gallery/looks.ts';
 import { filesOf, photographWhole } from './gallery/pictures.ts';
 import { STATES } from './gallery/states.ts';
 import { seedTown } from './gallery/town.ts';
+import { signedIn } from './harness/browser.ts';
 import { shown } from './harness/locators.ts';
 import { expect, test } from './harness/test.ts';
 
@@ -40,12 +41,21 @@ async function openTab(context) {
   return { page, ...drawing };
 }
 
-const reset = (page, { onboardingStep }) =>
-  page.evaluate((step) => {
-    for (const key of Object.keys(localStorage))
-      if (!['session', 'recording'].includes(key)) localStorage.removeItem(key);
-    localStorage.setItem('kept', JSON.stringify({ 'onboarding-step': step }));
-  }, onboardingStep);
+/** Makes the tab's browser that of the state's viewer. */
+async function handOver(page, { cookies, origins }, { onboardingStep, locationDenied }) {
+  const context = page.context();
+  await Promise.all([context.clearCookies(), context.clearPermissions()]);
+  await context.addCookies(cookies);
+  await context.grantPermissions(locationDenied ? [] : ['geolocation']);
+  const kept = { name: 'kept', value: JSON.stringify({ 'onboarding-step': onboardingStep }) };
+  await page.evaluate(
+    (items) => {
+      localStorage.clear();
+      for (const { name, value } of items) localStorage.setItem(name, value);
+    },
+    [kept, ...origins.flatMap(({ localStorage }) => localStorage)],
+  );
+}
 
 async function leave(page) {
   await page.context().setOffline(false);
@@ -115,15 +125,17 @@ for (const [group, states] of Object.entries(STATES)) {
     for (const [name, state] of Object.entries(states)) {
       for (const [language, looks] of Map.groupBy(looksOf(state), (look) => look.language)) {
         const { texts, locale } = LANGUAGES[language];
-        const { as = 'member', locationDenied } = state;
-        const device = { locale, at: locationDenied ? undefined : PARIS };
-        const tab = (tabs[[as, language, locationDenied].join()] ??= await openTab(
-          await browse(world.url, viewers[as], device),
+        const { as = 'member' } = state;
+        const stored = viewers[as]
+          ? signedIn(world.url, viewers[as])
+          : { cookies: [], origins: [] };
+        const tab = (tabs[language] ??= await openTab(
+          await browse(world.url, null, { locale, at: PARIS }),
         ));
         // An address gets one code every 30 seconds.
         if (as === 'visitor') await world.advance(MINUTE);
         await test.step(`${name} (${language})`, async () => {
-          await reset(tab.page, state);
+          await handOver(tab.page, stored, state);
           await wear(tab.page, looks[0]);
           await reach(tab, state, ids, texts);
           faults.push(...(await inspect(tab, name, looks)));

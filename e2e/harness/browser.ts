@@ -39,7 +39,7 @@ export interface SignedIn {
 }
 
 /** What a browser holds once a member has signed in and declined to mark a home. */
-const signedIn = (origin: string, { id, token }: SignedIn): Device['storageState'] => ({
+export const signedIn = (origin: string, { id, token }: SignedIn): Device['storageState'] => ({
   cookies: [
     {
       name: 'proximity',
