@@ -1,29 +1,50 @@
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 import { globSync, readFileSync } from 'node:fs';
 import { expo } from './expo.ts';
 
 const UNWANTED = /^(dev|server|bench|e2e|node_modules\/zod)\/|^app\/.*\.(web|test)\.tsx?$/;
 
+interface SourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
+/** There is none for Linux on Arm. */
+const HERMES_COMPILER = {
+  'linux-x64': 'linux64-bin/hermesc',
+  'darwin-x64': 'osx-bin/hermesc',
+  'darwin-arm64': 'osx-bin/hermesc',
+  'win32-x64': 'win64-bin/hermesc.exe',
+}[`${process.platform}-${process.arch}` as string];
+
+/** Shows that the phones' engine takes the code. Expo would also optimise it, which is slow. */
+function compile(bundle: string) {
+  if (!HERMES_COMPILER) return;
+  const words = ['-O0', '-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle];
+  execFileSync(`node_modules/hermes-compiler/hermesc/${HERMES_COMPILER}`, words);
+}
+
 /** Exports the iOS and Android release bundles, and reads from their source maps what went in. */
 export function checkBundles(folder: string) {
-  // Hermes has no compiler for Linux on Arm.
-  const bytecode =
-    process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+  const plainly = ['--no-bytecode', '--no-minify', '--source-maps'];
+  // Each further worker would load and warm a Babel of its own.
   expo(
     'export',
     '-p',
     'ios',
     '-p',
     'android',
-    '--source-maps',
+    '--max-workers=1',
     '--output-dir',
     folder,
-    ...bytecode,
+    ...plainly,
   );
 
   for (const platform of ['ios', 'android']) {
-    const sources = globSync(`${folder}/_expo/static/js/${platform}/*.map`)
-      .flatMap((map) => (JSON.parse(readFileSync(map, 'utf8')) as { sources: string[] }).sources)
+    const bundles = globSync(`${folder}/_expo/static/js/${platform}/*.js`);
+    const sources = bundles
+      .map((bundle) => JSON.parse(readFileSync(`${bundle}.map`, 'utf8')) as SourceMap)
+      .flatMap(({ sections }) => sections.flatMap(({ map }) => map.sources))
       .map((source) => source.replace(process.cwd(), '').replace(/^\//, ''));
     assert.ok(
       sources.includes('app/src/platform/location.ts'),
@@ -33,5 +54,6 @@ export function checkBundles(folder: string) {
       sources.filter((source) => UNWANTED.test(source)),
       [],
     );
+    bundles.forEach(compile);
   }
 }
