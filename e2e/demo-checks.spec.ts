@@ -46,6 +46,10 @@ async function expectOnMap(page, name, count) {
   await pressInBar(page, '+5 min');
   await button(page, 'Show as a list').click();
   await expect(link(sheet(page), /away|Close by/).first()).toBeVisible();
+  // The list begins with a few rows, and a row gets its name a moment later.
+  const more = button(sheet(page), /^(Show more Moments|Show more people)$/).first();
+  while (await more.isVisible()) await more.click();
+  await expect(row(sheet(page), 'Someone nearby')).toHaveCount(0);
   await expect(row(sheet(page), name)).toHaveCount(count);
   await button(sheet(page), 'Close').click();
 }
