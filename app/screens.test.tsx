@@ -20,6 +20,7 @@ const SCREENS = {
   'moments/[id]/again': ['/moments/games/again', 'Corner Café'],
   'moments/[id]/stay-in-touch': ['/moments/walk/stay-in-touch', /Omar/],
   free: ['/free', 'Coffee'],
+  report: ['/report', /Lea/],
   requests: ['/requests', /Omar/],
   history: ['/history', /Lea/],
   notifications: ['/notifications', 'Nothing new'],
@@ -62,7 +63,7 @@ test('a member joins a Moment, writes in its chat and gets an answer', async () 
   await press('Request to join');
   await press('Continue');
   await press('Open chat', 'link');
-  await fireEvent.changeText(screen.getByLabelText('Message'), 'See you there');
+  await fireEvent.changeText(screen.getByLabelText(/^Message to/), 'See you there');
   await press('Send');
   expect(screen.getByText('See you there')).toBeOnTheScreen();
   expect(screen.getByText('Sounds good!')).toBeOnTheScreen();

@@ -50,7 +50,6 @@ export function Bubble({ entry, own, first, textId, onPress }: Props) {
   const style = [styles.bubble, styles[look], cornersOf(own, first)];
   const content = (
     <>
-      {' '}
       {entry.preset && <Icon icon={PRESET_ICONS[entry.preset]} size={18} />}
       <Text
         variant={entry.preset ? 'strong' : 'body'}
@@ -86,7 +85,7 @@ export function Bubble({ entry, own, first, textId, onPress }: Props) {
       onLongPress={onPress}
       style={style}
     >
-      {content}{' '}
+      {content}
     </Pressable>
   );
 }
