@@ -3,15 +3,10 @@ import { availableParallelism } from 'node:os';
 import { delimiter, resolve } from 'node:path';
 import { Argument, program } from 'commander';
 import { startPostgres } from '#dev/testing/postgres-server.ts';
-import {
-  canMount,
-  findChromium,
-  findHeadlessShell,
-  findPostgres,
-  findSeaweed,
-} from '#dev/testing/programs.ts';
+import { canMount, findPostgres, findSeaweed } from '#dev/testing/programs.ts';
 import { memoryFolder } from './memory-folder.ts';
 import { runStep, type Count } from './run-step.ts';
+import { runAll } from './schedule.ts';
 import { STEPS, type Need, type Step } from './steps.ts';
 
 const { args: names } = program
@@ -53,14 +48,15 @@ const total: Count = { passed: 0, failed: 0 };
 
 async function run(step: Step) {
   const started = performance.now();
+  await using temporary = step.inMemory && (await memoryFolder());
   const { passed, failed, logFile } = await runStep(step, {
     folder,
     interrupted: interruption.signal,
     env: {
       ...process.env,
-      // Compilers make short-lived objects by the million, and Node's default has little room for them.
+      // Room for the short-lived objects that compilers make by the million.
       NODE_OPTIONS: `--max-semi-space-size=128 ${process.env.NODE_OPTIONS ?? ''}`,
-      ...(step.inMemory && { TMPDIR: memory.path }),
+      ...(temporary && { TMPDIR: temporary.path }),
       PATH: resolve('node_modules/.bin') + delimiter + process.env.PATH,
       TEST_DATABASE_URL: step.needs?.includes('postgres') ? postgres?.url : undefined,
     },
@@ -74,40 +70,12 @@ async function run(step: Step) {
   return failed === 0;
 }
 
-const waiting = STEPS.filter(
+const wanted = STEPS.filter(
   (step) => steps.includes(step) || (step.name === 'web' && needed('web')),
 );
-console.log(`Running ${namesOf(waiting)}. Logs are in .cache/test.`);
+console.log(`Running ${namesOf(wanted)}. Logs are in .cache/test.`);
+const notRun = await runAll(wanted, run, interruption.signal);
 
-/** On a new machine, other steps run while the web app is built and the browsers are fetched. */
-const underWay = new Set<Promise<void>>();
-const unmet = new Set<Need>();
-
-function prepare(need: Need, work: Promise<boolean>) {
-  unmet.add(need);
-  const done = work
-    .then((ok) => void (ok && unmet.delete(need)), console.error)
-    .finally(() => underWay.delete(done));
-  underWay.add(done);
-  return done;
-}
-
-async function workThrough() {
-  while (!interruption.signal.aborted) {
-    const step = waiting.find(({ needs }) => !needs?.some((need) => unmet.has(need)));
-    if (step) {
-      waiting.splice(waiting.indexOf(step), 1);
-      await (step.name === 'web' ? prepare('web', run(step)) : run(step));
-    } else if (underWay.size > 0) await Promise.race(underWay);
-    else return;
-  }
-}
-
-if (needed('chromium'))
-  void prepare('chromium', findChromium().then(findHeadlessShell).then(Boolean));
-// One more than there are cores, since every step waits for something now and then.
-await Promise.all(Array.from({ length: availableParallelism() + 1 }, workThrough));
-
-if (waiting.length > 0) console.log(`Not run: ${namesOf(waiting)}.`);
+if (notRun.length > 0) console.log(`Not run: ${namesOf(notRun)}.`);
 console.log(`${total.passed} passed, ${total.failed} failed`);
-process.exitCode = total.failed > 0 || waiting.length > 0 ? 1 : 0;
+process.exitCode = total.failed > 0 || notRun.length > 0 ? 1 : 0;
