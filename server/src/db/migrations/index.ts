@@ -12,8 +12,8 @@ import { notifications } from './010-notifications.ts';
 import { moderation } from './011-moderation.ts';
 import { momentVersions } from './012-moment-versions.ts';
 import { momentEditions } from './013-moment-editions.ts';
-import { secret } from './015-secret.ts';
 import { safety } from './014-safety.ts';
+import { secret } from './015-secret.ts';
 import { placeSources } from './016-place-sources.ts';
 
 /** In order. A released migration is never edited: add another. */

@@ -3,9 +3,10 @@ import { DAY, toDay } from '#core/time.ts';
 import { loadPeople } from '#server/access/people.ts';
 import type { Context } from '#server/context.ts';
 import { LARGEST_INTEGER } from '#server/db/database.ts';
+import type { Position } from '#server/features/crossings/queries.ts';
 import { loadMoments } from '#server/features/moments/load.ts';
 import { openCursor, toPage } from '#server/http/paging.ts';
-import { SOURCES, type Position } from './sources.ts';
+import { SOURCES } from './sources.ts';
 
 type Cursor = Position & { source: number };
 

@@ -5,15 +5,9 @@ import type { HomeCity } from '#core/profile/contract.ts';
 import { DAY, MINUTE } from '#core/time.ts';
 import { reachable } from '#server/access/reachable.ts';
 import type { Context } from '#server/context.ts';
-import { crossingsOf, meetupsOf } from '#server/features/crossings/queries.ts';
+import { crossingsOf, meetupsOf, type Position } from '#server/features/crossings/queries.ts';
 import { timeZoneAt } from '#server/features/places/time-zone.ts';
 import { PAGE_ROWS } from '#server/http/paging.ts';
-
-/** A day, counted from 1970, and the key of a member or a Moment. */
-export interface Position {
-  day: number;
-  otherKey: number;
-}
 
 type Found = Position & Pick<HistoryEntry, 'placeCategory'>;
 
