@@ -1,7 +1,7 @@
 import { DAY, MINUTE } from '#core/time.ts';
 import { directChat, groupChat } from '#dev/testing/chats.ts';
-import { composer, message, say } from './harness/chat.ts';
 import { button, heading, link, sheet, shown } from './harness/locators.ts';
+import { bubble, composer, sendMessage } from './harness/steps.ts';
 import { expect, test } from './harness/test.ts';
 
 test('a message is unread until its chat is opened, and its sender sees that', async ({
@@ -20,12 +20,12 @@ test('a message is unread until its chat is opened, and its sender sees that', a
   await expect(link(page, /^Bob .* Hello Ann/)).toHaveAttribute('aria-current', 'page');
   await composer(page).fill('Hello Bob');
   await composer(page).press('Enter');
-  await expect(message(page, 'Hello Bob')).toContainText('Sent');
+  await expect(bubble(page, 'Hello Bob')).toContainText('Sent');
   await expect(composer(page)).toBeFocused();
   await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Yesterday', 'Today']);
 
   await bob.read((await bob.thread()).lastMessage.sentAt);
-  await expect(message(page, 'Hello Bob')).toContainText('Read');
+  await expect(bubble(page, 'Hello Bob')).toContainText('Read');
   world.clock.advance(MINUTE);
   await bob.say('Bye');
   await bob.say('Bye');
@@ -50,7 +50,7 @@ test('markup stays text, an address is a link, and a long text is kept but not s
   const permissions = ['clipboard-read', 'clipboard-write'];
   const page = await open(ann, `/chats/${threadId}`, { permissions });
 
-  const links = message(page, text).getByRole('link');
+  const links = bubble(page, text).getByRole('link');
   await expect(links).toHaveAttribute('href', 'https://example.org/menu');
   await expect(links).toHaveAttribute('rel', /noreferrer/);
   await page.context().route('https://example.org/**', (route) => route.abort());
@@ -79,13 +79,13 @@ test("a Moment's chat has its place and time, one-tap news, and a way to block",
 
   await button(page, 'Running late').click();
   const inFrench = await open(host, `/chats/${threadId}`, { locale: 'fr-FR' });
-  await expect(message(inFrench, 'J’ai du retard')).toContainText('Ann');
+  await expect(bubble(inFrench, 'J’ai du retard')).toContainText('Ann');
 
   await shown(page, 'Something rude').tap();
   await button(sheet(page), /^Block/).press('Enter');
   await button(sheet(page), 'Block').press('Enter');
-  await expect(message(page, 'Something rude')).toBeHidden();
-  await expect(message(inFrench, 'Something rude')).toBeVisible();
+  await expect(bubble(page, 'Something rude')).toBeHidden();
+  await expect(bubble(inFrench, 'Something rude')).toBeVisible();
 });
 
 test('a long chat opens at its end, and scrolls back to its start', async ({ world, open }) => {
@@ -95,15 +95,15 @@ test('a long chat opens at its end, and scrolls back to its start', async ({ wor
     await (n % 3 ? bob : ann).say(`Number ${n}.`);
   }
   const page = await open(ann, `/chats/${threadId}`);
-  await expect(message(page, 'Number 150.')).toBeInViewport();
+  await expect(bubble(page, 'Number 150.')).toBeInViewport();
 
   await page.mouse.move(200, 400);
   await expect(async () => {
     await page.mouse.wheel(0, -5000);
-    await expect(message(page, 'Number 1.')).toBeInViewport({ timeout: 200 });
+    await expect(bubble(page, 'Number 1.')).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [0] });
   await expect(page.getByTestId('message').first()).toContainText('Number 1.');
 
-  await say(page, 'The newest');
-  await expect(message(page, 'The newest')).toBeInViewport();
+  await sendMessage(page, 'The newest');
+  await expect(bubble(page, 'The newest')).toBeInViewport();
 });

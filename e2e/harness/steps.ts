@@ -43,7 +43,7 @@ export async function pressAndConfirm(page: Page, name: string, question: string
 
 export const composer = (page: Page) => page.getByRole('textbox', { name: 'Message' });
 
-export const bubble = (page: Page, hasText: string) =>
+export const bubble = (page: Page, hasText: string | RegExp) =>
   page.getByTestId('message').filter({ hasText, visible: true });
 
 export async function sendMessage(page: Page, text: string) {

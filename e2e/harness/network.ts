@@ -1,15 +1,4 @@
 import type { Page, WebSocketRoute } from '@playwright/test';
-import { button } from './locators.ts';
-
-export const composer = (page: Page) => page.getByRole('textbox', { name: 'Message' });
-
-export const message = (page: Page, text: string | RegExp) =>
-  page.getByTestId('message').filter({ hasText: text, visible: true });
-
-export async function say(page: Page, text: string) {
-  await composer(page).fill(text);
-  await button(page, 'Send').click();
-}
 
 /** Playwright's own switch leaves sockets open. Call this before the page loads. */
 export async function networkSwitch(page: Page) {
