@@ -29,13 +29,17 @@ export async function list(words: string[]) {
   const places = await withDatabase(loadTownSettings(), (db) => listPlaces(db, name));
   if (places.length === 0) console.error(`No place is called "${name}".`);
   else if (name) {
-    for (const { ref, name, category, address, lat, lng, source, removed } of places) {
-      const facts = [category, address, `${lat},${lng}`, `from ${source}`].filter(Boolean);
+    for (const { ref, name, category, address, lat, lng, sources, removed } of places) {
+      const facts = [category, address, `${lat},${lng}`, `from ${sources.join(' and ')}`].filter(
+        Boolean,
+      );
       console.log(`${ref}  ${name}${removed ? ' (removed)' : ''}\n  ${facts.join(', ')}`);
     }
   } else {
-    for (const [source, brought] of Map.groupBy(places, ({ source }) => source)) {
-      const count = brought.filter(({ removed }) => !removed).length;
+    for (const source of new Set(places.flatMap(({ sources }) => sources))) {
+      const count = places.filter(
+        (place) => !place.removed && place.sources.includes(source),
+      ).length;
       console.log(`${source.padEnd(30)}${String(count).padStart(7)}`);
     }
   }

@@ -5,9 +5,13 @@ const earlier = (column: ColumnDefinitionBuilder) => column.notNull().defaultTo(
 
 export const placeSources: Migration = {
   steps: ({ schema, orderedTable, run }) => [
-    schema.alterTable('places').addColumn('source', 'text', earlier),
+    orderedTable('placeSources', ['ref', 'source'])
+      .addColumn('ref', 'text', (ref) => ref.notNull().references('places.ref').onDelete('cascade'))
+      .addColumn('source', 'text', required),
+    run(sql`insert into "placeSources" (ref, source)
+      select ref, case when "extract" is null then 'earlier-lists' else 'earlier-extracts' end
+      from places`),
     schema.alterTable('mapTiles').addColumn('source', 'text', earlier),
-    run(sql`update places set source = 'earlier-lists' where "extract" is null`),
     // The last row alone now says whether the server has streets.
     run(sql`update ${sql.table('placeImports')} set ${sql.ref('hasTiles')} = 1
       where exists (select 1 from ${sql.table('mapTiles')})`),

@@ -5,35 +5,32 @@ import type { Sql } from '#server/db/database.ts';
 
 export type KnownPlace = Omit<Place, 'timeZone'>;
 
-export interface SourcedPlace extends KnownPlace {
-  ref: string;
-  source: string;
-}
+type StoredPlace = KnownPlace & { ref: string; imported: boolean };
 
 /** The source of the places that a new server knows. */
-const BUNDLED = 'bundled';
+export const BUNDLED = 'bundled';
 
 const CHUNK = 2000;
 
 export const bundledPlaces = () =>
-  (gazetteer.places as KnownPlace[]).map((place): SourcedPlace => ({
+  (gazetteer.places as KnownPlace[]).map((place): StoredPlace => ({
     ...place,
     ref: `${BUNDLED}/${foldWords(`${place.name} ${place.address}`).join('-')}`,
-    source: BUNDLED,
+    imported: false,
   }));
 
 /** The bundled places, then the imported ones, in chunks small enough not to hold up a request. */
-export async function* readPlaces(sql: Sql): AsyncGenerator<SourcedPlace[]> {
+export async function* readPlaces(sql: Sql): AsyncGenerator<StoredPlace[]> {
   yield bundledPlaces();
   for (let after = 0; ;) {
     const rows = await sql
       .selectFrom('places')
-      .select(['key', 'ref', 'source', 'name', 'category', 'address', 'lat', 'lng'])
+      .select(['key', 'ref', 'name', 'category', 'address', 'lat', 'lng'])
       .where('key', '>', after)
       .orderBy('key')
       .limit(CHUNK)
       .execute();
-    yield rows.map((row) => ({ ...row, address: row.address ?? undefined }));
+    yield rows.map((row) => ({ ...row, address: row.address ?? undefined, imported: true }));
     const last = rows[CHUNK - 1];
     if (!last) return;
     after = last.key;
@@ -51,8 +48,8 @@ export async function* readKnownPlaces(sql: Sql) {
   for await (const chunk of readPlaces(sql)) {
     yield chunk
       .filter(({ ref }) => !removed.has(ref))
-      .map(({ name, category, address, lat, lng, source }) => {
-        return { name, category, address, lat, lng, imported: source !== BUNDLED };
+      .map(({ name, category, address, lat, lng, imported }) => {
+        return { name, category, address, lat, lng, imported };
       });
   }
 }

@@ -8,8 +8,6 @@ export interface PlacesTables {
     key: Generated<number>;
     /** OpenStreetMap's `node/42`, or a uuid for a place from a list. */
     ref: string;
-    /** The name of the file that brought it. */
-    source: string;
     /** From OpenStreetMap: the area of its extract, whose next import replaces it. */
     extract: string | null;
     /** From a list: its id there, if it had one. */
@@ -20,6 +18,8 @@ export interface PlacesTables {
     lat: number;
     lng: number;
   };
+  /** The name of each file that has held a place. */
+  placeSources: { ref: string; source: string };
   /** Gzipped vector tiles. */
   mapTiles: { z: number; x: number; y: number; data: Buffer; source: string };
   /** Places that the operator has removed. They keep their rows, so that an import knows them. */

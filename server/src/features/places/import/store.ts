@@ -17,7 +17,7 @@ export interface Changes {
   removed: number;
 }
 
-type PlaceRow = Omit<Insertable<PlacesTables['places']>, 'source'>;
+type PlaceRow = Insertable<PlacesTables['places']>;
 
 async function upsertPlaces(sql: Sql, source: string, places: PlaceRow[]) {
   for (const chunk of chunks(places)) {
@@ -26,13 +26,12 @@ async function upsertPlaces(sql: Sql, source: string, places: PlaceRow[]) {
       .values(
         chunk.map(
           ({ ref, extract = null, listId = null, name, category, address = null, lat, lng }) => {
-            return { ref, source, extract, listId, name, category, address, lat, lng };
+            return { ref, extract, listId, name, category, address, lat, lng };
           },
         ),
       )
       .onConflict((conflict) =>
         conflict.column('ref').doUpdateSet((row) => ({
-          source: row.ref('excluded.source'),
           extract: row.ref('excluded.extract'),
           listId: row.ref('excluded.listId'),
           name: row.ref('excluded.name'),
@@ -42,6 +41,11 @@ async function upsertPlaces(sql: Sql, source: string, places: PlaceRow[]) {
           lng: row.ref('excluded.lng'),
         })),
       )
+      .execute();
+    await sql
+      .insertInto('placeSources')
+      .values(chunk.map(({ ref }) => ({ ref, source })))
+      .onConflict((conflict) => conflict.doNothing())
       .execute();
   }
 }
