@@ -23,18 +23,26 @@ describe.each(readdirSync(RELEASES))('what release %s made', (version) => {
     await world.close();
     await folder.remove();
   });
-  const answersNow = async () =>
-    answersTo(await world.member({ email: SAMPLE_MEMBER, onboarded: false }));
+
+  async function expectItWhole() {
+    const ana = await world.member({ email: SAMPLE_MEMBER, onboarded: false });
+    expect(await answersTo(ana)).toMatchObject(answers);
+    const { items } = await ana.call('GET /acquaintances');
+    expect(items.map(({ name, moment }) => [name, moment?.title])).toEqual([
+      ['Zoé', 'Coffee by the river'],
+      ['Zoé', undefined],
+    ]);
+  }
 
   test('its database opens, and gives the same answers', async () => {
     world = await startWorld({ startsAt: at, env: { DATA_DIR: folder.path, DATABASE_URL: '' } });
-    expect(await answersNow()).toMatchObject(answers);
+    await expectItWhole();
   });
 
   test('its backup restores, and gives the same answers', async () => {
     world = await startWorld({ startsAt: at });
     await world.server.jobs.stop();
     await restoreBackup({ ...world.ctx, progress() {} }, join(folder.path, 'town.backup'));
-    expect(await answersNow()).toMatchObject(answers);
+    await expectItWhole();
   });
 });
