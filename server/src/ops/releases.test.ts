@@ -10,7 +10,8 @@ const RELEASES = join(import.meta.dirname, '../../../dev/testing/releases');
 
 describe.each(readdirSync(RELEASES))('what release %s made', (version) => {
   const { at, answers } = JSON.parse(readFileSync(join(RELEASES, version, 'answers.json')));
-  let folder, world;
+  const worlds = [];
+  let folder;
 
   beforeEach(async () => {
     folder = await scratchFolder();
@@ -20,11 +21,16 @@ describe.each(readdirSync(RELEASES))('what release %s made', (version) => {
     }
   });
   afterEach(async () => {
-    await world.close();
+    while (worlds.length > 0) await worlds.pop().close();
     await folder.remove();
   });
 
-  async function expectItWhole() {
+  async function start(env) {
+    worlds.push(await startWorld({ startsAt: at, env }));
+    return worlds.at(-1);
+  }
+
+  async function expectItWhole(world) {
     const ana = await world.member({ email: SAMPLE_MEMBER, onboarded: false });
     expect(await answersTo(ana)).toMatchObject(answers);
     const { items } = await ana.call('GET /acquaintances');
@@ -35,14 +41,15 @@ describe.each(readdirSync(RELEASES))('what release %s made', (version) => {
   }
 
   test('its database opens, and gives the same answers', async () => {
-    world = await startWorld({ startsAt: at, env: { DATA_DIR: folder.path, DATABASE_URL: '' } });
-    await expectItWhole();
+    await expectItWhole(await start({ DATA_DIR: folder.path, DATABASE_URL: '' }));
   });
 
   test('its backup restores, and gives the same answers', async () => {
-    world = await startWorld({ startsAt: at });
-    await world.server.jobs.stop();
-    await restoreBackup({ ...world.ctx, progress() {} }, join(folder.path, 'town.backup'));
-    await expectItWhole();
+    const { server, ctx } = await start();
+    await server.jobs.stop();
+    await restoreBackup({ ...ctx, progress() {} }, join(folder.path, 'town.backup'));
+    // The backup brings the town's secret, which a server reads as it starts.
+    const { DATA_DIR, DATABASE_URL } = ctx.settings;
+    await expectItWhole(await start({ DATA_DIR, DATABASE_URL }));
   });
 });
