@@ -5,12 +5,15 @@ import { i18n } from '@/i18n/i18n';
 import { announce } from '@/platform/announce';
 import { forgetPushes } from '@/platform/push';
 import { followReleases } from '@/platform/releases';
+import { dismissQuestion } from '@/ui/confirm';
 import { toast } from '@/ui/toast';
 
 recordWithNoScreen();
 
 services.auth.onChange((session) => {
-  if (!session) void Promise.all([forgetWhereabouts(), forgetPushes()]);
+  if (session) return;
+  dismissQuestion();
+  void Promise.all([forgetWhereabouts(), forgetPushes()]);
 });
 
 const { online } = services.data;

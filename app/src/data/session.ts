@@ -3,6 +3,7 @@ import type { Failure } from '#core/api-error.ts';
 import type { Session, Unsubscribe } from '#core/clients.ts';
 import { inTurn } from '#core/in-turn.ts';
 import { forgetPictures } from '@/platform/Picture';
+import { cache } from './cache';
 import { openKept, wipeKept } from './kept';
 import { prefetchMe } from './me';
 import { tick } from './now';
@@ -34,6 +35,8 @@ async function enter(session: Session | null, refusal?: Failure) {
     await wipe();
   }
   if (!session) return;
+  // A call that outlived the last sign-in may have written here since the wipe.
+  cache.clear();
   tick();
   [stopStoring] = await Promise.all([openStoredCache(session.memberId), openKept()]);
   // Just signed in: the account says which screen comes next.

@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
-import { useQuestion } from './confirm';
+import { dismissQuestion, useQuestion } from './confirm';
 import { SheetFrame } from './SheetFrame';
 
 export function ConfirmSheet() {
   const { t } = useTranslation();
   const { asked } = useQuestion();
   if (!asked) return null;
-  const decline = () => asked.answer(false);
   return (
     <SheetFrame
       title={asked.title}
       message={asked.message}
-      onClose={decline}
+      onClose={dismissQuestion}
       footer={
         <>
           <Button
@@ -20,7 +19,11 @@ export function ConfirmSheet() {
             label={asked.confirmLabel}
             onPress={() => asked.answer(true)}
           />
-          <Button kind="quiet" label={asked.cancelLabel ?? t('common.cancel')} onPress={decline} />
+          <Button
+            kind="quiet"
+            label={asked.cancelLabel ?? t('common.cancel')}
+            onPress={dismissQuestion}
+          />
         </>
       }
     />

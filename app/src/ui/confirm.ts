@@ -13,9 +13,11 @@ export const useQuestion = create<{ asked?: Question & { answer: (yes: boolean) 
   () => ({}),
 );
 
+export const dismissQuestion = () => useQuestion.getState().asked?.answer(false);
+
 /** Asks in a sheet. Closing it counts as no. */
 export function confirm(question: Question): Promise<boolean> {
-  useQuestion.getState().asked?.answer(false);
+  dismissQuestion();
   return new Promise((resolve) => {
     const answer = (yes: boolean) => {
       useQuestion.setState({ asked: undefined });
