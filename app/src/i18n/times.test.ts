@@ -31,11 +31,16 @@ test('a day in another year says which', () => {
   expect(dayName('2026-12-24', now, PARIS)).toBe('24 December 2026');
 });
 
+test("a day's heading names that day west of Greenwich too", () => {
+  expect(dayTitle('2027-03-27', now, 'America/New_York')).toBe('Today');
+  expect(dayTitle('2027-03-20', now, 'America/New_York')).toBe('Saturday 20 March');
+});
+
 test('French says "1er" for the first of the month only', async () => {
-  expect(dayTitle('2027-04-01T10:00Z', now, PARIS)).toBe('Thursday 1 April');
+  expect(dayTitle('2027-04-01', now, PARIS)).toBe('Thursday 1 April');
   await i18n.changeLanguage('fr');
-  expect(dayTitle('2027-04-01T10:00Z', now, PARIS)).toBe('Jeudi 1er avril');
-  expect(dayTitle('2027-04-21T10:00Z', now, PARIS)).toBe('Mercredi 21 avril');
+  expect(dayTitle('2027-04-01', now, PARIS)).toBe('Jeudi 1er avril');
+  expect(dayTitle('2027-04-21', now, PARIS)).toBe('Mercredi 21 avril');
 });
 
 test("a zone that the engine refuses falls back to the device's", () => {

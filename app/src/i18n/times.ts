@@ -61,9 +61,9 @@ export function dayName(
   return day.slice(0, 4) === today.slice(0, 4) ? format(style, day, 'UTC') : fullDate(day);
 }
 
-/** "Tomorrow" or "Sunday 28 March", for a heading. */
-export const dayTitle = (at: Instant, now: number, timeZone?: string) =>
-  capitalize(dayName(dayOf(at, timeZone), now, timeZone, 'spelled'));
+/** "Tomorrow" or "Sunday 28 March", for a heading, from `YYYY-MM-DD`. */
+export const dayTitle = (day: string, now: number, timeZone?: string) =>
+  capitalize(dayName(day, now, timeZone, 'spelled'));
 
 /** "tomorrow 19:00". */
 export const dayAndTime = (at: Instant, now: number, timeZone?: string): string =>

@@ -8,7 +8,7 @@ import type { Moment } from '#core/moments/contract.ts';
 import { isOver } from '#core/moments/lifecycle.ts';
 import { useNow } from '@/data/now';
 import { PlaceMap } from '@/features/places/PlaceMap';
-import { dayTitle, duration } from '@/i18n/times';
+import { dayOf, dayTitle, duration } from '@/i18n/times';
 import { Card } from '@/ui/Card';
 import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
@@ -47,7 +47,7 @@ export function Facts({ moment }: { moment: Moment }) {
       <Row
         icon={CalendarDays}
         tone="neutral"
-        title={dayTitle(startsAt, now, timeZone)}
+        title={dayTitle(dayOf(startsAt, timeZone), now, timeZone)}
         subtitle={`${hoursOf(moment)} · ${city ? t('moments.zone', { city }) : duration(endsAt - startsAt)}`}
         trailing={calendar}
       />

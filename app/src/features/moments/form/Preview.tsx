@@ -1,7 +1,7 @@
 import { useWatch, type Control } from 'react-hook-form';
 import type { WallTime } from '#core/moments/wall-time.ts';
 import { useNow } from '@/data/now';
-import { capitalize, dayName } from '@/i18n/times';
+import { dayTitle } from '@/i18n/times';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { useWide } from '@/ui/theme';
@@ -17,7 +17,7 @@ interface Props {
 /** The Moment as it will be published, redrawn with every choice. */
 export function Preview({ control, start: { day, time }, proposedTitle }: Props) {
   const [activity, title, place] = useWatch({ control, name: ['activity', 'title', 'place'] });
-  const facts = [capitalize(dayName(day, useNow(), zoneOf(place), 'spelled')), time, place?.name];
+  const facts = [dayTitle(day, useNow(), zoneOf(place)), time, place?.name];
   return (
     <Stack>
       <Poster activity={activity} time={time} height={useWide() ? 184 : 124} />

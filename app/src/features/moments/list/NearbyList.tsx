@@ -9,7 +9,7 @@ import { useNow } from '@/data/now';
 import { usePages } from '@/data/pages';
 import { HomeCityButton } from '@/features/places/HomeCityButton';
 import { useBrowsePoint } from '@/features/presence/use-position';
-import { dayTitle } from '@/i18n/times';
+import { dayOf, dayTitle } from '@/i18n/times';
 import { Button } from '@/ui/Button';
 import { Empty } from '@/ui/Empty';
 import { List } from '@/ui/List';
@@ -47,7 +47,7 @@ export function NearbyList() {
   }
 
   const groupOf = ({ startsAt, timeZone }: Moment) =>
-    dayTitle(Math.max(Date.parse(startsAt), now), now, timeZone);
+    dayTitle(dayOf(Math.max(Date.parse(startsAt), now), timeZone), now, timeZone);
   const filtered = Object.values(filter).some(Boolean);
   const alerts = (
     <Button
