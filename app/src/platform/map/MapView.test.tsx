@@ -1,14 +1,15 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
+import { router } from 'expo-router';
 import { Platform, View } from 'react-native';
 import { MapView } from './MapView';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));
-jest.mock('expo-router', () => ({ router: {} }));
+jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));
 
 const camera = { centre: { lat: 48.8566, lng: 2.3522 }, zoom: 14 };
 
-async function show({ hasGoogleMapsKey }) {
+async function show({ hasGoogleMapsKey, href }) {
   Constants.expoConfig.extra.hasGoogleMapsKey = hasGoogleMapsKey;
   const heard = { onMove: jest.fn(), onPress: jest.fn() };
   const marker = {
@@ -17,6 +18,7 @@ async function show({ hasGoogleMapsKey }) {
     label: 'Coffee',
     testID: 'pin',
     view: <View />,
+    href,
     onPress: heard.onPress,
   };
   await render(<MapView label="Map" camera={camera} onMove={heard.onMove} markers={[marker]} />);
@@ -34,6 +36,13 @@ test('with no key, Android mounts no native map, and its markers still work', as
   expect(screen.getByLabelText('Map').type).toBe(Platform.OS === 'android' ? 'View' : 'MapView');
   await fireEvent.press(screen.getByTestId('pin'));
   expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test('a double tap on a native marker opens its screen once', async () => {
+  await show({ hasGoogleMapsKey: true, href: '/moments/coffee' });
+  await fireEvent.press(screen.getByTestId('pin'));
+  await fireEvent.press(screen.getByTestId('pin'));
+  expect(router.push.mock.calls).toEqual([['/moments/coffee']]);
 });
 
 test('a marker stops tracking its view once it is drawn', async () => {

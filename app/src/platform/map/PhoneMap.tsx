@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import NativeMap, { Circle, Marker, Polygon, type LatLng, type Region } from 'react-native-maps';
 import type { Point } from '#core/geo.ts';
+import { openScreen } from '@/ui/open-screen';
 import { useTheme } from '@/ui/theme';
 import { looksTheSame } from './projection';
 import type { Camera, MapMarker, MapProps } from './types';
@@ -41,7 +41,7 @@ function PhoneMarker({ marker }: { marker: MapMarker }) {
       centerOffset={{ x: 0, y: marker.standing ? -height / 2 : 0 }}
       tracksViewChanges={!drawn}
       stopPropagation
-      onPress={() => (marker.href ? router.push(marker.href) : marker.onPress?.())}
+      onPress={() => (marker.href ? openScreen(marker.href) : marker.onPress?.())}
     >
       <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
         {marker.view}
