@@ -1,5 +1,5 @@
 import { globSync } from 'node:fs';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { openApp, press, setAppState, signIn, wait } from '#dev/local/open-app.ts';
@@ -67,6 +67,29 @@ test('a member joins a Moment, writes in its chat and gets an answer', async () 
   await press('Send');
   expect(screen.getByText('See you there')).toBeOnTheScreen();
   expect(screen.getByText('Sounds good!')).toBeOnTheScreen();
+});
+
+test("a Moment's screen reads out the member's new part, and not its title or its countdown", async () => {
+  await signIn('kim@example.org');
+  await openApp('/moments/coffee');
+  await press('Request to join');
+  await press('Continue');
+  const [live] = screen.container.queryAll(({ props }) => props['aria-live']);
+  expect(within(live).getByText('Going')).toBeOnTheScreen();
+  expect(screen.getAllByText(/^Coffee/)).toHaveLength(2);
+  expect(within(live).queryAllByText(/^Coffee/)).toHaveLength(0);
+});
+
+test('a Connection is celebrated, and its removal is not', async () => {
+  const bursts = () => screen.queryAllByTestId('burst', { includeHiddenElements: true });
+  await signIn('noa@example.org');
+  await openApp('/people/lea');
+  await screen.findByText('Remove Connection');
+  expect(bursts()).toHaveLength(1);
+  await press('Remove Connection');
+  await press('Remove Connection');
+  expect(screen.queryByText('Remove Connection')).toBeNull();
+  expect(bursts()).toHaveLength(0);
 });
 
 test("iOS draws Apple's map, and Android with no key a plain one, where Google's would crash", async () => {

@@ -94,6 +94,8 @@ export const people = {
     return { state: 'pending' };
   },
   'DELETE /people/:id/unlock': (store, { params }) => change(store, params.id, { unlock: 'none' }),
+  'DELETE /people/:id/connection': (store, { params }) =>
+    change(store, params.id, { connected: false }),
   'POST /requests/:id/decline': (store, { params }) => change(store, params.id, { unlock: 'none' }),
   'POST /requests/:id/accept': (store, { params }) => {
     change(store, params.id, { unlock: 'none', connected: true });

@@ -34,7 +34,7 @@ export function Cover({ moment }: { moment: Moment }) {
           {moment.title}
         </Text>
       </Stack>
-      <Stack row wrap gap="sm">
+      <Stack row wrap gap="sm" aria-live="polite">
         {host && (
           <Stack row gap="sm" style={{ flexShrink: 1, marginRight: space.xs }}>
             <Avatar url={host.photoUrl} size={32} />

@@ -67,7 +67,7 @@ function Detail({ moment }: { moment: Moment }) {
       actions={<HeaderActions moment={moment} />}
       footer={mainAction(moment) !== 'none' && <MainAction moment={moment} />}
     >
-      <Stack aria-live="polite">
+      <Stack>
         <Cover moment={moment} />
         <Notices moment={moment} />
       </Stack>
