@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { Person } from '#core/people/contract.ts';
 import { nameOf } from '#core/people/names.ts';
+import { faceOf } from '@/features/people/PersonAvatar';
 import { Avatar } from '@/ui/Avatar';
 import { Tick } from '@/ui/fields/Switch';
 import { Text } from '@/ui/Text';
@@ -24,7 +25,7 @@ export function PersonTick({ person, ticked, onChange }: Props) {
       onPress={() => onChange(toggled)}
       style={styles.line}
     >
-      <Avatar url={person.photos[0]?.url} initial={person.initial} size={44} />
+      <Avatar {...faceOf(person)} size={44} />
       <Text variant="strong" style={styles.name}>
         {nameOf(person)}
       </Text>

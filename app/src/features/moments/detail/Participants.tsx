@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Moment } from '#core/moments/contract.ts';
 import { isOver } from '#core/moments/lifecycle.ts';
 import { useMe } from '@/data/me';
+import { faceOf } from '@/features/people/PersonAvatar';
 import { PersonRow } from '@/features/people/PersonRow';
 import { Avatar } from '@/ui/Avatar';
 import { Card } from '@/ui/Card';
@@ -34,7 +35,7 @@ function Participant({ moment, guest }: { moment: Moment; guest: Guest }) {
       <Stack grow>
         <PersonRow
           person={guest}
-          leading={<Avatar url={guest.photos[0]?.url} initial={guest.initial} size={40} />}
+          leading={<Avatar {...faceOf(guest)} size={40} />}
           subtitle={roles.filter(Boolean).join(' · ')}
           {...(self && { href: undefined })}
           {...(managed && { trailing: false })}
