@@ -14,7 +14,7 @@ export interface Tool {
 
 export const skips: Tool[] = ([5, 60, 180] as const).map((minutes) => ({
   label: () => `skip${minutes}`,
-  async use() {
+  async use(): Promise<TextName> {
     await skip(minutes);
     guide(`skip${minutes}`);
     return 'skipped';
