@@ -28,7 +28,7 @@ test('check 6: the last spot of an auto Moment is taken, and the next member see
 
   await agreeToReveal(ana);
   await expect(link(ana, 'Open chat')).toBeVisible();
-  await expect(ana.getByRole('img', { name: '3 of 3 spots taken' })).toBeVisible();
+  await expect(ana.getByRole('img', { name: '3 of 3 spots taken' })).toBeInViewport();
 
   await agreeToReveal(ben);
   await expect(ben.getByTestId('toast')).toContainText('This Moment is full.');

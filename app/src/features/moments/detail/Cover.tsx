@@ -11,6 +11,7 @@ import { Text } from '@/ui/Text';
 import { useWide } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { Poster } from '../Poster';
+import { Seats } from '../Seats';
 import { StatusTag } from '../StatusTag';
 import { useWhen } from '../words';
 
@@ -46,10 +47,10 @@ export function Cover({ moment }: { moment: Moment }) {
           </Stack>
         )}
         {(!moment.hosting || isOver(state)) && <StatusTag moment={moment} />}
-        {state === 'full' && <Tag tone="marigold" label={t('moments.full')} />}
         {moment.audience === 'invite' && <Tag icon={Lock} label={t('moments.audiences.invite')} />}
         {language && <Tag icon={Languages} label={t(`profile.languages.${language}`)} />}
       </Stack>
+      {!isOver(state) && <Seats moment={moment} large />}
     </Stack>
   );
 }

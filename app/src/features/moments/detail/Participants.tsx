@@ -1,6 +1,5 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Moment } from '#core/moments/contract.ts';
 import { isOver } from '#core/moments/lifecycle.ts';
 import { useMe } from '@/data/me';
@@ -13,7 +12,6 @@ import { Section } from '@/ui/Section';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
-import { Seats } from '../Seats';
 import { choosesGuests } from '../status';
 import { GuestMenu } from './GuestMenu';
 
@@ -67,15 +65,9 @@ function Initials({ moment: { participants, host, state } }: { moment: Moment })
 
 export function Participants({ moment, onInvite }: { moment: Moment; onInvite: () => void }) {
   const { t } = useTranslation();
-  const over = isOver(moment.state);
   const known = moment.participants.filter((guest) => 'id' in guest);
   return (
     <Section title={t('moments.guests.title')}>
-      {!over && (
-        <View style={{ marginBottom: space.xs }}>
-          <Seats moment={moment} large />
-        </View>
-      )}
       {moment.myState === 'accepted' ? (
         <Card flush>
           {known.map((guest) => (
