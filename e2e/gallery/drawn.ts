@@ -36,6 +36,10 @@ async function unfinished() {
     fonts: document.fonts.status === 'loading',
     photos: [...document.images].some((image) => !image.complete && inSight(image)),
     maps: [...document.querySelectorAll('[data-centre] [aria-busy=true]')].some(shows),
+    // A button that opened a sheet is busy until the sheet is answered.
+    buttons: !!(document.querySelector('dialog, [role=dialog]') ?? document).querySelector(
+      '[role=button][aria-busy=true]',
+    ),
     motion: document
       .getAnimations()
       .some(

@@ -18,10 +18,13 @@ export const readAccess: typeof native.readAccess = async () => {
   return { whileOpen: ACCESS[state === 'prompt' ? answered : state], background: 'unsupported' };
 };
 
-export const askWhileOpen: typeof native.askWhileOpen = () =>
-  new Promise((resolve, reject) => navigator.geolocation.getCurrentPosition(resolve, reject, FRESH))
-    .then(() => (answered = 'granted'), noteFailure)
-    .then(() => undefined);
+export const askWhileOpen: typeof native.askWhileOpen = async () => {
+  // Asking means waiting for a new fix, and a watched device that lies still gives none.
+  if ((await readAccess()).whileOpen === 'precise') return;
+  await new Promise((resolve, reject) =>
+    navigator.geolocation.getCurrentPosition(resolve, reject, FRESH),
+  ).then(() => (answered = 'granted'), noteFailure);
+};
 
 export const watchFixes: typeof native.watchFixes = (onFix, onFailure) => {
   let found = false;
