@@ -83,10 +83,15 @@ test('a running Moment can be renamed, and "I’m here" puts it in History', asy
   open,
 }) => {
   const hugo = await member('Hugo');
-  const { path } = await hostMoment(world, hugo, { startsInMs: HOUR });
+  const { path } = await hostMoment(world, hugo, { startsInMs: HOUR, activity: 'games' });
   await world.advance(HOUR + 20 * MINUTE);
   const page = await open(hugo, path);
   await link(page, 'Edit the Moment').click();
+  for (const width of [390, 1280, 320]) {
+    await page.setViewportSize({ width, height: 844 });
+    await expect(link(page, 'Notifications')).toBeVisible({ visible: width === 1280 });
+    await expect(radio(page, 'Games')).toBeInViewport();
+  }
   await title(page).fill('Upstairs, by the window');
   await button(page, 'Save').click();
   await expect(heading(page, 'Upstairs, by the window')).toBeVisible();

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LayoutChangeEvent } from 'react-native';
 import type { Glyph } from '../Icon';
+import { useWide } from '../theme';
 import { Chip } from './Chip';
 import { ChipGroup } from './ChipGroup';
 import type { ValueProps } from './Field';
@@ -23,8 +24,7 @@ export interface ChoiceProps<Value> extends ValueProps<Value>, Look {
   options: readonly Option<Value>[];
 }
 
-/** One of several. */
-export function Choice<Value>({ options, value, onChange, tone, ...group }: ChoiceProps<Value>) {
+function Radios<Value>({ options, value, onChange, tone, ...group }: ChoiceProps<Value>) {
   const [first] = useState(value);
   const [openAt, setOpenAt] = useState<number>();
   const noteFirst = ({ nativeEvent }: LayoutChangeEvent) =>
@@ -44,6 +44,11 @@ export function Choice<Value>({ options, value, onChange, tone, ...group }: Choi
       ))}
     </ChipGroup>
   );
+}
+
+/** One of several. A line that scrolls opens at the chosen one, also when the window narrows. */
+export function Choice<Value>(props: ChoiceProps<Value>) {
+  return <Radios key={String(useWide())} {...props} />;
 }
 
 export interface ChipsProps<Value> extends ValueProps<Value[]>, Look {
