@@ -67,7 +67,7 @@ main {
 }
 h1 {
   margin: 0 0 12px;
-  font-size: clamp(1.5rem, 7vw, 1.75rem);
+  font-size: clamp(1.25rem, 7.5vw, 1.75rem);
   line-height: 1.2;
 }
 h2 {
