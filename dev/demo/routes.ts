@@ -74,8 +74,8 @@ export function addDemoRoutes(api: FastifyInstance, { key, centre, clock, outbox
       skipInTurn(async () => {
         // A skip of a day would otherwise purge the latest pings before any job had seen them.
         if (advanceMinutes * MINUTE >= DAY / 2) await server.jobs.runAll();
-        clock.advance(Math.round(advanceMinutes * MINUTE));
-        await town?.step();
+        const advance = () => clock.advance(Math.round(advanceMinutes * MINUTE));
+        await (town ? town.skip(advance) : advance());
         await server.jobs.runDue();
         return time();
       }),

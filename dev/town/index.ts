@@ -83,9 +83,11 @@ export function startTown(options: TownOptions) {
   step().catch(onError);
 
   return {
-    step,
     settle,
     sendResident: (momentId: string) => population.sendResident(momentId),
+
+    /** Moves the clock between two steps, since a step plans by the time at which it began. */
+    skip: (advance: () => void) => queue(() => Promise.resolve(advance())).then(step),
 
     /** Takes any member's ping. Only a change counts, so two visitors do not pull the town to and fro. */
     visitorAt(point: Point, { id, language }: { id: string; language: Language }) {

@@ -22,8 +22,7 @@ const open = () =>
   });
 
 async function skip(ms) {
-  world.clock.advance(ms);
-  await town.step();
+  await town.skip(() => world.clock.advance(ms));
   await ana.ping(MADISON);
   await world.advance(5 * MINUTE);
 }
@@ -83,7 +82,7 @@ test('a host accepts a request to join and welcomes the guest in their language'
 
 test('a resident joins a visitor’s Moment only when asked', async () => {
   const mine = await hostMoment(world, ana, MADISON);
-  await town.step();
+  await town.skip(() => {});
   expect((await ana.call('GET /moments/:id', mine)).spotsLeft).toBe(3);
   await town.sendResident(mine.params.id);
   await town.sendResident(mine.params.id);
@@ -147,4 +146,14 @@ test('residents on a full Moment give their spots back, so its waitlist moves', 
   await eventually(async () =>
     expect((await ana.call('GET /moments/:id', dinner)).myState).toBe('accepted'),
   );
+});
+
+test('a skip while the town is being founded plans no Moment in the past', async () => {
+  const query = { lat: 44.98, lng: -93.27 };
+  const planned = async () => (await ana.call('GET /map', { query })).moments.length;
+  void town.settle(query);
+  await eventually(async () => expect(await planned()).toBeGreaterThan(0));
+  await skip(12 * HOUR);
+  expect(faults).toEqual([]);
+  expect(await planned()).toBeGreaterThanOrEqual(11);
 });
