@@ -10,18 +10,19 @@ interface SourceMap {
 }
 
 /** There is none for Linux on Arm. */
-const HERMES_COMPILER = {
+const HERMES_COMPILERS: Record<string, string> = {
   'linux-x64': 'linux64-bin/hermesc',
   'darwin-x64': 'osx-bin/hermesc',
   'darwin-arm64': 'osx-bin/hermesc',
   'win32-x64': 'win64-bin/hermesc.exe',
-}[`${process.platform}-${process.arch}` as string];
+};
 
 /** Shows that the phones' engine takes the code. Expo would also optimise it, which is slow. */
 function compile(bundle: string) {
-  if (!HERMES_COMPILER) return;
+  const compiler = HERMES_COMPILERS[`${process.platform}-${process.arch}`];
+  if (!compiler) return;
   const words = ['-O0', '-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle];
-  execFileSync(`node_modules/hermes-compiler/hermesc/${HERMES_COMPILER}`, words);
+  execFileSync(`node_modules/hermes-compiler/hermesc/${compiler}`, words);
 }
 
 /** Exports the iOS and Android release bundles, and reads from their source maps what went in. */

@@ -1,5 +1,4 @@
 import { mkdir, readFile, rm } from 'node:fs/promises';
-import { availableParallelism } from 'node:os';
 import { delimiter, resolve } from 'node:path';
 import { Argument, program } from 'commander';
 import { startPostgres } from '#dev/testing/postgres-server.ts';
