@@ -10,7 +10,7 @@
     <meta name="theme-color" content="#FBF7F1" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#14171E" media="(prefers-color-scheme: dark)" />
     <link rel="manifest" href="/manifest.webmanifest" />
-    <link rel="icon" href="/icons/192.png" />
+    <link rel="icon" href="/icons/48.png" />
     <link rel="apple-touch-icon" href="/icons/apple.png" />
     <style>
       html,

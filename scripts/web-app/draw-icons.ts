@@ -30,6 +30,7 @@ const ICONS: [path: string, pixels: number, drawing: string][] = [
   ['app/assets/adaptive-icon.png', 1024, mark(0.19)],
   ['app/assets/splash.png', 512, ground(50) + mark(0.29)],
   ['app/assets/notification-icon.png', 96, silhouette],
+  ['public/icons/48.png', 48, rounded],
   ['public/icons/192.png', 192, rounded],
   ['public/icons/512.png', 512, rounded],
   ['public/icons/maskable.png', 512, square],

@@ -1,8 +1,8 @@
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { errorText } from '@/i18n/errors';
 import { Chips, Choice, type ChipsProps, type ChoiceProps } from './fields/Chips';
+import { CountedInput, type CountedInputProps } from './fields/CountedInput';
 import { DateTimeInput, type DateTimeInputProps } from './fields/DateTimeInput';
-import { Input, type InputProps } from './fields/Input';
 import { Segmented, type SegmentedProps } from './fields/Segmented';
 import { Stepper, type StepperProps } from './fields/Stepper';
 import { Switch, type SwitchProps } from './fields/Switch';
@@ -28,10 +28,10 @@ export function useField<Form extends FieldValues, Name extends Path<Form>>({
   };
 }
 
-export function TextField<Form extends FieldValues>(props: Bound<Form, InputProps>) {
+export function TextField<Form extends FieldValues>(props: Bound<Form, CountedInputProps>) {
   const { control, name, ...input } = props;
   const { ref, onBlur } = useController({ control, name }).field;
-  return <Input {...input} {...useField(props)} ref={ref} onBlur={onBlur} />;
+  return <CountedInput {...input} {...useField(props)} ref={ref} onBlur={onBlur} />;
 }
 
 export function ChipsField<Form extends FieldValues, Value>(props: Bound<Form, ChipsProps<Value>>) {

@@ -7,7 +7,7 @@ import { fitsLength } from '#core/text.ts';
 import { services } from '@/data/services';
 import { errorText } from '@/i18n/errors';
 import { Button } from '@/ui/Button';
-import { Input } from '@/ui/fields/Input';
+import { CountedInput } from '@/ui/fields/CountedInput';
 import { useAction } from '@/ui/use-action';
 import { PointPicker } from './PointPicker';
 
@@ -43,7 +43,7 @@ export function PinDrop({ start, startName = '', onPick }: Props) {
   return (
     <>
       <PointPicker hideLabel label={t('places.pin.map')} value={point} onChange={setPoint} />
-      <Input
+      <CountedInput
         label={t('places.pin.name')}
         placeholder={t('places.pin.example')}
         hint={t('places.pin.privacy')}

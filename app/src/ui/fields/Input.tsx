@@ -1,22 +1,18 @@
 import type { ComponentRef, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { countCharacters } from '#core/text.ts';
 import { withText } from '@/platform/typeface';
 import { textStyles } from '../Text';
 import { useTheme } from '../theme';
 import { Field, useBoxStyles, type ValueProps } from './Field';
 
 export interface InputProps extends ValueProps<string>, Omit<TextInputProps, 'value' | 'onChange'> {
-  /** Shows a count as the text nears this many characters. It never cuts what was pasted. */
-  limit?: number;
+  tally?: string;
   ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
-export function Input({ label, hideLabel, hint, error, limit, onChange, ...input }: InputProps) {
+export function Input({ label, hideLabel, hint, error, tally, onChange, ...input }: InputProps) {
   const { colors } = useTheme();
   const styles = useBoxStyles();
-  const used = limit ? countCharacters(input.value) : 0;
-  const tally = limit && used > limit * 0.6 ? `${used}/${limit}` : undefined;
   return (
     <Field {...{ label, hideLabel, hint, error, tally }}>
       {(described) => (
