@@ -75,6 +75,8 @@ export async function startScheduler(ctx: Context, jobs: Job[]): Promise<Schedul
   });
 
   async function runDue() {
+    // A run under way holds its lease, so its job shows as due only once it has ended.
+    await Promise.all(lanes.map(({ idle }) => idle()));
     await looking.run();
     do for (const { run } of lanes) await run();
     while (waiting.size > 0);
