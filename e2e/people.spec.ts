@@ -1,3 +1,4 @@
+import { HOUR } from '#core/time.ts';
 import { plainPhoto } from '#dev/testing/members.ts';
 import { button, heading, link, radio, sheet, shown } from './harness/locators.ts';
 import { expect, test } from './harness/test.ts';
@@ -76,10 +77,12 @@ test('a request can be sent once, withdrawn, accepted and undone', async ({
   await ben.call('POST /me/photos', {
     file: { bytes: await plainPhoto('gold'), type: 'image/jpeg' },
   });
+  await world.advance(15 * HOUR);
   await world.cross(ana, ben);
   const waitingForBen = async () => (await ben.call('GET /requests')).items.length;
-  const page = await open(ana, '/crossings');
-  await link(page, /^B\. · 35–\u206039/).dblclick();
+  // Midnight has passed in Paris, but not on this device.
+  const page = await open(ana, '/crossings', { timezoneId: 'America/Montreal' });
+  await link(page, /^B\. · 35–\u206039 Today/).dblclick();
 
   await button(page, 'Send request').dblclick({ delay: 80 });
   await expect(button(page, 'Withdraw request')).toBeVisible();

@@ -7,6 +7,7 @@ import { PersonRow } from '@/features/people/PersonRow';
 import { nameAndAge, nextReveal } from '@/features/people/words';
 import { capitalize, dayName } from '@/i18n/times';
 import { Text } from '@/ui/Text';
+import { todayAtLatest } from './past-day';
 
 interface Props {
   crossing: Crossing;
@@ -25,7 +26,7 @@ export const CrossingRow = memo(function CrossingRow({ crossing, viewerInterests
       person={person}
       title={nameAndAge(person)}
       titleLines={2}
-      aside={capitalize(dayName(lastDay, now))}
+      aside={capitalize(dayName(todayAtLatest(lastDay, now), now))}
       subtitle={`${t('crossings.count', { count })} · ${t(`crossings.places.${placeCategory}`)}`}
       trailing={false}
     >

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { HistoryEntry } from '#core/history/contract.ts';
 import { useNow } from '@/data/now';
 import { usePages } from '@/data/pages';
+import { todayAtLatest } from '@/features/crossings/past-day';
 import { Poster } from '@/features/moments/Poster';
 import { PersonRow } from '@/features/people/PersonRow';
 import { clockTime, dayTitle } from '@/i18n/times';
@@ -46,7 +47,7 @@ export function HistoryScreen() {
   const items = pages.items.filter(
     (entry) => kind ?? !(entry.kind === 'moment' && entry.moment?.attended),
   );
-  const dayOf = ({ day }: HistoryEntry) => dayTitle(day, now);
+  const dayOf = ({ day }: HistoryEntry) => dayTitle(todayAtLatest(day, now), now);
   return (
     <Screen title={t('history.title')} back="/crossings" layout="fixed">
       <List
