@@ -81,6 +81,14 @@ test("a Moment's chat has its place and time, one-tap news, and a way to block",
   const inFrench = await open(host, `/chats/${threadId}`, { locale: 'fr-FR' });
   await expect(bubble(inFrench, 'J’ai du retard')).toContainText('Ann');
 
+  const finger = await page.context().newCDPSession(page);
+  const { x, y } = await shown(bubble(page, 'Running late'), 'Running late').boundingBox();
+  await finger.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
+  await button(sheet(page), 'Copy text').waitFor();
+  await finger.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await test.step('the sheet of a long press outlasts the lifted finger', () =>
+    button(sheet(page), 'Close').tap());
+
   await shown(page, 'Something rude').tap();
   await button(sheet(page), /^Block/).press('Enter');
   await button(sheet(page), 'Block').press('Enter');

@@ -1,4 +1,5 @@
 import { Link } from 'expo-router';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { isEmojiOnly } from '#core/chat/emoji.ts';
@@ -46,6 +47,7 @@ function lookOf({ localState, preset, body }: Entry, own: boolean) {
 export function Bubble({ entry, own, first, textId, onPress }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const held = useRef(false);
   const look = lookOf(entry, own);
   const style = [styles.bubble, styles[look], cornersOf(own, first)];
   const content = (
@@ -82,7 +84,15 @@ export function Bubble({ entry, own, first, textId, onPress }: Props) {
       accessible={false}
       tabIndex={-1}
       onPress={onPress}
-      onLongPress={onPress}
+      onLongPress={() => {
+        held.current = true;
+        onPress();
+      }}
+      onTouchEnd={(event) => {
+        // A browser would click on whatever the sheet has put under the finger.
+        if (held.current && event.cancelable) event.preventDefault();
+        held.current = false;
+      }}
       style={style}
     >
       {content}
