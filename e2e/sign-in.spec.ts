@@ -117,6 +117,7 @@ test('signing out leaves nothing of the member in the browser', async ({ world, 
   await button(page, 'Sign out').click();
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(shown(page, 'Meet the people you keep passing')).toBeVisible();
+  await expect(page).toHaveTitle(/^Welcome/);
   await expect.poll(stored).not.toMatch(new RegExp(`Anastasia|Benedikt|${ana.id}`));
   await expect.poll(async () => (await ana.fetch('/api/me')).status).toBe(401);
 });

@@ -1,6 +1,6 @@
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useIsFocused } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { use, useCallback, useRef, type ComponentRef, type ReactNode } from 'react';
+import { use, useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -46,9 +46,14 @@ export function Screen(props: Props) {
   const aboveTabs = use(BottomTabBarHeightContext) !== undefined;
   const bottom = aboveTabs ? 0 : insets.bottom;
   const pageTitle = t('common.pageTitle', { title: header.title });
-  useFocusEffect(useCallback(() => setPageTitle(pageTitle), [pageTitle]));
+  // A screen that a guard puts in another's place misses its focus event.
+  const focused = useIsFocused();
   const main = useRef<ComponentRef<typeof View>>(null);
-  useFocusEffect(useCallback(() => focusScreen(main.current, header.title), [header.title]));
+  useEffect(() => {
+    if (!focused) return;
+    setPageTitle(pageTitle);
+    focusScreen(main.current, header.title);
+  }, [focused, pageTitle, header.title]);
   useFocusEffect(noteScreenShown);
 
   const column = [styles.column, narrow && styles.narrow];
