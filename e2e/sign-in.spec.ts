@@ -114,9 +114,12 @@ test('signing out leaves nothing of the member in the browser', async ({ world, 
   await expect.poll(stored).toMatch(/Benedikt/);
 
   await page.getByRole('tab', { name: 'Settings' }).click();
+  await ben.call('POST /people/:id/unlock', { params: { id: ana.id } });
+  await expect(page.locator('#announcements')).toContainText('Benedikt');
   await button(page, 'Sign out').click();
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(shown(page, 'Meet the people you keep passing')).toBeVisible();
+  expect(await page.content()).not.toContain('Benedikt');
   await expect(page).toHaveTitle(/^Welcome/);
   await expect.poll(stored).not.toMatch(new RegExp(`Anastasia|Benedikt|${ana.id}`));
   await expect.poll(async () => (await ana.fetch('/api/me')).status).toBe(401);

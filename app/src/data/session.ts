@@ -2,6 +2,7 @@ import { create } from 'zustand';
 import type { Failure } from '#core/api-error.ts';
 import type { Session, Unsubscribe } from '#core/clients.ts';
 import { inTurn } from '#core/in-turn.ts';
+import { forgetAnnouncements } from '@/platform/announce';
 import { forgetPictures } from '@/platform/Picture';
 import { cache } from './cache';
 import { openKept, wipeKept } from './kept';
@@ -24,6 +25,7 @@ let stopStoring: Unsubscribe | undefined;
 /** Leaves nothing of a member for the next user of the device. */
 async function wipe() {
   stopStoring?.();
+  forgetAnnouncements();
   await Promise.all([wipeStoredCache(), wipeKept(), forgetPictures()]);
 }
 

@@ -33,3 +33,5 @@ export function announce(text: string) {
     setTimeout(say, SETTLE_MS, text);
   }, SETTLE_MS);
 }
+
+export const forgetAnnouncements = () => region.replaceChildren();
