@@ -1,11 +1,11 @@
 import { LIMITS } from '../limits.ts';
-import { toInstant } from '../time.ts';
 
 /** Whole years since a `YYYY-MM-DD` date, on the UTC calendar. */
 export function ageAt(birthDate: string, now: number): number {
-  const today = toInstant(now);
-  const years = Number(today.slice(0, 4)) - Number(birthDate.slice(0, 4));
-  return today.slice(5, 10) < birthDate.slice(5) ? years - 1 : years;
+  const [born, today] = [new Date(birthDate), new Date(now)];
+  const years = today.getUTCFullYear() - born.getUTCFullYear();
+  const since = today.getUTCMonth() - born.getUTCMonth() || today.getUTCDate() - born.getUTCDate();
+  return since < 0 ? years - 1 : years;
 }
 
 export function birthDateProblem(birthDate: string, now: number) {

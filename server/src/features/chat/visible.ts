@@ -25,7 +25,7 @@ export function senderIdFor(sql: Sql, reader: Expression<number>, messageId: str
     .select('own.key')
     .where(raw<SqlBool>`own."threadKey" = threads.key and theirs."memberKey" = sender.key`);
   return raw<string | null>`(case
-    when sender.key is null or exists (
+    when threads."momentKey" is null or sender.key is null or exists (
       select 1 from "threadMembers" seat
       where seat."threadKey" = threads.key and seat."memberKey" = sender.key
     ) then sender.id
