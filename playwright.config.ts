@@ -3,6 +3,10 @@ import { SECOND } from '#core/time.ts';
 import { findHeadlessShell } from '#dev/testing/programs.ts';
 import { launchOptions } from './e2e/harness/browser.ts';
 
+const shell = await launchOptions(findHeadlessShell);
+// A test's page lives for seconds, too short to repay an optimising compiler.
+shell.args?.push('--js-flags=--no-turbofan --no-maglev');
+
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.ts',
@@ -13,7 +17,7 @@ export default defineConfig({
   timeout: 180 * SECOND,
   expect: { timeout: 20 * SECOND },
   use: {
-    launchOptions: await launchOptions(findHeadlessShell),
+    launchOptions: shell,
     actionTimeout: 20 * SECOND,
     screenshot: 'only-on-failure',
   },

@@ -28,6 +28,7 @@ export const plainPhoto = async (background = 'teal', width = 16, height = width
   );
 
 let made = 0;
+let usualPhoto: Uint8Array<ArrayBuffer> | undefined;
 
 /** Signs a member up through the public API. Their push token is `pushToken`. */
 export async function signUp(server: SignUpAt, options: MemberOptions = {}) {
@@ -58,7 +59,7 @@ export async function signUp(server: SignUpAt, options: MemberOptions = {}) {
     };
     await call('PUT /me/profile', { body });
     await call('POST /me/photos', {
-      file: { bytes: photo ?? (await plainPhoto()), type: 'image/jpeg' },
+      file: { bytes: photo ?? (usualPhoto ??= await plainPhoto()), type: 'image/jpeg' },
     });
     await call('PUT /me/push-token', { body: { token: pushToken, platform: 'ios' } });
     if (visibility) await call('PUT /me/visibility', { body: { mode: visibility, until: null } });
